@@ -1,0 +1,37 @@
+require('react-native-gesture-handler/jestSetup');
+
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@lodev09/react-native-true-sheet', () =>
+  require('@lodev09/react-native-true-sheet/mock'),
+);
+jest.mock('@lodev09/react-native-true-sheet/reanimated', () => ({
+  ...require('@lodev09/react-native-true-sheet/reanimated/mock'),
+  ReanimatedTrueSheet: require('./MockTrueSheet').MockTrueSheet,
+}));
+
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 64 }),
+}));
+
+// Jest does not compile global.css, so colour variables have no value without this mock.
+jest.mock('uniwind', () => {
+  const getValue = (name) => (name.startsWith('--color-') ? '#808080' : undefined);
+  return {
+    ...jest.requireActual('uniwind'),
+    useCSSVariable: (names) => (Array.isArray(names) ? names.map(getValue) : getValue(names)),
+  };
+});
+
+jest.mock('expo-localization', () => ({
+  useLocales: () => [{ languageTag: 'en-GB' }],
+  useCalendars: () => [{ uses24hourClock: true }],
+}));
