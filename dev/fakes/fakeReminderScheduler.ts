@@ -1,0 +1,59 @@
+import type {
+  NotificationPermission,
+  ReminderScheduler,
+} from '@/services/reminderScheduler.service';
+
+interface FakeNotification {
+  fireAt: string;
+  message: string;
+}
+
+export interface FakeReminderScheduler extends ReminderScheduler {
+  permission: NotificationPermission;
+  shouldFailScheduling: boolean;
+  /** Keyed by notificationId. */
+  pendingNotifications: Map<string, FakeNotification>;
+  /** Removes and returns the notifications whose fireAt is not later than the current time. */
+  deliverDueNotifications: () => FakeNotification[];
+  tapNotification: () => void;
+}
+
+export function createFakeReminderScheduler(): FakeReminderScheduler {
+  const pendingNotifications = new Map<string, FakeNotification>();
+  const tapListeners = new Set<() => void>();
+
+  function addNotification(notificationId: string, { fireAt, message }: FakeNotification): void {
+    if (scheduler.shouldFailScheduling) throw new Error(`Failed to schedule ${notificationId}`);
+    pendingNotifications.set(notificationId, { fireAt, message });
+  }
+
+  const scheduler: FakeReminderScheduler = {
+    permission: 'granted',
+    shouldFailScheduling: false,
+    pendingNotifications,
+    requestPermission: async () => scheduler.permission,
+    scheduleReminder: async (fireAt, message) => {
+      const notificationId = crypto.randomUUID();
+      addNotification(notificationId, { fireAt, message });
+      return notificationId;
+    },
+    rescheduleReminder: async (reminder) => addNotification(reminder.notificationId, reminder),
+    cancelReminder: async (notificationId) => {
+      pendingNotifications.delete(notificationId);
+    },
+    cancelAllReminders: async () => pendingNotifications.clear(),
+    addTapListener: (listener) => {
+      tapListeners.add(listener);
+      return () => tapListeners.delete(listener);
+    },
+    deliverDueNotifications: () => {
+      const dueEntries = [...pendingNotifications].filter(
+        ([, { fireAt }]) => Date.parse(fireAt) <= Date.now(),
+      );
+      for (const [notificationId] of dueEntries) pendingNotifications.delete(notificationId);
+      return dueEntries.map(([, notification]) => notification);
+    },
+    tapNotification: () => tapListeners.forEach((listener) => listener()),
+  };
+  return scheduler;
+}

@@ -1,0 +1,25 @@
+import type { ComponentType } from 'react';
+import type { AdProvider } from './adProvider.service';
+import type { DateTimePickerProps } from './dateTimePicker.types';
+import type { FileSharing } from './fileSharing.service';
+import type { KeyValueStorage } from './keyValueStorage.service';
+import type { PhotoPicker } from './photoPicker.service';
+import type { PhotoStorage } from './photoStorage.service';
+import type { ReminderScheduler } from './reminderScheduler.service';
+import type { SystemSettings } from './systemSettings.service';
+import type { TrackingConsent } from './trackingConsent.service';
+
+/** Everything that the app needs from the device. The entry point passes it to App. */
+export interface Services {
+  keyValueStorage: KeyValueStorage;
+  photoPicker: PhotoPicker;
+  photoStorage: PhotoStorage;
+  reminderScheduler: ReminderScheduler;
+  adProvider: AdProvider;
+  trackingConsent: TrackingConsent;
+  fileSharing: FileSharing;
+  systemSettings: SystemSettings;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  /** Returns a random UUID. */
+  generateId: () => string;
+}
