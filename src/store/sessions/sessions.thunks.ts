@@ -1,0 +1,58 @@
+import type { Photo } from '@/lib/photo';
+import { sessionSchema, type Session, type SessionFields } from '@/lib/session';
+import { commitChange } from '../persistence/commitChange';
+import type { AppThunk } from '../types';
+import { selectSessionById } from './sessions.selectors';
+import { sessionDeleted, sessionsSaved } from './sessions.slice';
+
+export type SessionContent = SessionFields & { photos: Photo[] };
+
+/** Call only after the commit, so that a stored record never references a deleted file. */
+function deleteRemovedPhotoFiles(previousSession: Session | undefined): AppThunk {
+  return (_dispatch, getState, { photoStorage }) => {
+    if (!previousSession) return;
+    const currentPhotos = selectSessionById(getState(), previousSession.id)?.photos ?? [];
+    const currentFileUris = new Set(currentPhotos.map(({ fileUri }) => fileUri));
+    const previousFileUris = previousSession.photos.map(({ fileUri }) => fileUri);
+    photoStorage.deleteFiles(previousFileUris.filter((fileUri) => !currentFileUris.has(fileUri)));
+  };
+}
+
+/** The caller supplies sessionId, so that a retry cannot create a second session. */
+export function createSession(sessionId: string, content: SessionContent): AppThunk<Promise<void>> {
+  return commitChange(() => {
+    const now = new Date().toISOString();
+    return sessionsSaved([
+      sessionSchema.parse({ ...content, id: sessionId, createdAt: now, updatedAt: now }),
+    ]);
+  });
+}
+
+/** Applies the result of getChanges, then deletes the files of the photos that it removed. */
+export function updateSession(
+  sessionId: string,
+  getChanges: (session: Session) => Partial<SessionContent>,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const previousSession = selectSessionById(getState(), sessionId);
+    await dispatch(
+      commitChange((state) => {
+        const session = selectSessionById(state, sessionId);
+        if (!session) throw new Error(`No session with id ${sessionId}`);
+        const updatedAt = new Date().toISOString();
+        return sessionsSaved([
+          sessionSchema.parse({ ...session, ...getChanges(session), updatedAt }),
+        ]);
+      }),
+    );
+    dispatch(deleteRemovedPhotoFiles(previousSession));
+  };
+}
+
+export function deleteSession(sessionId: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const previousSession = selectSessionById(getState(), sessionId);
+    await dispatch(commitChange(() => sessionDeleted(sessionId)));
+    dispatch(deleteRemovedPhotoFiles(previousSession));
+  };
+}
