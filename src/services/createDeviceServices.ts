@@ -1,0 +1,26 @@
+import { randomUUID } from 'expo-crypto';
+import { createAdProvider } from './adProvider.service';
+import { DateTimePicker } from './DateTimePicker';
+import { createFileSharing } from './fileSharing.service';
+import { createKeyValueStorage } from './keyValueStorage.service';
+import { createPhotoPicker } from './photoPicker.service';
+import { createPhotoStorage } from './photoStorage.service';
+import { createReminderScheduler } from './reminderScheduler.service';
+import type { Services } from './services';
+import { createSystemSettings } from './systemSettings.service';
+import { createTrackingConsent } from './trackingConsent.service';
+
+export function createDeviceServices(): Services {
+  return {
+    keyValueStorage: createKeyValueStorage(),
+    photoPicker: createPhotoPicker(),
+    photoStorage: createPhotoStorage(),
+    reminderScheduler: createReminderScheduler(),
+    adProvider: createAdProvider(),
+    trackingConsent: createTrackingConsent(),
+    fileSharing: createFileSharing(),
+    systemSettings: createSystemSettings(),
+    DateTimePicker,
+    generateId: randomUUID,
+  };
+}
