@@ -1,0 +1,42 @@
+import { formatISO } from 'date-fns/formatISO';
+import Papa from 'papaparse';
+import { getDurationMinutes } from '../duration';
+import type { Session } from '../session';
+import { CSV_COLUMNS, type CsvColumn } from './columns';
+import { FORMULA_PATTERN } from './formulaEscaping';
+
+const LINE_ENDING = '\r\n';
+
+function formatTimestamp(timestamp: string): string {
+  return formatISO(timestamp).replace('Z', '+00:00');
+}
+
+function formatCells(session: Session): (string | number)[] {
+  // A missing value is '', because papaparse leaves null unquoted.
+  const cellsByColumn: Record<CsvColumn, string | number> = {
+    id: session.id,
+    plot: session.plot,
+    weed_type: session.weedType,
+    method: session.method,
+    start: formatTimestamp(session.startAt),
+    end: session.endAt === null ? '' : formatTimestamp(session.endAt),
+    duration_minutes: getDurationMinutes(session) ?? '',
+    notes: session.notes,
+    photo_count: session.photos.length,
+  };
+  return CSV_COLUMNS.map((column) => cellsByColumn[column]);
+}
+
+/** Returns the whole file. Excel needs the BOM to read it as UTF-8. */
+export function formatSessionsCsv(sessions: readonly Session[]): string {
+  const csv = Papa.unparse([CSV_COLUMNS, ...sessions.map(formatCells)], {
+    quotes: true,
+    newline: LINE_ENDING,
+    escapeFormulae: FORMULA_PATTERN,
+  });
+  return `${Papa.BYTE_ORDER_MARK}${csv}${LINE_ENDING}`;
+}
+
+export function getCsvFileName(now: Date): string {
+  return `weeding-sessions-${formatISO(now, { representation: 'date' })}.csv`;
+}
