@@ -1,0 +1,70 @@
+import { execFileSync } from 'node:child_process';
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+const REPOSITORY_DIRECTORY = path.join(__dirname, '..');
+const APP_CONFIG = {
+  name: 'Tilth',
+  slug: 'tilth',
+  ios: { bundleIdentifier: 'app.tilth.journal' },
+  plugins: [path.join(__dirname, 'withICloudBackupExclusion.js')],
+};
+
+let projectDirectory: string;
+let appDelegatePath: string;
+
+function runPrebuild() {
+  execFileSync(
+    process.execPath,
+    [require.resolve('expo/bin/cli'), 'prebuild', '--platform=ios', '--no-install', '--no-clean'],
+    {
+      cwd: projectDirectory,
+      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      stdio: 'pipe',
+    },
+  );
+}
+
+function readAppDelegate() {
+  return readFileSync(appDelegatePath, 'utf8');
+}
+
+beforeEach(() => {
+  projectDirectory = mkdtempSync(path.join(tmpdir(), 'tilth-prebuild-'));
+  appDelegatePath = path.join(projectDirectory, 'ios/Tilth/AppDelegate.swift');
+  writeFileSync(path.join(projectDirectory, 'app.json'), JSON.stringify({ expo: APP_CONFIG }));
+  cpSync(
+    path.join(REPOSITORY_DIRECTORY, 'package.json'),
+    path.join(projectDirectory, 'package.json'),
+  );
+  symlinkSync(
+    path.join(REPOSITORY_DIRECTORY, 'node_modules'),
+    path.join(projectDirectory, 'node_modules'),
+  );
+  runPrebuild();
+});
+
+afterEach(() => rmSync(projectDirectory, { recursive: true }));
+
+describe('withICloudBackupExclusion', () => {
+  it('excludes the documents directory at launch, before React Native starts', () => {
+    expect(readAppDelegate()).toMatch(
+      /didFinishLaunchingWithOptions.+\.documentDirectory.+isExcludedFromBackup = true.+setResourceValues.+startReactNative/s,
+    );
+  });
+
+  it('leaves the AppDelegate unchanged on a second prebuild', () => {
+    const expectedSource = readAppDelegate();
+
+    runPrebuild();
+
+    expect(readAppDelegate()).toBe(expectedSource);
+  });
+
+  it('fails the prebuild when the anchor is missing', () => {
+    writeFileSync(appDelegatePath, 'class AppDelegate: ExpoAppDelegate {}');
+
+    expect(runPrebuild).toThrow('Failed to match "/let delegate = ReactNativeDelegate');
+  });
+});
