@@ -11,3 +11,5 @@ export const CSV_COLUMNS = [
 ] as const;
 
 export type CsvColumn = (typeof CSV_COLUMNS)[number];
+
+export const REQUIRED_COLUMNS: readonly CsvColumn[] = ['plot', 'weed_type', 'start'];

@@ -1,0 +1,208 @@
+import { setTimeZone } from '@test/clock';
+import type { DateOrder } from './dateText';
+import { parseSessionsCsv } from './parseSessionsCsv';
+
+function parseStarts(starts: string[], dateOrder?: DateOrder) {
+  const lines = starts.map((start) => `Bed 3;Dock;${start}`);
+  return parseSessionsCsv(['plot;weed_type;start', ...lines].join('\n'), { dateOrder });
+}
+
+function parseTimes({ start = '2027-06-18 09:00', end = '', duration = '' }) {
+  return parseSessionsCsv(
+    `plot;weed_type;start;end;duration_minutes\nBed 3;Dock;${start};${end};${duration}`,
+  );
+}
+
+describe('start', () => {
+  it.each([
+    '2027-06-18T09:00:00+01:00',
+    '2027-06-18T08:00:00.000Z',
+    '2027-06-18T13:45+0545',
+    '2027-06-18 01:00:00-07',
+    '2027-06-18 08:00:00 UTC',
+    '2027-06-18T09:00',
+    '2027-06-18 09:00:00',
+    '2027/6/18 9:00',
+    '18/06/2027 09:00',
+    '18/06/2027, 09:00:00',
+    '18.06.2027 09.00',
+    '18-06-27 9:00',
+    '6/18/27 9:00 AM',
+    '6/18/2027, 9:00\u202fAM',
+    '18 Jun 2027 09:00',
+    '18-Jun-27 9am',
+    'June 18, 2027 at 9:00\u00a0a.m.',
+    'Friday, 18th June 2027 09:00',
+  ])('reads %j as 09:00 on 18 June in London', (start) => {
+    expect(parseTimes({ start }).rows).toMatchObject([{ startAt: '2027-06-18T08:00:00.000Z' }]);
+  });
+
+  it.each(['2027-06-18', '18/06/2027', '18 Jun 2027', 'June 18, 2027', '18-Jun-27'])(
+    'reads the date %j as local noon',
+    (start) => {
+      expect(parseTimes({ start }).rows).toMatchObject([{ startAt: '2027-06-18T11:00:00.000Z' }]);
+    },
+  );
+
+  it.each([
+    ['2027-01-18 12:05 AM', '2027-01-18T00:05:00.000Z'],
+    ['2027-01-18 12:05 PM', '2027-01-18T12:05:00.000Z'],
+    ['2027-01-18 2:30 pm', '2027-01-18T14:30:00.000Z'],
+    ['2027-01-18 09:00:40.5', '2027-01-18T09:00:40.500Z'],
+    ['2027-01-18 09:00:40.123456', '2027-01-18T09:00:40.123Z'],
+    ['18/01/99', '1999-01-18T12:00:00.000Z'],
+    ['29/02/2028', '2028-02-29T12:00:00.000Z'],
+  ])('reads %j as %s', (start, expectedStartAt) => {
+    expect(parseTimes({ start }).rows).toMatchObject([{ startAt: expectedStartAt }]);
+  });
+
+  it.each([
+    ['2027-06-18 09:00', '2027-06-18T16:00:00.000Z'],
+    ['2027-06-18T09:00:00+01:00', '2027-06-18T08:00:00.000Z'],
+  ])('reads %j as %s in Los Angeles', (start, expectedStartAt) => {
+    setTimeZone('America/Los_Angeles');
+    expect(parseTimes({ start }).rows).toMatchObject([{ startAt: expectedStartAt }]);
+  });
+
+  it.each([
+    'soon',
+    '09:00',
+    '18/06',
+    '46556.375',
+    '18/06/202',
+    '18 Juin 2027',
+    'June 18 09:00',
+    '2027-06-18 25:00',
+    '2027-06-18 09:60',
+    '2027-06-18 13:00 AM',
+    '2027-06-18 09:00 EST',
+  ])('rejects %j as invalid_date', (start) => {
+    expect(parseTimes({ start }).errors).toMatchObject([{ code: 'invalid_date' }]);
+  });
+
+  it.each(['31/02/2027', '2027-02-29', '2027-13-01', '31 Jun 2027', '13/13/2027'])(
+    'names the impossible date %s',
+    (start) => {
+      expect(parseTimes({ start }).errors).toEqual([
+        {
+          code: 'impossible_date',
+          rowNumber: 2,
+          message: `Start date “${start}” isn't in the calendar. Check the day and the month.`,
+        },
+      ]);
+    },
+  );
+});
+
+describe('end', () => {
+  it.each(['2027-06-18 10:25', '10:25', '10:25:00 AM'])('reads end %j', (end) => {
+    expect(parseTimes({ end }).rows).toMatchObject([{ endAt: '2027-06-18T09:25:00.000Z' }]);
+  });
+
+  it("gives a time without a date the start's date and offset", () => {
+    const { rows } = parseTimes({ start: '2027-06-18T20:00-07:00', end: '21:00' });
+    expect(rows).toMatchObject([{ endAt: '2027-06-19T04:00:00.000Z' }]);
+  });
+
+  it('does not move an earlier time to the next day', () => {
+    expect(parseTimes({ end: '08:00' }).errors).toEqual([
+      {
+        code: 'end_not_after_start',
+        rowNumber: 2,
+        message: 'End “08:00” must be after start “2027-06-18 09:00”. Check both dates and times.',
+      },
+    ]);
+  });
+
+  it('rejects a date without a time', () => {
+    expect(parseTimes({ end: '2027-06-18' }).errors).toMatchObject([{ code: 'invalid_date' }]);
+  });
+
+  it.each(['85', '85.0', '85,00', '85 min'])('derives endAt from duration %j', (duration) => {
+    expect(parseTimes({ duration }).rows).toMatchObject([{ endAt: '2027-06-18T09:25:00.000Z' }]);
+  });
+
+  it('prefers end to duration', () => {
+    const { rows } = parseTimes({ end: '10:25', duration: '5' });
+    expect(rows).toMatchObject([{ endAt: '2027-06-18T09:25:00.000Z' }]);
+  });
+
+  it.each(['0', '-5', 'about 85', '1:25', '2 h', '1,501', '1.501', '9999999999999'])(
+    'rejects duration %j',
+    (duration) => {
+      expect(parseTimes({ duration }).errors).toMatchObject([{ code: 'invalid_duration' }]);
+    },
+  );
+});
+
+describe('date order', () => {
+  it.each([
+    ['18/06/2027', '2027-06-05T11:00:00.000Z'],
+    ['06/18/2027', '2027-05-06T11:00:00.000Z'],
+  ])('applies the order of a later %s to the first row', (laterStart, expectedStartAt) => {
+    expect(parseStarts(['05/06/2027', laterStart]).rows[0]?.startAt).toBe(expectedStartAt);
+  });
+
+  it('takes the order from an end', () => {
+    const { rows } = parseTimes({ start: '06/12/2027 23:30', end: '06/13/2027 00:15' });
+    expect(rows).toMatchObject([{ startAt: '2027-06-12T22:30:00.000Z' }]);
+  });
+
+  it('returns both readings when no row settles the order', () => {
+    expect(parseStarts(['05/05/2027', '05/06/2027 09:00'])).toEqual({
+      rows: [],
+      errors: [
+        {
+          code: 'ambiguous_date_order',
+          rowNumber: 3,
+          message:
+            '“05/06/2027” in row 3 can be read two ways. Choose whether the day or the month comes first.',
+          dateText: '05/06/2027',
+          readings: { dmy: '2027-06-05T11:00:00.000Z', mdy: '2027-05-06T11:00:00.000Z' },
+        },
+      ],
+    });
+  });
+
+  it.each(['31/02/2027', '2027-06-18', '18 Jun 2027'])('takes no order from %s', (start) => {
+    const { errors } = parseStarts([start, '05/06/2027']);
+    expect(errors).toMatchObject([{ code: 'ambiguous_date_order' }]);
+  });
+
+  it('needs no order when each date reads the same both ways', () => {
+    expect(parseStarts(['05/05/2027', '2027-06-07']).errors).toEqual([]);
+  });
+
+  it.each([
+    ['dmy', '2027-06-05T11:00:00.000Z'],
+    ['mdy', '2027-05-06T11:00:00.000Z'],
+  ] as const)('reads an ambiguous date with dateOrder %s', (dateOrder, expectedStartAt) => {
+    expect(parseStarts(['05/06/2027'], dateOrder).rows[0]?.startAt).toBe(expectedStartAt);
+  });
+
+  it('ignores dateOrder when the rows settle the order', () => {
+    const { rows } = parseStarts(['05/06/2027', '18/06/2027'], 'mdy');
+    expect(rows[0]?.startAt).toBe('2027-06-05T11:00:00.000Z');
+  });
+
+  it('refuses a file that has both orders', () => {
+    expect(parseStarts(['18/06/2027', '05/06/2027', '06/19/2027'])).toEqual({
+      rows: [],
+      errors: [
+        {
+          code: 'conflicting_date_order',
+          rowNumber: 4,
+          message:
+            '“18/06/2027” in row 2 has the day first, but “06/19/2027” in row 4 has the month first. Write all the dates the same way.',
+        },
+      ],
+    });
+  });
+
+  it('rejects only the rows that contradict dateOrder in a file that has both orders', () => {
+    expect(parseStarts(['18/06/2027', '06/19/2027'], 'dmy')).toMatchObject({
+      rows: [{ startAt: '2027-06-18T11:00:00.000Z' }],
+      errors: [{ code: 'impossible_date', rowNumber: 3 }],
+    });
+  });
+});
