@@ -5,6 +5,7 @@ import { hasText, parseRecords, type CsvRecord } from './records';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_LENGTH = 10_000;
+const EXPORT_HEADER_LINE = CSV_COLUMNS.map((column) => `"${column}"`).join(',');
 
 const COLUMNS_BY_KEYWORD = new Map(CSV_COLUMNS.map((column) => [normalizeKeyword(column), column]));
 
@@ -15,14 +16,17 @@ export interface CsvHeader {
   columns: (CsvColumn | undefined)[];
   /** Excludes the empty cells that trailing delimiters add. */
   namedColumnCount: number;
+  /** Export quotes every cell; a spreadsheet quotes only the cells that need it. */
+  hasExportQuoting: boolean;
 }
 
-function createHeader({ rowNumber, cells }: CsvRecord, delimiter: string): CsvHeader {
+function createHeader(text: string, { rowNumber, cells }: CsvRecord, delimiter: string): CsvHeader {
   return {
     rowNumber,
     delimiter,
     columns: cells.map((cell) => COLUMNS_BY_KEYWORD.get(normalizeKeyword(cell))),
     namedColumnCount: cells.findLastIndex(hasText) + 1,
+    hasExportQuoting: text.startsWith(EXPORT_HEADER_LINE),
   };
 }
 
@@ -39,7 +43,7 @@ function findBestHeader(text: string): CsvHeader | null {
   let bestMatchCount = 0;
   for (const delimiter of DELIMITERS) {
     for (const record of parseRecords(text.slice(0, HEADER_SEARCH_LENGTH), delimiter)) {
-      const header = createHeader(record, delimiter);
+      const header = createHeader(text, record, delimiter);
       if (getMissingColumns(header).length === 0) return header;
       const matchCount = header.columns.filter(Boolean).length;
       if (matchCount <= bestMatchCount) continue;

@@ -18,6 +18,8 @@ describe('start', () => {
     '2027-06-18T09:00:00+01:00',
     '2027-06-18T08:00:00.000Z',
     '2027-06-18T13:45+0545',
+    '2027-06-18T01:00-07:00',
+    '2027-06-18 05:00-03:00',
     '2027-06-18 01:00:00-07',
     '2027-06-18 08:00:00 UTC',
     '2027-06-18T09:00',
@@ -78,6 +80,11 @@ describe('start', () => {
     '2027-06-18 09:00 EST',
   ])('rejects %j as invalid_date', (start) => {
     expect(parseTimes({ start }).errors).toMatchObject([{ code: 'invalid_date' }]);
+  });
+
+  it('does not read the end of a time range as an offset', () => {
+    const { errors } = parseTimes({ start: '18/06/2027 09:00-10:00' });
+    expect(errors).toMatchObject([{ code: 'invalid_date' }]);
   });
 
   it.each(['31/02/2027', '2027-02-29', '2027-13-01', '31 Jun 2027', '13/13/2027'])(

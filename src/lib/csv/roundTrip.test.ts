@@ -63,6 +63,12 @@ describe('export then import', () => {
     },
   );
 
+  it('keeps notes that resemble a row', () => {
+    const notes = 'Last time:\n,Bed 3,Dock,hoeing,2027-06-01 09:00,,,Dry soil';
+    const csv = formatSessionsCsv([buildSession({ notes })]);
+    expect(parseSessionsCsv(csv).rows).toMatchObject([{ notes }]);
+  });
+
   it('keeps times in the repeated DST hour when the time zone changes', () => {
     const csv = formatSessionsCsv([
       buildSession({ startAt: '2027-10-31T01:30+01:00', endAt: '2027-10-31T01:15+00:00' }),

@@ -6,7 +6,6 @@ import type { DateOrder } from './dateText';
 import { quoteValue, type RowRejection } from './errors';
 import { unescapeFormula } from './formulaEscaping';
 import { getCell, isPaddedRow, type CsvHeader } from './header';
-import { parseId } from './id';
 import { normalizeKeyword } from './keyword';
 import { parseTimeRange } from './timeRange';
 
@@ -27,6 +26,12 @@ const compiledFieldsSchema = z.compile(sessionFieldsSchema);
 export interface CsvRow extends SessionFields {
   /** null when the row has no UUID. */
   id: string | null;
+}
+
+/** Lowercases the id, because a spreadsheet can change its case. */
+function parseId(cell: string): string | null {
+  const id = cell.trim().toLowerCase();
+  return z.regexes.guid.test(id) ? id : null;
 }
 
 function describeSchemaError(

@@ -2,7 +2,6 @@ import { REQUIRED_COLUMNS, type CsvColumn } from './columns';
 import { matchDate } from './dateText';
 import { quoteValue, type RowRejection } from './errors';
 import { getCell, isPaddedRow, type CsvHeader } from './header';
-import { parseId } from './id';
 import { hasText, UNCLOSED_QUOTE_MARKER } from './records';
 
 const LINE_BREAK_PATTERN = /[\r\n]/;
@@ -28,8 +27,8 @@ function containsRows(cell: string, header: CsvHeader): boolean {
 function findUnclosedCell(cells: readonly string[], header: CsvHeader): string | undefined {
   const markedCell = cells.find((cell) => cell.startsWith(UNCLOSED_QUOTE_MARKER));
   if (markedCell) return markedCell.slice(UNCLOSED_QUOTE_MARKER.length);
-  // A row with a UUID was exported with balanced quotes, and its notes can hold any text.
-  if (parseId(getCell(cells, header, 'id')) !== null) return undefined;
+  // When every cell is quoted, each unclosed quote is marked, and notes can hold any text.
+  if (header.hasExportQuoting) return undefined;
   // A quote in a later row, such as the inch mark in 6", can close the cell and give valid CSV.
   return cells.find((cell) => containsRows(cell, header));
 }

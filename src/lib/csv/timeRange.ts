@@ -1,4 +1,5 @@
 import { addMinutes } from 'date-fns/addMinutes';
+import { minutesInHour } from 'date-fns/constants';
 import type { TimeRange } from '../session';
 import {
   getTimeText,
@@ -13,10 +14,17 @@ import { createTimestamp, LOCAL_NOON, parseTime, type TimeOfDay } from './timeTe
 
 // Exactly three decimals do not match, because the separator in 1,500 or 1.500 can mark thousands.
 const DURATION_PATTERN = /^\d{1,6}(?:[.,](?:\d{1,2}|\d{4,}))?(?:\s*min(?:ute)?s?)?$/i;
+const HYPHENATED_TIMES_PATTERN = /\s\d\d?[:.]\d\d\s*-[\d:]+$/;
 
 interface DateTime {
   date: CalendarDate;
   time: TimeOfDay | null;
+}
+
+/** In "18 Jun 2027 09:00-10:00", what parses as a UTC offset is more likely the end time. */
+function resemblesTimeRange(text: string, { hours, minutes, offsetMinutes }: TimeOfDay): boolean {
+  if (offsetMinutes === null) return false;
+  return -offsetMinutes > hours * minutesInHour + minutes && HYPHENATED_TIMES_PATTERN.test(text);
 }
 
 function parseDateTime(
@@ -41,10 +49,10 @@ function parseDateTime(
   const timeText = getTimeText(text, date);
   if (timeText === '') return { date, time: null };
   const time = parseTime(timeText);
-  if (time) return { date, time };
+  if (time && !resemblesTimeRange(text, time)) return { date, time };
   return {
     code: 'invalid_date',
-    message: `${label} time ${quoteValue(timeText)} can't be read. Write it like 14:30 or 2:30 PM.`,
+    message: `${label} time ${quoteValue(timeText)} can't be read. Write one time, like 14:30 or 2:30 PM.`,
   };
 }
 
