@@ -1,9 +1,7 @@
 import { normalizeSearchText } from './search';
-import type { Session } from './session';
+import type { NameField, Session } from './session';
 
 const MAX_SUGGESTION_COUNT = 8;
-
-export type NameField = 'plot' | 'weedType';
 
 /** The sessions of one plot or one weed type. */
 export interface NameGroup {
@@ -15,7 +13,7 @@ export interface NameGroup {
 }
 
 /** Names that differ only in case or repeated spaces have the same key. */
-export function getNameKey(name: string): string {
+function getNameKey(name: string): string {
   return name.normalize('NFC').trim().replace(/\s+/g, ' ').toLowerCase();
 }
 
@@ -35,13 +33,23 @@ export function groupSessionsByName(sessions: readonly Session[], field: NameFie
   return [...groupsByKey.values()];
 }
 
+export function findNameGroup(groups: readonly NameGroup[], name: string): NameGroup | undefined {
+  const nameKey = getNameKey(name);
+  return groups.find(({ key }) => key === nameKey);
+}
+
+export function searchNameGroups<Group extends NameGroup>(
+  groups: readonly Group[],
+  query: string,
+): Group[] {
+  const normalizedQuery = normalizeSearchText(getNameKey(query));
+  return groups.filter(({ key }) => normalizeSearchText(key).includes(normalizedQuery));
+}
+
 /** Returns the names that contain typedText, except one that equals it. */
 export function getNameSuggestions(groups: readonly NameGroup[], typedText: string): string[] {
-  const normalizedText = normalizeSearchText(getNameKey(typedText));
-  return groups
-    .filter(
-      ({ key, name }) => name !== typedText && normalizeSearchText(key).includes(normalizedText),
-    )
-    .slice(0, MAX_SUGGESTION_COUNT)
-    .map(({ name }) => name);
+  return searchNameGroups(groups, typedText)
+    .map(({ name }) => name)
+    .filter((name) => name !== typedText)
+    .slice(0, MAX_SUGGESTION_COUNT);
 }

@@ -6,6 +6,10 @@ import { MAX_PHOTOS_PER_SESSION, photoSchema } from './photo';
 const MAX_NAME_LENGTH = 60;
 const MAX_NOTES_LENGTH = 2000;
 
+export const NAME_FIELDS = ['plot', 'weedType'] as const;
+export type NameField = (typeof NAME_FIELDS)[number];
+export const NAME_FIELD_LABELS: Record<NameField, string> = { plot: 'Plot', weedType: 'Weed type' };
+
 export const END_TIME_MESSAGE = 'End time must be after start time.';
 
 // zod measures string length in Unicode code points.
@@ -30,8 +34,8 @@ export function isValidTimeRange({ startAt, endAt }: TimeRange): boolean {
 /** The fields that a user enters, in the form or in a CSV row. */
 export const sessionFieldsSchema = z
   .object({
-    plot: createNameSchema('Plot'),
-    weedType: createNameSchema('Weed type'),
+    plot: createNameSchema(NAME_FIELD_LABELS.plot),
+    weedType: createNameSchema(NAME_FIELD_LABELS.weedType),
     method: z.enum(WEEDING_METHODS),
     startAt: timestampSchema,
     endAt: timestampSchema.nullable(),

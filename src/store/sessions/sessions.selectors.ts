@@ -1,7 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { groupSessionsByName, type NameField } from '@/lib/nameGroups';
+import { rankByLastWeeded } from '@/lib/lastWeeded';
+import { findNameGroup, groupSessionsByName, type NameGroup } from '@/lib/nameGroups';
 import { searchSessions } from '@/lib/search';
-import type { Session } from '@/lib/session';
+import type { NameField, Session } from '@/lib/session';
+import { computeStats } from '@/lib/stats';
 import type { RootState } from '../types';
 
 /** Newest first. */
@@ -28,4 +30,26 @@ export const selectSearchResults = createSelector(
 export const selectNameGroups = createSelector(
   [selectSessions, (_state: RootState, field: NameField) => field],
   groupSessionsByName,
+);
+
+export function selectNameGroup(
+  state: RootState,
+  field: NameField,
+  name: string,
+): NameGroup | undefined {
+  return findNameGroup(selectNameGroups(state, field), name);
+}
+
+export const selectLastWeededEntries = createSelector(
+  [selectNameGroups, (_state: RootState, _field: NameField, today: Date) => today],
+  rankByLastWeeded,
+);
+
+export const selectSessionsInProgress = createSelector([selectSessions], (sessions) =>
+  sessions.filter(({ endAt }) => endAt === null),
+);
+
+export const selectStats = createSelector(
+  [selectSessions, (_state: RootState, today: Date) => today],
+  computeStats,
 );

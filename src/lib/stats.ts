@@ -1,0 +1,61 @@
+import { addMonths } from 'date-fns/addMonths';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { sumDurationMinutes } from './duration';
+import { WEEDING_METHODS, type WeedingMethod } from './method';
+import type { Session } from './session';
+
+/** Relative to the current month, oldest first. */
+const CHART_MONTH_OFFSETS = [-5, -4, -3, -2, -1, 0];
+
+export interface MonthlyCount {
+  monthStart: Date;
+  sessionCount: number;
+}
+
+export interface MethodCount {
+  method: WeedingMethod;
+  sessionCount: number;
+  percentage: number;
+}
+
+interface Stats {
+  totalSessionCount: number;
+  currentMonthSessionCount: number;
+  totalDurationMinutes: number;
+  /** Six calendar months, oldest first. */
+  monthlyCounts: MonthlyCount[];
+  /** Every method, most used first. */
+  methodCounts: MethodCount[];
+}
+
+function countByMonth(sessions: readonly Session[], now: Date): MonthlyCount[] {
+  const startTimes = sessions.map(({ startAt }) => Date.parse(startAt));
+  return CHART_MONTH_OFFSETS.map((monthOffset) => {
+    const monthStart = startOfMonth(addMonths(now, monthOffset));
+    const fromMs = monthStart.getTime();
+    const untilMs = startOfMonth(addMonths(now, monthOffset + 1)).getTime();
+    const sessionCount = startTimes.filter(
+      (startMs) => startMs >= fromMs && startMs < untilMs,
+    ).length;
+    return { monthStart, sessionCount };
+  });
+}
+
+function countByMethod(sessions: readonly Session[]): MethodCount[] {
+  return WEEDING_METHODS.map((method) => {
+    const sessionCount = sessions.filter((session) => session.method === method).length;
+    const percentage = sessionCount === 0 ? 0 : Math.round((100 * sessionCount) / sessions.length);
+    return { method, sessionCount, percentage };
+  }).sort((a, b) => b.sessionCount - a.sessionCount);
+}
+
+export function computeStats(sessions: readonly Session[], now: Date): Stats {
+  const monthlyCounts = countByMonth(sessions, now);
+  return {
+    totalSessionCount: sessions.length,
+    currentMonthSessionCount: monthlyCounts.at(-1)?.sessionCount ?? 0,
+    totalDurationMinutes: sumDurationMinutes(sessions),
+    monthlyCounts,
+    methodCounts: countByMethod(sessions),
+  };
+}
