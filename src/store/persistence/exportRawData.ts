@@ -1,0 +1,13 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import type { Services } from '@/services/services';
+
+/** Shares every stored value unparsed, so that data the app cannot load can still be recovered. */
+export async function exportRawData({ keyValueStorage, fileSharing }: Services): Promise<void> {
+  const entries = keyValueStorage.getAllKeys().map((key) => [key, keyValueStorage.getString(key)]);
+  const fileName = `tilth-raw-data-${lightFormat(new Date(), 'yyyy-MM-dd')}.json`;
+  const uri = fileSharing.writeExportFile(
+    fileName,
+    JSON.stringify(Object.fromEntries(entries), null, 2),
+  );
+  await fileSharing.shareFile(uri, 'application/json');
+}
