@@ -1,0 +1,57 @@
+import { Image, type ImageContentFit } from 'expo-image';
+import { cn } from 'heroui-native/utils';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useServices } from '@/hooks/useServices';
+import type { Photo } from '@/lib/photo';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+interface PhotoImageProps {
+  photo: Photo;
+  /** Must give the image a size. */
+  className: string;
+  contentFit?: ImageContentFit;
+}
+
+/** Shows a stored photo, or a placeholder when its file is missing or unreadable. */
+export function PhotoImage({ photo, className, contentFit = 'cover' }: PhotoImageProps): ReactNode {
+  const { photoStorage } = useServices();
+  // The photo is stored rather than a flag, because a recycled row receives another photo.
+  const [unreadablePhoto, setUnreadablePhoto] = useState<Photo | null>(null);
+  const uri = unreadablePhoto === photo ? null : photoStorage.getImageUri(photo.fileUri);
+
+  return (
+    <View
+      className={cn(
+        'items-center justify-center gap-0.5 overflow-hidden bg-surface-secondary',
+        className,
+      )}
+    >
+      {uri === null ? (
+        <>
+          <Icon glyph={ImageOff} color="muted" size={18} />
+          <Text
+            variant="caption"
+            adjustsFontSizeToFit
+            numberOfLines={2}
+            className="text-center text-xs tracking-tight"
+          >
+            Photo unavailable
+          </Text>
+        </>
+      ) : (
+        <Image
+          source={{ uri }}
+          recyclingKey={photo.id}
+          // A disk cache would keep a copy of the photo after its deletion.
+          cachePolicy="memory"
+          contentFit={contentFit}
+          style={StyleSheet.absoluteFill}
+          onError={() => setUnreadablePhoto(photo)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,55 @@
+import { BottomSheet, type BottomSheetRef } from 'heroui-native/bottom-sheet';
+import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { ToastHost } from './Toast';
+
+const CORNER_RADIUS = 28;
+const TOAST_TOP_OFFSET = 12;
+
+interface SheetProps extends PropsWithChildren {
+  title: string;
+  /** Set to true to start the dismissal, for example after a save. */
+  shouldDismiss?: boolean;
+  /** When false, the user cannot dismiss the sheet. */
+  isDismissible?: boolean;
+  /** Called after the dismissal animation. The parent then unmounts the sheet. */
+  onDismissed: () => void;
+}
+
+/** A native bottom sheet that is presented on mount and sized to its content. */
+export function Sheet({
+  title,
+  shouldDismiss = false,
+  isDismissible = true,
+  onDismissed,
+  children,
+}: SheetProps): ReactNode {
+  const sheetRef = useRef<BottomSheetRef>(null);
+  const scrollRef = useRef<ScrollView>(null);
+
+  useEffect(() => {
+    if (shouldDismiss) void sheetRef.current?.dismiss();
+    else void sheetRef.current?.present();
+  }, [shouldDismiss]);
+
+  return (
+    <BottomSheet
+      ref={sheetRef}
+      scrollableRef={scrollRef}
+      cornerRadius={CORNER_RADIUS}
+      dismissible={isDismissible}
+      onDidDismiss={() => onDismissed()}
+    >
+      <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+        <BottomSheet.Content className="pt-6">
+          <BottomSheet.Header className="min-h-11 flex-row items-center gap-3">
+            <BottomSheet.Title className="flex-1 font-display text-2xl">{title}</BottomSheet.Title>
+            {isDismissible && <BottomSheet.Close aria-label="Close" className="size-11 p-0" />}
+          </BottomSheet.Header>
+          <BottomSheet.Body className="gap-4 pt-3">{children}</BottomSheet.Body>
+        </BottomSheet.Content>
+      </ScrollView>
+      {!shouldDismiss && <ToastHost topOffset={TOAST_TOP_OFFSET} />}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,94 @@
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useLayoutEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { Pressable } from 'react-native';
+import ReanimatedSwipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const DELETE_ACTION = { name: 'delete', label: 'Delete' };
+
+interface SwipeableRowProps extends PropsWithChildren {
+  itemId: string;
+  accessibilityLabel: string;
+  /** Must include an opaque background, which covers the Delete button during the swipe. */
+  className: string;
+  /** Without onPress, a tap reveals the Delete button. */
+  onPress?: () => void;
+  onDelete: () => void;
+}
+
+/** A row that offers Delete on a left swipe and as an accessibility action. */
+export function SwipeableRow({
+  itemId,
+  accessibilityLabel,
+  className,
+  onPress,
+  onDelete,
+  children,
+}: SwipeableRowProps): ReactNode {
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isOpen, setIsOpen] = useState(false);
+
+  // FlashList recycles rows, so an open row must close when it receives another item.
+  useLayoutEffect(() => {
+    if (!isOpen) return;
+    const swipeable = swipeableRef.current;
+    return () => {
+      swipeable?.reset();
+      setIsOpen(false);
+    };
+  }, [itemId, isOpen]);
+
+  function handlePress(): void {
+    // The end of a swipe can also register as a press.
+    if (isOpen) return;
+    if (onPress) onPress();
+    else swipeableRef.current?.openRight();
+  }
+
+  function renderDeleteButton(): ReactNode {
+    return (
+      <Pressable
+        role="button"
+        aria-hidden={!isOpen}
+        disabled={!isOpen}
+        className="ml-2 min-w-22 items-center justify-center gap-0.5 rounded-3xl bg-danger px-3 active:opacity-80"
+        onPress={() => {
+          swipeableRef.current?.close();
+          onDelete();
+        }}
+      >
+        <Icon glyph={Trash} color="danger-foreground" />
+        <Text variant="caption" className="font-semibold text-danger-foreground">
+          Delete
+        </Text>
+      </Pressable>
+    );
+  }
+
+  return (
+    <ReanimatedSwipeable
+      ref={swipeableRef}
+      overshootRight={false}
+      renderRightActions={renderDeleteButton}
+      onSwipeableOpenStartDrag={() => setIsOpen(true)}
+      onSwipeableWillOpen={() => setIsOpen(true)}
+      onSwipeableClose={() => setIsOpen(false)}
+    >
+      <Pressable
+        role="button"
+        aria-label={accessibilityLabel}
+        accessibilityActions={[DELETE_ACTION]}
+        onAccessibilityAction={({ nativeEvent }) => {
+          if (nativeEvent.actionName === DELETE_ACTION.name) onDelete();
+        }}
+        className={className}
+        onPress={handlePress}
+      >
+        {children}
+      </Pressable>
+    </ReanimatedSwipeable>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useCalendar } from '@/hooks/useCalendar';
+import { formatCount } from '@/lib/count';
+import type { Session } from '@/lib/session';
+import { deleteSession } from '@/store/sessions/sessions.thunks';
+import { Button } from '../Button';
+import { Dialog } from '../Dialog';
+import { playLightHaptic } from '../haptics';
+
+interface DeleteSessionDialogProps {
+  session: Session;
+  onClose: () => void;
+  onDeleted?: () => void;
+}
+
+export function DeleteSessionDialog({
+  session,
+  onClose,
+  onDeleted,
+}: DeleteSessionDialogProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const { formatDate } = useCalendar();
+  const { startAction: confirmDelete } = useAsyncAction(async () => {
+    onClose();
+    await dispatch(deleteSession(session.id));
+    playLightHaptic();
+    onDeleted?.();
+  });
+  const photoCount = session.photos.length;
+  const photoClause = photoCount > 0 ? `, with its ${formatCount(photoCount, 'photo')}` : '';
+
+  return (
+    <Dialog
+      title="Delete this session?"
+      description={`${session.plot} on ${formatDate(session.startAt)} will be deleted${photoClause}. This can't be undone.`}
+      onClose={onClose}
+    >
+      <Button variant="danger" label="Delete" onPress={confirmDelete} />
+      <Button variant="secondary" label="Cancel" onPress={onClose} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+import Repeat from 'lucide-react-native/icons/repeat';
+import type { ReactNode } from 'react';
+import { ActionBarButton } from '@/layouts/ActionBar';
+import type { Session } from '@/lib/session';
+import type { RootNavigation } from '@/navigation/routes';
+
+export function LogAgainButton({ session }: { session: Session }): ReactNode {
+  const navigation = useNavigation<RootNavigation>();
+  const { plot, weedType, method } = session;
+
+  return (
+    <ActionBarButton
+      glyph={Repeat}
+      label="Log again"
+      onPress={() =>
+        navigation.navigate('SessionForm', { initialFields: { plot, weedType, method } })
+      }
+    />
+  );
+}

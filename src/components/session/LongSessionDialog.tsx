@@ -1,0 +1,25 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { formatSessionDuration } from '@/lib/duration';
+import type { TimeRange } from '@/lib/session';
+import { Dialog } from '../Dialog';
+
+interface LongSessionDialogProps extends PropsWithChildren {
+  timeRange: TimeRange;
+  onClose: () => void;
+}
+
+export function LongSessionDialog({
+  timeRange,
+  onClose,
+  children,
+}: LongSessionDialogProps): ReactNode {
+  return (
+    <Dialog
+      title="Longer than 24 hours"
+      description={`This session would last ${formatSessionDuration(timeRange)}. Is that right?`}
+      onClose={onClose}
+    >
+      {children}
+    </Dialog>
+  );
+}

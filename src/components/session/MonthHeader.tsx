@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useCalendar } from '@/hooks/useCalendar';
+import type { MonthSection } from '@/lib/sessionListItems';
+import { formatSessionSummary } from '@/lib/sessionSummary';
+import { SectionLabel } from '../SectionLabel';
+import { Text } from '../Text';
+
+export function MonthHeader({ section }: { section: MonthSection }): ReactNode {
+  const { formatMonth } = useCalendar();
+
+  return (
+    <View className="pt-1.5">
+      <SectionLabel title={formatMonth(section.monthStartAt)}>
+        <Text variant="caption">{formatSessionSummary(section.sessions)}</Text>
+      </SectionLabel>
+    </View>
+  );
+}

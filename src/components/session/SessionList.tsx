@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useState, type ReactNode, type Ref } from 'react';
+import { View } from 'react-native';
+import { useContentStyle } from '@/layouts/useContentStyle';
+import type { Session } from '@/lib/session';
+import {
+  buildSessionListItems,
+  isMonthSection,
+  type SessionListItem,
+} from '@/lib/sessionListItems';
+import type { RootNavigation } from '@/navigation/routes';
+import { DeleteSessionDialog } from './DeleteSessionDialog';
+import { MonthHeader } from './MonthHeader';
+import { SessionRow } from './SessionRow';
+
+export type SessionListRef = FlashListRef<SessionListItem>;
+
+interface SessionListProps extends Pick<
+  FlashListProps<SessionListItem>,
+  'ListHeaderComponent' | 'ListFooterComponent'
+> {
+  /** Newest first. */
+  sessions: readonly Session[];
+  ref?: Ref<SessionListRef>;
+}
+
+/** Session rows under month headers. A tap opens a session, and a swipe offers to delete it. */
+export function SessionList({ sessions, ...listProps }: SessionListProps): ReactNode {
+  const navigation = useNavigation<RootNavigation>();
+  const contentStyle = useContentStyle();
+  const [sessionToDelete, setSessionToDelete] = useState<Session | null>(null);
+
+  function openSession({ id }: Session): void {
+    navigation.navigate('SessionDetail', { sessionId: id });
+  }
+
+  return (
+    <>
+      <FlashList
+        data={buildSessionListItems(sessions)}
+        keyExtractor={(item) => (isMonthSection(item) ? item.monthStartAt : item.id)}
+        getItemType={(item) => (isMonthSection(item) ? 'month' : 'session')}
+        renderItem={({ item }) => (
+          <View className="pb-2.5">
+            {isMonthSection(item) ? (
+              <MonthHeader section={item} />
+            ) : (
+              <SessionRow session={item} onPress={openSession} onDelete={setSessionToDelete} />
+            )}
+          </View>
+        )}
+        // When enabled, a session inserted at the top lands above the viewport.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={contentStyle}
+        {...listProps}
+      />
+      {sessionToDelete && (
+        <DeleteSessionDialog session={sessionToDelete} onClose={() => setSessionToDelete(null)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,17 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button, type ButtonProps } from '@/components/Button';
+import { BottomBar } from './BottomBar';
+
+/** A screen's main actions. Its ActionBarButtons share a row, and stack when they do not fit. */
+export function ActionBar({ children }: PropsWithChildren): ReactNode {
+  return (
+    <BottomBar>
+      <View className="flex-row flex-wrap gap-2.5 px-4 py-3.5">{children}</View>
+    </BottomBar>
+  );
+}
+
+export function ActionBarButton(props: Omit<ButtonProps, 'className'>): ReactNode {
+  return <Button className="min-w-[47%] grow px-3" {...props} />;
+}

@@ -1,0 +1,68 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '@/components/Button';
+import { Text } from '@/components/Text';
+import { ToastHost } from '@/components/Toast';
+import { ScreenLayout } from './Screen.layout';
+import { useContentStyle } from './useContentStyle';
+
+/** Leaves room above the keyboard for a field's error or suggestions. */
+const KEYBOARD_GAP = 72;
+/** Places a toast under the header, so that it does not cover Save. */
+const TOAST_TOP_OFFSET = 80;
+
+interface ModalLayoutProps extends PropsWithChildren {
+  title: string;
+  isSaving: boolean;
+  onCancel: () => void;
+  onSave: () => void;
+}
+
+/** A form with Cancel and Save, whose focused field stays above the keyboard. */
+export function ModalLayout({
+  title,
+  isSaving,
+  onCancel,
+  onSave,
+  children,
+}: ModalLayoutProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const contentStyle = useContentStyle();
+  // An iOS page sheet already starts below the status bar.
+  const topInset = Platform.OS === 'ios' ? 0 : insets.top;
+
+  const header = (
+    <View className="flex-row items-center gap-1">
+      <Button variant="text" label="Cancel" className="-ml-1.5 min-h-11 px-3" onPress={onCancel} />
+      <Text
+        role="heading"
+        variant="subheading"
+        adjustsFontSizeToFit
+        numberOfLines={2}
+        className="flex-1 text-center"
+      >
+        {title}
+      </Text>
+      <Button label="Save" className="min-h-11" isDisabled={isSaving} onPress={onSave} />
+    </View>
+  );
+
+  return (
+    <>
+      <View collapsable={false} className="flex-1">
+        <ScreenLayout header={header} topInset={topInset}>
+          <KeyboardAwareScrollView
+            bottomOffset={KEYBOARD_GAP}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={contentStyle}
+          >
+            <View className="gap-4 pt-1">{children}</View>
+          </KeyboardAwareScrollView>
+        </ScreenLayout>
+      </View>
+      <ToastHost topOffset={topInset + TOAST_TOP_OFFSET} />
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { NameField, SessionFields } from '@/lib/session';
+
+export type TabParamList = {
+  /** A change of createdSessionId clears the search, so that the new session is listed. */
+  Records: { createdSessionId: string } | undefined;
+  Stats: undefined;
+  Settings: undefined;
+};
+
+export interface SessionFormParams {
+  /** The session to edit. Without it, the form creates a session. */
+  sessionId?: string;
+  /** Replaces the default values of a new session. */
+  initialFields?: Partial<SessionFields>;
+  shouldOpenEndPicker?: boolean;
+}
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  SessionDetail: { sessionId: string };
+  SessionForm: SessionFormParams;
+  LastWeeded: { field: NameField };
+  History: { field: NameField; name: string };
+};
+
+export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Name>,
+  RootScreenProps<'Tabs'>
+>;
