@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { EndNowAction } from '@/components/session/EndNowAction';
+import { Text } from '@/components/Text';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { findActiveSession, formatElapsedTime } from '@/lib/activeSession';
+import type { RootNavigation } from '@/navigation/routes';
+import { selectSessionsInProgress } from '@/store/sessions/sessions.selectors';
+import { useClockValue } from '../hooks/useClockValue';
+
+function ElapsedTime({ startAt }: { startAt: string }): ReactNode {
+  const elapsedTime = useClockValue((now) => formatElapsedTime(startAt, now));
+
+  return (
+    <Text
+      role="timer"
+      adjustsFontSizeToFit
+      numberOfLines={1}
+      variant="title"
+      className="text-4xl text-highlight-foreground"
+      style={{ fontVariant: ['tabular-nums'] }}
+    >
+      {elapsedTime}
+    </Text>
+  );
+}
+
+export function ActiveSessionCard(): ReactNode {
+  const navigation = useNavigation<RootNavigation>();
+  const sessionsInProgress = useAppSelector(selectSessionsInProgress);
+  const session = useClockValue((now) => findActiveSession(sessionsInProgress, now));
+
+  if (!session) return null;
+  const openSession = (): void => navigation.navigate('SessionDetail', { sessionId: session.id });
+
+  return (
+    <View className="mb-2.5 flex-row items-center rounded-3xl bg-highlight pr-4.5">
+      <Pressable
+        role="button"
+        className="flex-1 gap-0.5 py-4 pr-2 pl-4.5 active:opacity-70"
+        onPress={openSession}
+      >
+        <View className="flex-row items-center gap-1.5">
+          <View className="size-2 rounded-full bg-highlight-accent" />
+          <Text className="shrink font-semibold text-xs tracking-wider text-highlight-accent uppercase">
+            Weeding now
+          </Text>
+        </View>
+        <ElapsedTime startAt={session.startAt} />
+        <Text numberOfLines={2} className="text-md text-highlight-foreground">
+          {session.plot} · {session.weedType}
+        </Text>
+      </Pressable>
+      <EndNowAction
+        session={session}
+        onEnded={openSession}
+        renderTrigger={(onPress) => (
+          <Pressable
+            role="button"
+            className="min-h-12.5 max-w-2/5 justify-center rounded-full bg-highlight-accent px-5 py-2 active:opacity-80"
+            onPress={onPress}
+          >
+            <Text variant="label" className="text-center text-highlight">
+              End now
+            </Text>
+          </Pressable>
+        )}
+      />
+    </View>
+  );
+}
