@@ -1,0 +1,23 @@
+import CircleStop from 'lucide-react-native/icons/circle-stop';
+import type { ReactNode } from 'react';
+import { EndNowAction } from '@/components/session/EndNowAction';
+import { LogAgainButton } from '@/components/session/LogAgainButton';
+import { ActionBar, ActionBarButton } from '@/layouts/ActionBar';
+import type { Session } from '@/lib/session';
+
+export function SessionActions({ session }: { session: Session }): ReactNode {
+  return (
+    <ActionBar>
+      {session.endAt === null ? (
+        <EndNowAction
+          session={session}
+          renderTrigger={(onPress) => (
+            <ActionBarButton glyph={CircleStop} label="End now" onPress={onPress} />
+          )}
+        />
+      ) : (
+        <LogAgainButton session={session} />
+      )}
+    </ActionBar>
+  );
+}

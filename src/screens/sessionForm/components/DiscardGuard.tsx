@@ -1,0 +1,39 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { Button } from '@/components/Button';
+import { Dialog } from '@/components/Dialog';
+
+/** Asks before the screen closes through Cancel, the iOS swipe-down or Android's back button. */
+export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }): ReactNode {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+    Keyboard.dismiss();
+    setBlockedAction(data.action);
+  });
+
+  function closeDialog(): void {
+    setBlockedAction(null);
+  }
+
+  if (!blockedAction) return null;
+  return (
+    <Dialog
+      title="Discard changes?"
+      description="What you entered here will not be saved."
+      onClose={closeDialog}
+    >
+      <Button
+        variant="danger"
+        label="Discard"
+        onPress={() => {
+          closeDialog();
+          navigation.dispatch(blockedAction);
+        }}
+      />
+      <Button variant="secondary" label="Keep editing" onPress={closeDialog} />
+    </Dialog>
+  );
+}

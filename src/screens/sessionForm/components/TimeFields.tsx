@@ -1,0 +1,55 @@
+import { Separator } from 'heroui-native/separator';
+import { Surface } from 'heroui-native/surface';
+import { cn } from 'heroui-native/utils';
+import type { ReactNode } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { View } from 'react-native';
+import { DateTimeField } from '@/components/DateTimeField';
+import { FieldError } from '@/components/FieldError';
+import { SectionLabel } from '@/components/SectionLabel';
+import { Text } from '@/components/Text';
+import { formatSessionDuration } from '@/lib/duration';
+import { END_TIME_MESSAGE, isValidTimeRange, type SessionFields } from '@/lib/session';
+
+interface TimeFieldsProps {
+  control: Control<SessionFields>;
+  shouldOpenEndPicker?: boolean;
+}
+
+export function TimeFields({ control, shouldOpenEndPicker }: TimeFieldsProps): ReactNode {
+  const { field: startField } = useController({ control, name: 'startAt' });
+  const { field: endField } = useController({ control, name: 'endAt' });
+  const range = { startAt: startField.value, endAt: endField.value };
+  const isValid = isValidTimeRange(range);
+
+  return (
+    <View className="gap-2">
+      <SectionLabel title="Time">
+        {isValid && range.endAt !== null && (
+          <Text aria-live="polite" className="font-semibold text-md text-accent">
+            {formatSessionDuration(range)}
+          </Text>
+        )}
+      </SectionLabel>
+      <Surface
+        className={cn(
+          'rounded-[20px] border-[1.5px] px-3.5 py-0',
+          isValid ? 'border-transparent' : 'border-danger',
+        )}
+      >
+        <DateTimeField label="Start" value={range.startAt} onChange={startField.onChange} />
+        <Separator />
+        <DateTimeField
+          label="End"
+          hasNowShortcut
+          value={range.endAt ?? range.startAt}
+          isEmpty={range.endAt === null}
+          initialPickerMode={shouldOpenEndPicker ? 'time' : undefined}
+          onChange={endField.onChange}
+          onClear={() => endField.onChange(null)}
+        />
+      </Surface>
+      <FieldError message={isValid ? undefined : END_TIME_MESSAGE} />
+    </View>
+  );
+}
