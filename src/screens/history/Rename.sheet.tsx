@@ -1,0 +1,102 @@
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/components/Button';
+import { playLightHaptic } from '@/components/haptics';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { TextField } from '@/components/TextField';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { SAVE_FAILED_MESSAGE, useAsyncAction } from '@/hooks/useAsyncAction';
+import { formatCount, formatNumber } from '@/lib/count';
+import { findNameGroup, type NameGroup } from '@/lib/nameGroups';
+import { NAME_FIELD_LABELS, sessionFieldsSchema, type NameField } from '@/lib/session';
+import { renameSessions } from '@/store/sessions/renameSessions';
+import { selectNameGroups } from '@/store/sessions/sessions.selectors';
+
+interface RenameSheetProps {
+  field: NameField;
+  group: NameGroup;
+  onRenamed: (newName: string) => void;
+  onDismissed: () => void;
+}
+
+export function RenameSheet({ field, group, onRenamed, onDismissed }: RenameSheetProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const groups = useAppSelector((state) => selectNameGroups(state, field));
+  const [typedName, setTypedName] = useState(group.name);
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const [mergeTarget, setMergeTarget] = useState<NameGroup>();
+  /** After a partial failure this name exists, but retrying it needs no merge confirmation. */
+  const [attemptedName, setAttemptedName] = useState<string>();
+  const [isRenamed, setIsRenamed] = useState(false);
+  const sessionCountText = formatCount(group.sessions.length, 'session');
+
+  const { startAction: renameGroup, isPending } = useAsyncAction(async (newName: string) => {
+    const { renamedCount, remainingCount } = await dispatch(
+      renameSessions(field, group.name, newName),
+    );
+    if (remainingCount > 0) {
+      setAttemptedName(newName);
+      setMergeTarget(undefined);
+      setErrorMessage(
+        `${SAVE_FAILED_MESSAGE} ${formatNumber(renamedCount)} of ${sessionCountText} renamed; tap Rename to finish the rest.`,
+      );
+      return;
+    }
+    playLightHaptic();
+    onRenamed(newName);
+    setIsRenamed(true);
+  });
+
+  function submitName(): void {
+    const result = sessionFieldsSchema.shape[field].safeParse(typedName);
+    setErrorMessage(result.error?.issues[0]?.message);
+    if (!result.success) return;
+
+    const existingGroup = findNameGroup(groups, result.data);
+    if (!existingGroup || existingGroup.key === group.key) renameGroup(result.data);
+    else if (existingGroup.name === attemptedName) renameGroup(attemptedName);
+    else setMergeTarget(existingGroup);
+  }
+
+  return (
+    <Sheet
+      title={mergeTarget ? 'Merge the two?' : `Rename ${NAME_FIELD_LABELS[field].toLowerCase()}`}
+      shouldDismiss={isRenamed}
+      onDismissed={onDismissed}
+    >
+      {mergeTarget ? (
+        <>
+          <Text className="text-muted">
+            {`${mergeTarget.name} already exists. ${sessionCountText} will move to it from ${group.name}. This can't be undone.`}
+          </Text>
+          <Button
+            label="Merge"
+            isDisabled={isPending}
+            onPress={() => renameGroup(mergeTarget.name)}
+          />
+          <Button
+            variant="secondary"
+            label="Choose another name"
+            className="-mt-2"
+            onPress={() => setMergeTarget(undefined)}
+          />
+        </>
+      ) : (
+        <>
+          <TextField
+            label="Name"
+            hint={`Changes ${sessionCountText}`}
+            variant="secondary"
+            autoCorrect={false}
+            enterKeyHint="done"
+            value={typedName}
+            errorMessage={errorMessage}
+            onChangeText={setTypedName}
+            onSubmitEditing={submitName}
+          />
+          <Button label="Rename" isDisabled={isPending} onPress={submitName} />
+        </>
+      )}
+    </Sheet>
+  );
+}

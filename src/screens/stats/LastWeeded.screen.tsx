@@ -1,0 +1,49 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactNode } from 'react';
+import { SearchField } from '@/components/SearchField';
+import { Text } from '@/components/Text';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { useCalendar } from '@/hooks/useCalendar';
+import { ScreenLayout } from '@/layouts/Screen.layout';
+import { StackHeader } from '@/layouts/StackHeader';
+import { useContentStyle } from '@/layouts/useContentStyle';
+import { searchNameGroups } from '@/lib/nameGroups';
+import type { RootScreenProps } from '@/navigation/routes';
+import { selectLastWeededEntries } from '@/store/sessions/sessions.selectors';
+import { LastWeededRow } from './components/LastWeededRow';
+import { NameFieldChips } from './components/NameFieldChips';
+
+export function LastWeededScreen({ route }: RootScreenProps<'LastWeeded'>): ReactNode {
+  const contentStyle = useContentStyle();
+  const { today } = useCalendar();
+  const [field, setField] = useState(route.params.field);
+  const [query, setQuery] = useState('');
+  const entries = useAppSelector((state) => selectLastWeededEntries(state, field, today));
+
+  return (
+    <ScreenLayout
+      header={
+        <>
+          <StackHeader title="Last weeded">
+            <NameFieldChips field={field} onSelect={setField} />
+          </StackHeader>
+          <SearchField placeholder="Search by name" value={query} onChangeText={setQuery} />
+        </>
+      }
+    >
+      <FlashList
+        key={field}
+        data={searchNameGroups(entries, query)}
+        keyExtractor={({ key }) => key}
+        renderItem={({ item }) => (
+          <LastWeededRow field={field} entry={item} className="mb-2 rounded-3xl bg-surface" />
+        )}
+        ListEmptyComponent={<Text className="p-6 text-center text-muted">No names found.</Text>}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={contentStyle}
+      />
+    </ScreenLayout>
+  );
+}

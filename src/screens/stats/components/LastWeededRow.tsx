@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { cn } from 'heroui-native/utils';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { formatDaysAgo, type LastWeededEntry } from '@/lib/lastWeeded';
+import type { NameField } from '@/lib/session';
+import { formatSessionSummary } from '@/lib/sessionSummary';
+import type { RootNavigation } from '@/navigation/routes';
+
+interface LastWeededRowProps {
+  field: NameField;
+  entry: LastWeededEntry;
+  className?: string;
+}
+
+export function LastWeededRow({ field, entry, className }: LastWeededRowProps): ReactNode {
+  const navigation = useNavigation<RootNavigation>();
+  const daysAgoText = formatDaysAgo(entry.dayCount);
+  const summary = formatSessionSummary(entry.sessions);
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${entry.name}, ${daysAgoText}, ${summary}`}
+      className={cn(
+        'flex-row items-center gap-2 py-3 pr-3 pl-4 active:bg-surface-secondary',
+        className,
+      )}
+      onPress={() => navigation.navigate('History', { field, name: entry.name })}
+    >
+      <View className="flex-1">
+        <Text className="font-medium">{entry.name}</Text>
+        <Text variant="caption">{summary}</Text>
+      </View>
+      <Text className="max-w-2/5 text-right font-semibold text-md">{daysAgoText}</Text>
+      <Icon glyph={ChevronRight} color="muted" />
+    </Pressable>
+  );
+}
