@@ -1,0 +1,8 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { App } from '@/App';
+import { createDeviceServices } from '@/services/createDeviceServices';
+
+const services = createDeviceServices();
+
+registerRootComponent(() => createElement(App, { services }));

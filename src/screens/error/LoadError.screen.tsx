@@ -1,0 +1,47 @@
+import BookAlert from 'lucide-react-native/icons/book-alert';
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/components/Button';
+import { DeleteAllDataSheet } from '@/components/DeleteAllData.sheet';
+import { useRawDataExport } from '@/hooks/useRawDataExport';
+import { useServices } from '@/hooks/useServices';
+import { deleteUnloadableData } from '@/store/deleteAllData';
+import { NewerSchemaVersionError } from '@/store/persistence/loadStoredData';
+import { ErrorPage } from './components/ErrorPage';
+
+interface LoadErrorScreenProps {
+  error: unknown;
+  onRetry: () => void;
+}
+
+export function LoadErrorScreen({ error, onRetry }: LoadErrorScreenProps): ReactNode {
+  const services = useServices();
+  const exportRawData = useRawDataExport();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const advice =
+    error instanceof NewerSchemaVersionError
+      ? 'They were saved by a newer version of Tilth. Update the app to open them.'
+      : 'Try again, or export the raw data to keep a copy.';
+
+  function handleDismissed(isDeleted: boolean): void {
+    setIsSheetOpen(false);
+    if (isDeleted) onRetry();
+  }
+
+  return (
+    <ErrorPage
+      glyph={BookAlert}
+      title="Couldn't open your records"
+      description={`${advice} Nothing has been changed or deleted.`}
+    >
+      <Button label="Try again" onPress={onRetry} />
+      <Button variant="secondary" label="Export raw data" onPress={exportRawData} />
+      <Button variant="dangerText" label="Delete all data" onPress={() => setIsSheetOpen(true)} />
+      {isSheetOpen && (
+        <DeleteAllDataSheet
+          deleteData={() => deleteUnloadableData(services)}
+          onDismissed={handleDismissed}
+        />
+      )}
+    </ErrorPage>
+  );
+}

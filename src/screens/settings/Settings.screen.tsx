@@ -1,0 +1,22 @@
+import Constants from 'expo-constants';
+import type { ReactNode } from 'react';
+import { Text } from '@/components/Text';
+import { ScreenLayout } from '@/layouts/Screen.layout';
+import { ScrollContent } from '@/layouts/ScrollContent';
+import { TabTitle } from '@/layouts/TabTitle';
+import { DataSection } from './components/DataSection';
+import { DeleteAllDataSection } from './components/DeleteAllDataSection';
+
+export function SettingsScreen(): ReactNode {
+  return (
+    <ScreenLayout header={<TabTitle title="Settings" />}>
+      <ScrollContent>
+        <DataSection />
+        <DeleteAllDataSection />
+        <Text variant="caption" className="pt-2 text-center">
+          Tilth · Version {Constants.expoConfig?.version}
+        </Text>
+      </ScrollContent>
+    </ScreenLayout>
+  );
+}
