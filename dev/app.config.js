@@ -7,5 +7,4 @@ module.exports = {
   userInterfaceStyle: expo.userInterfaceStyle,
   experiments: expo.experiments,
   platforms: ['web'],
-  web: { favicon: '../src/assets/icon.png' },
 };

@@ -1,4 +1,5 @@
 import type { AdProvider } from '@/services/adProvider.service';
+import { FakeBannerAd, FakeSplashAd } from './FakeAds';
 import { waitForDelay } from './waitForDelay';
 
 export const FAKE_AD_BEHAVIORS = ['none', 'loaded', 'slow', 'error'] as const;
@@ -31,12 +32,12 @@ export function createFakeAdProvider(): FakeAdProvider {
       return provider.behavior === 'none' ? 'none' : 'loaded';
     },
     showSplash: () => waitForDelay(SPLASH_DURATION_MS),
-    Splash: () => null,
+    Splash: FakeSplashAd,
     isBannerAvailable: () => {
       throwIfFailing();
       return provider.behavior === 'loaded';
     },
-    Banner: () => null,
+    Banner: FakeBannerAd,
   };
   return provider;
 }

@@ -1,0 +1,44 @@
+/* Shows the app at phone width. The transform makes body the containing block of fixed overlays. */
+@media (min-width: 500px) {
+  html {
+    background: #7d867d;
+  }
+
+  html body {
+    width: 390px;
+    margin: 0 auto !important;
+    transform: translateZ(0);
+    box-shadow: 0 0 48px rgb(0 0 0 / 30%);
+  }
+
+  /* Dialogs and sheets take their width from the window. */
+  body > div,
+  body > div > div {
+    max-width: 100%;
+  }
+}
+
+.preview-notification {
+  position: fixed;
+  inset: 8px 8px auto;
+  z-index: 1000;
+  padding: 12px 16px;
+  border-radius: 20px;
+  background: var(--foreground);
+  color: var(--background);
+  font: 15px/20px Inter_400Regular;
+  text-align: left;
+  pointer-events: auto;
+}
+
+.preview-notification::before {
+  content: 'Tilth · now';
+  display: block;
+  font-family: Inter_600SemiBold;
+}
+
+/* A phone has no resize handle and no permanent scroll bar. */
+body * {
+  resize: none;
+  scrollbar-width: none;
+}
