@@ -35,3 +35,10 @@ jest.mock('expo-localization', () => ({
   useLocales: () => [{ languageTag: 'en-GB' }],
   useCalendars: () => [{ uses24hourClock: true }],
 }));
+
+// The native module provides the config that the build embedded.
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: { expoConfig: require('../../app.json').expo },
+}));

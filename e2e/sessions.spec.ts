@@ -1,0 +1,75 @@
+import { expect } from '@playwright/test';
+import { test } from './fixtures';
+
+test('logs, reloads, finds, edits and deletes a session', async ({ app, page }) => {
+  await app.openApp('data=empty');
+
+  await test.step('log', async () => {
+    await app.fillNewSession('Bed 3', 'Bindweed');
+    await app.selectOption('Hoeing');
+    await app.pickDateTime('Start time', '09:00');
+    await app.pickDateTime('End time', '10:25');
+    await app.pressButton('Save');
+    await expect(app.getButton(/^Bed 3,/)).toContainText('1 h 25 min');
+  });
+
+  await test.step('reload and search', async () => {
+    await page.reload();
+    await app.enterText('Search plot, weed or notes', 'dock');
+    await expect(app.getText("No sessions match 'dock'")).toBeVisible();
+    await app.enterText('Search plot, weed or notes', 'BIND');
+    await app.pressButton('Bed 3, Bindweed, Hoeing, Today, 09:00, 1 h 25 min');
+  });
+
+  await test.step('edit', async () => {
+    await app.pressButton('Edit');
+    await app.pickDateTime('End time', '11:00');
+    await app.pressButton('Save');
+    await expect(app.getButton('Edit')).toBeVisible();
+    await expect(app.getText('2 h')).toBeVisible();
+  });
+
+  await test.step('delete', async () => {
+    await app.pressButton('Delete session');
+    await app.pressButton('Delete');
+    await expect(app.getText('No sessions yet.')).toBeVisible();
+  });
+});
+
+test('deletes a session with a swipe', async ({ app }) => {
+  await app.openApp();
+  const row = app.getButton(/^Bed 3, Bindweed, Hoeing, Yesterday/);
+
+  await app.dragHorizontally(row, -150);
+  await app.pressButton('Delete');
+  await app.page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+
+  await expect(row).toBeHidden();
+});
+
+test('closes a swiped row when the list recycles it', async ({ app, page }) => {
+  await app.openApp('data=large');
+  await app.dragHorizontally(app.getButton(/, Yesterday,/), -150);
+  await expect(app.getButton('Delete')).toBeVisible();
+
+  await page.mouse.wheel(0, 20_000);
+
+  await expect(app.getButton('Delete')).toBeHidden();
+});
+
+test('mounts fewer than 50 of 10,000 rows', async ({ app, page }) => {
+  await app.openApp('data=large');
+  await app.getButton(/, Yesterday,/).hover();
+
+  await page.mouse.wheel(0, 500_000);
+  await expect(app.getButton(/ \d{4}, \d\d:\d\d,/)).toBeVisible();
+
+  expect(await page.getByRole('button', { name: /^Bed \d+,/ }).count()).toBeLessThan(50);
+});
+
+test('shows the app at phone width in a wide window', async ({ app, page }) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await app.openApp();
+
+  expect(await page.getByRole('tablist').boundingBox()).toMatchObject({ x: 445, width: 390 });
+});
