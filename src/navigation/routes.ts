@@ -10,7 +10,7 @@ export type TabParamList = {
   /** A change of createdSessionId clears the search, so that the new session is listed. */
   Records: { createdSessionId: string } | undefined;
   Stats: undefined;
-  Settings: undefined;
+  Settings: { shouldStartImport?: boolean } | undefined;
 };
 
 export interface SessionFormParams {
