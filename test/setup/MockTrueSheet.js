@@ -1,16 +1,21 @@
-const { useImperativeHandle, useState } = require('react');
+const { Component } = require('react');
 
 /** Unlike the library's mock, this hides the content of a dismissed sheet and emits onDidDismiss. */
-function MockTrueSheet({ ref, children, onDidDismiss }) {
-  const [isPresented, setIsPresented] = useState(false);
-  useImperativeHandle(ref, () => ({
-    present: async () => setIsPresented(true),
-    dismiss: async () => {
-      setIsPresented(false);
-      onDidDismiss?.();
-    },
-  }));
-  return isPresented ? children : null;
+class MockTrueSheet extends Component {
+  state = { isPresented: false };
+
+  async present() {
+    this.setState({ isPresented: true });
+  }
+
+  async dismiss() {
+    this.setState({ isPresented: false });
+    this.props.onDidDismiss?.();
+  }
+
+  render() {
+    return this.state.isPresented ? this.props.children : null;
+  }
 }
 
 module.exports = { MockTrueSheet };
