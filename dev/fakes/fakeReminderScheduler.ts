@@ -11,6 +11,7 @@ interface FakeNotification {
 export interface FakeReminderScheduler extends ReminderScheduler {
   permission: NotificationPermission;
   shouldFailScheduling: boolean;
+  shouldFailCancellation: boolean;
   /** Keyed by notificationId. */
   pendingNotifications: Map<string, FakeNotification>;
   /** Removes and returns the notifications whose fireAt is not later than the current time. */
@@ -24,12 +25,15 @@ export function createFakeReminderScheduler(): FakeReminderScheduler {
 
   function addNotification(notificationId: string, { fireAt, message }: FakeNotification): void {
     if (scheduler.shouldFailScheduling) throw new Error(`Failed to schedule ${notificationId}`);
+    // iOS rejects a trigger date that has passed.
+    if (Date.parse(fireAt) <= Date.now()) throw new Error(`fireAt ${fireAt} is not in the future`);
     pendingNotifications.set(notificationId, { fireAt, message });
   }
 
   const scheduler: FakeReminderScheduler = {
     permission: 'granted',
     shouldFailScheduling: false,
+    shouldFailCancellation: false,
     pendingNotifications,
     requestPermission: async () => scheduler.permission,
     scheduleReminder: async (fireAt, message) => {
@@ -39,6 +43,7 @@ export function createFakeReminderScheduler(): FakeReminderScheduler {
     },
     rescheduleReminder: async (reminder) => addNotification(reminder.notificationId, reminder),
     cancelReminder: async (notificationId) => {
+      if (scheduler.shouldFailCancellation) throw new Error(`Failed to cancel ${notificationId}`);
       pendingNotifications.delete(notificationId);
     },
     cancelAllReminders: async () => pendingNotifications.clear(),

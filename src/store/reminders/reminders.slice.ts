@@ -1,5 +1,5 @@
-import { createSlice } from '@reduxjs/toolkit';
-import type { Reminder } from '@/lib/reminder';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { expireReminders, type Reminder } from '@/lib/reminder';
 import { allDataDeleted, writeFailed } from '../actions';
 
 const initialState: Reminder[] = [];
@@ -7,12 +7,27 @@ const initialState: Reminder[] = [];
 const remindersSlice = createSlice({
   name: 'reminders',
   initialState,
-  reducers: {},
+  reducers: {
+    reminderAdded: (reminders, action: PayloadAction<Reminder>) => {
+      reminders.push(action.payload);
+    },
+    reminderCancelled: (reminders, action: PayloadAction<string>) => {
+      const reminder = reminders.find(({ id }) => id === action.payload);
+      if (reminder) reminder.state = 'cancelled';
+    },
+    remindersExpired: (reminders, action: PayloadAction<{ nowMs: number }>) =>
+      expireReminders(reminders, new Date(action.payload.nowMs)),
+  },
   extraReducers: (builder) => {
     builder
       .addCase(writeFailed, (_reminders, action) => action.payload.reminders)
       .addCase(allDataDeleted, () => initialState);
   },
+  selectors: {
+    selectReminders: (reminders) => reminders,
+  },
 });
 
 export const remindersReducer = remindersSlice.reducer;
+export const { reminderAdded, reminderCancelled, remindersExpired } = remindersSlice.actions;
+export const { selectReminders } = remindersSlice.selectors;
