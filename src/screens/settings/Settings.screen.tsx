@@ -6,11 +6,13 @@ import { ScrollContent } from '@/layouts/ScrollContent';
 import { TabTitle } from '@/layouts/TabTitle';
 import { DataSection } from './components/DataSection';
 import { DeleteAllDataSection } from './components/DeleteAllDataSection';
+import { RemindersSection } from './components/RemindersSection';
 
 export function SettingsScreen(): ReactNode {
   return (
     <ScreenLayout header={<TabTitle title="Settings" />}>
       <ScrollContent>
+        <RemindersSection />
         <DataSection />
         <DeleteAllDataSection />
         <Text variant="caption" className="pt-2 text-center">

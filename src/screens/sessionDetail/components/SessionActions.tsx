@@ -1,5 +1,6 @@
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import type { ReactNode } from 'react';
+import { RemindMeButton } from '@/components/reminder/RemindMeButton';
 import { EndNowAction } from '@/components/session/EndNowAction';
 import { LogAgainButton } from '@/components/session/LogAgainButton';
 import { ActionBar, ActionBarButton } from '@/layouts/ActionBar';
@@ -16,7 +17,10 @@ export function SessionActions({ session }: { session: Session }): ReactNode {
           )}
         />
       ) : (
-        <LogAgainButton session={session} />
+        <>
+          <LogAgainButton session={session} />
+          <RemindMeButton session={session} />
+        </>
       )}
     </ActionBar>
   );

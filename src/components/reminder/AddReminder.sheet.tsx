@@ -1,0 +1,56 @@
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useAppSettingsLink } from '@/hooks/useAppSettingsLink';
+import { useCalendar } from '@/hooks/useCalendar';
+import { useReminderTapGuard } from '@/hooks/useReminderTapGuard';
+import { formatFireAt, MAX_UPCOMING_REMINDERS } from '@/lib/reminder';
+import { Button } from '../Button';
+import { FieldError } from '../FieldError';
+import { Sheet } from '../Sheet';
+import { showSuccessToast } from '../Toast';
+import { FireAtField } from './FireAtField';
+import { MessageField } from './MessageField';
+import { useReminderForm } from './useReminderForm';
+
+const LIMIT_MESSAGE = `You can have up to ${MAX_UPCOMING_REMINDERS} reminders. Delete one in Settings to add another.`;
+const PERMISSION_MESSAGE =
+  "Notifications are off, so this reminder wasn't saved. Allow notifications for Tilth in your phone's Settings, then save it again.";
+
+interface AddReminderSheetProps {
+  initialMessage?: string;
+  onDismissed: () => void;
+}
+
+export function AddReminderSheet({
+  initialMessage = '',
+  onDismissed,
+}: AddReminderSheetProps): ReactNode {
+  const calendar = useCalendar();
+  const openAppSettings = useAppSettingsLink();
+  const { control, isSaving, saveResult, getFireAt, submitForm } = useReminderForm(initialMessage);
+  const isSaved = saveResult === 'added';
+  useReminderTapGuard();
+
+  const showConfirmation = useEffectEvent(() =>
+    showSuccessToast(`Reminder set: ${formatFireAt(getFireAt(), calendar)}`),
+  );
+  // The toast waits for this render, in which the sheet has unmounted its own ToastHost.
+  useEffect(() => {
+    if (isSaved) showConfirmation();
+  }, [isSaved]);
+
+  return (
+    <Sheet title="Add reminder" shouldDismiss={isSaved} onDismissed={onDismissed}>
+      <FireAtField control={control} />
+      <MessageField control={control} />
+      {saveResult === 'limit_reached' && <FieldError message={LIMIT_MESSAGE} />}
+      {saveResult === 'permission_denied' && <FieldError message={PERMISSION_MESSAGE} />}
+      <View className="gap-2">
+        {saveResult === 'permission_denied' && (
+          <Button variant="secondary" label="Open Settings" onPress={openAppSettings} />
+        )}
+        <Button label="Save reminder" isDisabled={isSaving} onPress={submitForm} />
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,26 @@
+import Bell from 'lucide-react-native/icons/bell';
+import { useState, type ReactNode } from 'react';
+import { ActionBarButton } from '@/layouts/ActionBar';
+import type { Session } from '@/lib/session';
+import { AddReminderSheet } from './AddReminder.sheet';
+
+export function RemindMeButton({ session }: { session: Session }): ReactNode {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <>
+      <ActionBarButton
+        variant="secondary"
+        glyph={Bell}
+        label="Remind me"
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <AddReminderSheet
+          initialMessage={`Check ${session.plot} for ${session.weedType}`}
+          onDismissed={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

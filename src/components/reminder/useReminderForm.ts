@@ -1,0 +1,60 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm, type Control } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useCalendar } from '@/hooks/useCalendar';
+import {
+  getShortcutFireAt,
+  PAST_TIME_MESSAGE,
+  reminderFieldsSchema,
+  type ReminderFields,
+} from '@/lib/reminder';
+import { addReminder, type AddReminderResult } from '@/store/reminders/reminders.thunks';
+import { playLightHaptic } from '../haptics';
+import { showErrorToast } from '../Toast';
+
+const DEFAULT_DELAY_DAYS = 14;
+
+interface ReminderForm {
+  control: Control<ReminderFields>;
+  isSaving: boolean;
+  /** The result of the latest save. */
+  saveResult: AddReminderResult | null;
+  getFireAt: () => string;
+  submitForm: () => void;
+}
+
+export function useReminderForm(initialMessage: string): ReminderForm {
+  const dispatch = useAppDispatch();
+  const { today } = useCalendar();
+  const [saveResult, setSaveResult] = useState<AddReminderResult | null>(null);
+  const { control, handleSubmit, getValues, setError } = useForm<ReminderFields>({
+    resolver: zodResolver(reminderFieldsSchema),
+    defaultValues: {
+      fireAt: getShortcutFireAt(today, DEFAULT_DELAY_DAYS),
+      message: initialMessage,
+    },
+  });
+
+  const { startAction: saveFields, isPending } = useAsyncAction(async (fields: ReminderFields) => {
+    Keyboard.dismiss();
+    setSaveResult(null);
+    const result = await dispatch(addReminder(fields));
+    setSaveResult(result);
+    if (result === 'added') playLightHaptic();
+    if (result === 'past_time') setError('fireAt', { message: PAST_TIME_MESSAGE });
+    if (result === 'scheduling_failed') showErrorToast("Couldn't set the reminder. Try again.");
+  });
+  const isSaving = isPending || saveResult === 'added';
+  const validateAndSave = handleSubmit((fields) => saveFields(fields));
+
+  return {
+    control,
+    isSaving,
+    saveResult,
+    getFireAt: () => getValues('fireAt'),
+    submitForm: () => void validateAndSave(),
+  };
+}

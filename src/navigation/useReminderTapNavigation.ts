@@ -1,0 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { hasReminderTapGuard } from '@/hooks/useReminderTapGuard';
+import { useServices } from '@/hooks/useServices';
+import type { RootNavigation } from './routes';
+
+/** Opens Records when the user taps a notification, unless that would discard an open form. */
+export function useReminderTapNavigation(): void {
+  const navigation = useNavigation<RootNavigation>();
+  const { reminderScheduler } = useServices();
+
+  const handleTap = useEffectEvent(() => {
+    const isSessionFormOpen = navigation
+      .getState()
+      .routes.some(({ name }) => name === 'SessionForm');
+    if (isSessionFormOpen || hasReminderTapGuard()) return;
+    navigation.navigate('Tabs', { screen: 'Records' }, { pop: true });
+  });
+
+  useEffect(() => reminderScheduler.addTapListener(() => handleTap()), [reminderScheduler]);
+}
