@@ -8,6 +8,7 @@ import { TabTitle } from '@/layouts/TabTitle';
 import type { TabScreenProps } from '@/navigation/routes';
 import { selectSearchResults } from '@/store/sessions/sessions.selectors';
 import { ActiveSessionCard } from './components/ActiveSessionCard';
+import { BannerAd } from './components/BannerAd';
 import { NewSessionButton, NewSessionButtonSpacer } from './components/NewSessionButton';
 import { RecordsEmptyState } from './components/RecordsEmptyState';
 import { useSearchQuery } from './hooks/useSearchQuery';
@@ -39,6 +40,7 @@ export function RecordsScreen({ navigation, route }: TabScreenProps<'Records'>):
           />
         </>
       }
+      footer={<BannerAd />}
     >
       {sessions.length === 0 ? (
         <RecordsEmptyState query={query} onClearSearch={() => changeText('')} />

@@ -6,6 +6,7 @@ import { ScrollContent } from '@/layouts/ScrollContent';
 import { TabTitle } from '@/layouts/TabTitle';
 import { DataSection } from './components/DataSection';
 import { DeleteAllDataSection } from './components/DeleteAllDataSection';
+import { PrivacySection } from './components/PrivacySection';
 import { RemindersSection } from './components/RemindersSection';
 
 export function SettingsScreen(): ReactNode {
@@ -14,6 +15,7 @@ export function SettingsScreen(): ReactNode {
       <ScrollContent>
         <RemindersSection />
         <DataSection />
+        <PrivacySection />
         <DeleteAllDataSection />
         <Text variant="caption" className="pt-2 text-center">
           Tilth · Version {Constants.expoConfig?.version}

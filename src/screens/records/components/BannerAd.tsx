@@ -1,0 +1,49 @@
+import { useState, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { View } from 'react-native';
+import { useAdConsent } from '@/hooks/useAdConsent';
+import { useForegroundEffect } from '@/hooks/useForegroundEffect';
+import { useServices } from '@/hooks/useServices';
+import { BAR_OVERLAP } from '@/layouts/useContentStyle';
+import type { AdProvider } from '@/services/adProvider.service';
+
+function isBannerAvailable(adProvider: AdProvider): boolean {
+  try {
+    return adProvider.isBannerAvailable();
+  } catch {
+    return false;
+  }
+}
+
+function BannerSlot(): ReactNode {
+  const { adProvider } = useServices();
+  const [isAvailable, setIsAvailable] = useState(() => isBannerAvailable(adProvider));
+
+  useForegroundEffect(() => setIsAvailable(isBannerAvailable(adProvider)));
+
+  if (!isAvailable) return null;
+  // The slot overlaps the content as the tab bar would, and the tab bar overlaps its padding.
+  return (
+    <View
+      className="border-t border-separator bg-background"
+      style={{ marginTop: -BAR_OVERLAP, paddingBottom: BAR_OVERLAP }}
+    >
+      <View role="group" aria-label="Advertisement" className="py-2">
+        <adProvider.Banner />
+      </View>
+    </View>
+  );
+}
+
+/** A ScreenLayout footer that takes no space when there is no ad or the provider fails. */
+export function BannerAd(): ReactNode {
+  const { status, canRequestAds } = useAdConsent();
+
+  if (!canRequestAds) return null;
+  // The key replaces an ad that was requested under a previous status.
+  return (
+    <ErrorBoundary key={status} fallback={null}>
+      <BannerSlot />
+    </ErrorBoundary>
+  );
+}

@@ -1,0 +1,36 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactNode } from 'react';
+import { Chip } from '@/components/Chip';
+import { Row } from '@/components/Row';
+import { RowGroup } from '@/components/RowGroup';
+import { useAdConsent } from '@/hooks/useAdConsent';
+import { useAppSettingsLink } from '@/hooks/useAppSettingsLink';
+import { useServices } from '@/hooks/useServices';
+import type { TrackingStatus } from '@/lib/settings';
+import { TrackingSwitch } from './TrackingSwitch';
+
+const STATUS_LABELS: Record<TrackingStatus, string> = {
+  unknown: 'Not chosen yet',
+  granted: 'Allowed',
+  denied: 'Not allowed',
+  restricted: 'Restricted on this phone',
+};
+
+const PRIVACY_NOTE =
+  "Your records, notes and photos stay on this device, and are left out of your phone's cloud backup. To move them to a new phone, use Tilth's own backup file.";
+
+export function PrivacySection(): ReactNode {
+  const { hasSystemPrompt } = useServices().trackingConsent;
+  const { status } = useAdConsent();
+  const openAppSettings = useAppSettingsLink();
+  const hasSystemSetting = hasSystemPrompt && (status === 'granted' || status === 'denied');
+
+  return (
+    <RowGroup title="Privacy" footnote={PRIVACY_NOTE}>
+      <Row glyph={ShieldCheck} title="Ad tracking" description={STATUS_LABELS[status]}>
+        {hasSystemSetting && <Chip label="Open Settings" onPress={openAppSettings} />}
+        {!hasSystemPrompt && <TrackingSwitch />}
+      </Row>
+    </RowGroup>
+  );
+}
