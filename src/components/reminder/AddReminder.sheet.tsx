@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAppSettingsLink } from '@/hooks/useAppSettingsLink';
 import { useCalendar } from '@/hooks/useCalendar';
@@ -31,16 +31,13 @@ export function AddReminderSheet({
   const isSaved = saveResult === 'added';
   useReminderTapGuard();
 
-  const showConfirmation = useEffectEvent(() =>
-    showSuccessToast(`Reminder set: ${formatFireAt(getFireAt(), calendar)}`),
-  );
-  // The toast waits for this render, in which the sheet has unmounted its own ToastHost.
-  useEffect(() => {
-    if (isSaved) showConfirmation();
-  }, [isSaved]);
+  function handleDismissed(): void {
+    onDismissed();
+    if (isSaved) showSuccessToast(`Reminder set: ${formatFireAt(getFireAt(), calendar)}`);
+  }
 
   return (
-    <Sheet title="Add reminder" shouldDismiss={isSaved} onDismissed={onDismissed}>
+    <Sheet title="Add reminder" shouldDismiss={isSaved} onDismissed={handleDismissed}>
       <FireAtField control={control} />
       <MessageField control={control} />
       {saveResult === 'limit_reached' && <FieldError message={LIMIT_MESSAGE} />}
