@@ -1,7 +1,9 @@
 import type { Services } from '@/services/services';
 import { createFakeAdProvider, type FakeAdProvider } from './fakeAdProvider';
+import { createFakeBackupArchive, type FakeBackupArchive } from './fakeBackupArchive';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { FakeDisk } from './fakeDisk';
+import { createFakeFilePicker, type FakeFilePicker } from './fakeFilePicker';
 import { createFakeFileSharing, type FakeFileSharing } from './fakeFileSharing';
 import { createFakeKeyValueStorage } from './fakeKeyValueStorage';
 import { createFakePhotoPicker, type FakePhotoPicker } from './fakePhotoPicker';
@@ -18,6 +20,8 @@ export interface FakeServices extends Services {
   adProvider: FakeAdProvider;
   trackingConsent: FakeTrackingConsent;
   fileSharing: FakeFileSharing;
+  filePicker: FakeFilePicker;
+  backupArchive: FakeBackupArchive;
   systemSettings: FakeSystemSettings;
 }
 
@@ -31,6 +35,8 @@ export function createFakeServices(disk = new FakeDisk()): FakeServices {
     adProvider: createFakeAdProvider(),
     trackingConsent: createFakeTrackingConsent(),
     fileSharing: createFakeFileSharing(disk),
+    filePicker: createFakeFilePicker(disk),
+    backupArchive: createFakeBackupArchive(disk),
     systemSettings: createFakeSystemSettings(),
     DateTimePicker: FakeDateTimePicker,
     generateId: () => crypto.randomUUID(),

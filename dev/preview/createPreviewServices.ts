@@ -2,6 +2,7 @@ import { memoizeByIdentity } from '@/lib/memoize';
 import { SCHEMA_VERSION, SCHEMA_VERSION_KEY } from '@/store/persistence/storageFormat';
 import { downloadFile } from './downloadFile';
 import { startNotificationDelivery } from './notificationBanner';
+import { openFileChooser } from './openFileChooser';
 import { openPreviewDisk } from './openPreviewDisk';
 import type { PreviewOptions } from './previewOptions';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
@@ -10,6 +11,8 @@ import { loadSampleImages, type SampleImage } from '../sample/samplePhotos';
 
 const PHOTO_PROCESSING_MS = 400;
 const SLOW_PHOTO_PROCESSING_MS = 10_000;
+const SLOW_ARCHIVE_ENTRY_MS = 200;
+const LOW_FREE_SPACE_BYTES = 1_000_000;
 
 const getObjectUrl = memoizeByIdentity((bytes: Uint8Array<ArrayBuffer>) =>
   URL.createObjectURL(new Blob([bytes], { type: 'image/jpeg' })),
@@ -43,10 +46,13 @@ export async function createPreviewServices(options: PreviewOptions): Promise<Fa
       ? new FakeDisk(new Map([[SCHEMA_VERSION_KEY, String(SCHEMA_VERSION + 1)]]))
       : await openPreviewDisk(options.data, sampleImages);
   if (options.storage === 'full') disk.failWrites();
+  if (options.storage === 'low') disk.freeSpaceBytes = LOW_FREE_SPACE_BYTES;
 
   const services = createFakeServices(disk);
   configurePhotos(services, options, sampleImages);
   services.fileSharing.onShare = downloadFile;
+  services.filePicker.selectFile = openFileChooser;
+  if (options.archive === 'slow') services.backupArchive.entryDelayMs = SLOW_ARCHIVE_ENTRY_MS;
   services.adProvider.behavior = options.ads;
   services.trackingConsent.status = options.tracking;
   // A browser has no system prompt, so an unanswered consent uses the app's own dialog.

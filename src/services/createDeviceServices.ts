@@ -1,6 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { createAdProvider } from './adProvider.service';
+import { createBackupArchive } from './backupArchive.service';
 import { DateTimePicker } from './DateTimePicker';
+import { createFilePicker } from './filePicker.service';
 import { createFileSharing } from './fileSharing.service';
 import { createKeyValueStorage } from './keyValueStorage.service';
 import { createPhotoPicker } from './photoPicker.service';
@@ -19,6 +21,8 @@ export function createDeviceServices(): Services {
     adProvider: createAdProvider(),
     trackingConsent: createTrackingConsent(),
     fileSharing: createFileSharing(),
+    filePicker: createFilePicker(),
+    backupArchive: createBackupArchive(),
     systemSettings: createSystemSettings(),
     DateTimePicker,
     generateId: randomUUID,

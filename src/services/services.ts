@@ -1,6 +1,8 @@
 import type { ComponentType } from 'react';
 import type { AdProvider } from './adProvider.service';
+import type { BackupArchive } from './backupArchive.service';
 import type { DateTimePickerProps } from './dateTimePicker.types';
+import type { FilePicker } from './filePicker.service';
 import type { FileSharing } from './fileSharing.service';
 import type { KeyValueStorage } from './keyValueStorage.service';
 import type { PhotoPicker } from './photoPicker.service';
@@ -18,6 +20,8 @@ export interface Services {
   adProvider: AdProvider;
   trackingConsent: TrackingConsent;
   fileSharing: FileSharing;
+  filePicker: FilePicker;
+  backupArchive: BackupArchive;
   systemSettings: SystemSettings;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** Returns a random UUID. */
