@@ -10,7 +10,7 @@ interface BaseError {
 }
 
 /** One row is rejected. message does not repeat rowNumber. */
-export interface CsvRowError extends BaseError {
+interface CsvRowError extends BaseError {
   code:
     | 'unclosed_quote'
     | 'extra_cells'

@@ -1,4 +1,5 @@
 import { formatNumber } from '../count';
+import { MAX_SESSIONS_PER_FILE } from '../transferLimits';
 import { resolveDateOrder } from './dateOrder';
 import type { DateOrder } from './dateText';
 import type { CsvError, CsvFileError } from './errors';
@@ -6,8 +7,6 @@ import { parseHeader } from './header';
 import { parseRecords, type CsvRecord } from './records';
 import { parseRow, type CsvRow } from './row';
 import { checkRowStructure } from './rowStructure';
-
-const MAX_ROW_COUNT = 100_000;
 
 // Excel hides its "sep=;" line, so that line must not count towards row numbers.
 const PREAMBLE_PATTERN = /^\ufeff?(?:"?sep=."?(?:\r\n|\r|\n))?/i;
@@ -34,12 +33,12 @@ export function parseSessionsCsv(
   const records = parseRecords(csv, header.delimiter).filter(
     ({ rowNumber }) => rowNumber > header.rowNumber,
   );
-  const firstExcessRecord = records[MAX_ROW_COUNT];
+  const firstExcessRecord = records[MAX_SESSIONS_PER_FILE];
   if (firstExcessRecord) {
     return rejectFile({
       code: 'too_many_rows',
       rowNumber: firstExcessRecord.rowNumber,
-      message: `This file has ${formatNumber(records.length)} rows, and the limit is ${formatNumber(MAX_ROW_COUNT)}. Split it into smaller files.`,
+      message: `This file has ${formatNumber(records.length)} rows, and the limit is ${formatNumber(MAX_SESSIONS_PER_FILE)}. Split it into smaller files.`,
     });
   }
 

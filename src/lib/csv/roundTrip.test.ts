@@ -1,52 +1,9 @@
 import fc from 'fast-check';
+import { rowArbitrary, SEED } from '@test/arbitraries';
 import { buildSession } from '@test/builders';
 import { setTimeZone } from '@test/clock';
-import { WEEDING_METHODS } from '../method';
 import { formatSessionsCsv } from './formatSessionsCsv';
 import { parseSessionsCsv } from './parseSessionsCsv';
-
-const SEED = 20270618;
-const SYNTAX_FRAGMENTS = ['"', ',', ', "', ';', '|', '\t', ' ', '\ufeff', 'sep=;'];
-const LINE_BREAKS = ['\n', '\r', '\r\n', '\u0085', '\u2028', '\u2029'];
-const FORMULA_FRAGMENTS = ["'", "''", '=', '+', '-', '@', '=1+1'];
-
-const textArbitrary = fc.string({
-  unit: fc.oneof(
-    fc.constantFrom(...SYNTAX_FRAGMENTS),
-    fc.constantFrom(...LINE_BREAKS),
-    fc.constantFrom(...FORMULA_FRAGMENTS),
-    fc.constantFrom('dock', 'スギナ', 'Łąka', '👩‍🌾'),
-    fc.string({ unit: 'binary', maxLength: 2 }),
-  ),
-  maxLength: 10,
-});
-
-const nameArbitrary = textArbitrary.map((text) => text.trim()).filter((name) => name !== '');
-
-// The file holds whole seconds.
-const timeRangeArbitrary = fc
-  .tuple(
-    fc.integer({ min: Date.UTC(2000) / 1000, max: Date.UTC(2037) / 1000 }),
-    fc.option(fc.integer({ min: 1, max: 200_000 })),
-  )
-  .map(([startSeconds, durationSeconds]) => ({
-    startAt: new Date(startSeconds * 1000).toISOString(),
-    endAt:
-      durationSeconds === null
-        ? null
-        : new Date((startSeconds + durationSeconds) * 1000).toISOString(),
-  }));
-
-const rowArbitrary = fc
-  .record({
-    id: fc.uuid(),
-    plot: nameArbitrary,
-    weedType: nameArbitrary,
-    method: fc.constantFrom(...WEEDING_METHODS),
-    timeRange: timeRangeArbitrary,
-    notes: textArbitrary,
-  })
-  .map(({ timeRange, ...fields }) => ({ ...fields, ...timeRange }));
 
 describe('export then import', () => {
   it.each(['Europe/London', 'America/St_Johns', 'Australia/Lord_Howe'])(

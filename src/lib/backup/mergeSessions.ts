@@ -1,0 +1,68 @@
+import { MAX_PHOTOS_PER_SESSION, type Photo } from '../photo';
+import type { Session } from '../session';
+
+export interface SkippedPhoto {
+  session: Session;
+  photo: Photo;
+  /** conflict: another photo has the same id or fileUri, so deleting one would break the other. */
+  cause: 'photo_limit' | 'conflict';
+}
+
+interface SessionMerge {
+  newSessions: Session[];
+  updatedSessions: Session[];
+  unchangedSessions: Session[];
+  skippedPhotos: SkippedPhoto[];
+}
+
+/**
+ * The later updatedAt decides a session's fields, and the stored session wins a tie. Photos merge
+ * by id, and a stored photo is never dropped. The ids in backupSessions must be distinct.
+ */
+export function mergeSessions(
+  storedSessions: readonly Session[],
+  backupSessions: readonly Session[],
+): SessionMerge {
+  const storedSessionsById = new Map(storedSessions.map((session) => [session.id, session]));
+  const storedPhotos = storedSessions.flatMap(({ photos }) => photos);
+  const usedPhotoIds = new Set(storedPhotos.map(({ id }) => id));
+  const usedFileUris = new Set(storedPhotos.map(({ fileUri }) => fileUri));
+  const merge: SessionMerge = {
+    newSessions: [],
+    updatedSessions: [],
+    unchangedSessions: [],
+    skippedPhotos: [],
+  };
+
+  function addPhotos(session: Session, backupPhotos: readonly Photo[]): Session {
+    const photos = [...session.photos];
+    for (const photo of backupPhotos) {
+      if (photos.some(({ id }) => id === photo.id)) continue;
+      if (usedPhotoIds.has(photo.id) || usedFileUris.has(photo.fileUri)) {
+        merge.skippedPhotos.push({ session, photo, cause: 'conflict' });
+      } else if (photos.length === MAX_PHOTOS_PER_SESSION) {
+        merge.skippedPhotos.push({ session, photo, cause: 'photo_limit' });
+      } else {
+        photos.push({ ...photo, sessionId: session.id });
+        usedPhotoIds.add(photo.id);
+        usedFileUris.add(photo.fileUri);
+      }
+    }
+    return { ...session, photos };
+  }
+
+  for (const backupSession of backupSessions) {
+    const storedSession = storedSessionsById.get(backupSession.id);
+    if (!storedSession) {
+      merge.newSessions.push(addPhotos({ ...backupSession, photos: [] }, backupSession.photos));
+      continue;
+    }
+    const isBackupLater = backupSession.updatedAt > storedSession.updatedAt;
+    const fields = isBackupLater ? backupSession : storedSession;
+    const session = addPhotos({ ...fields, photos: storedSession.photos }, backupSession.photos);
+    const hasNewPhotos = session.photos.length > storedSession.photos.length;
+    if (isBackupLater || hasNewPhotos) merge.updatedSessions.push(session);
+    else merge.unchangedSessions.push(storedSession);
+  }
+  return merge;
+}

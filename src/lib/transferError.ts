@@ -1,0 +1,7 @@
+/** An expected failure of a backup, restore or import. message is user-facing text. */
+export class TransferError extends Error {}
+
+/** Returns defaultMessage for any other error, whose message is technical. */
+export function getErrorMessage(error: unknown, defaultMessage: string): string {
+  return error instanceof TransferError ? error.message : defaultMessage;
+}
