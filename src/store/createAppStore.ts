@@ -6,6 +6,7 @@ import { loadStoredData } from './persistence/loadStoredData';
 import { createStorageAdapter, type StorageAdapter } from './persistence/storageAdapter';
 import { unreadableRecordsCounted } from './persistence/unreadableRecords.slice';
 import { rootReducer } from './rootReducer';
+import { tryDeleteCachedFiles } from './transfer/cachedFiles';
 import type { AppStore, Persistence, RootState } from './types';
 
 // redux-persist reads `deserialize`, but its types lack the option.
@@ -53,6 +54,7 @@ export async function createAppStore(services: Services): Promise<AppStore> {
   });
   const persistor = await startPersistor(store);
   store.dispatch(unreadableRecordsCounted(loadResult.unreadableKeys.length));
+  tryDeleteCachedFiles(services);
 
   // Writes the first-launch keys. A full disk must not block launch; the next commit retries.
   await Promise.allSettled([persistence.flushWrites()]);

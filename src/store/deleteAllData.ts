@@ -11,6 +11,8 @@ async function deleteDeviceData(
   await deleteRecords();
   services.photoStorage.deleteAllFiles();
   services.fileSharing.deleteExportFiles();
+  services.filePicker.deleteCachedFile();
+  services.backupArchive.deleteTemporaryFiles();
 }
 
 /** Deletes everything except the tracking answer. */
