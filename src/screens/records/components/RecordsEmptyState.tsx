@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ScrollContent } from '@/layouts/ScrollContent';
+import type { TabScreenProps } from '@/navigation/routes';
 import { NewSessionButtonSpacer } from './NewSessionButton';
 
 interface RecordsEmptyStateProps {
@@ -12,13 +14,18 @@ interface RecordsEmptyStateProps {
 }
 
 export function RecordsEmptyState({ query, onClearSearch }: RecordsEmptyStateProps): ReactNode {
+  const navigation = useNavigation<TabScreenProps<'Records'>['navigation']>();
+
   return (
     <ScrollContent>
       {query === '' ? (
-        <EmptyState
-          title="No sessions yet."
-          description="Tap + to log your first weeding session."
-        />
+        <EmptyState title="No sessions yet." description="Tap + to log your first weeding session.">
+          <Button
+            variant="text"
+            label="Restore a backup"
+            onPress={() => navigation.navigate('Settings', { shouldStartImport: true })}
+          />
+        </EmptyState>
       ) : (
         // Aligned to the top, so that the keyboard does not cover Clear.
         <View className="pt-6">

@@ -6,6 +6,9 @@ import { useAppSelector } from '@/hooks/useAppStore';
 import { useRawDataExport } from '@/hooks/useRawDataExport';
 import { formatCount } from '@/lib/count';
 import { selectUnreadableRecordCount } from '@/store/persistence/unreadableRecords.slice';
+import { BackupRow } from './transfer/BackupRow';
+import { ExportCsvRow } from './transfer/ExportCsvRow';
+import { ImportRow } from './transfer/ImportRow';
 
 export function DataSection(): ReactNode {
   const unreadableRecordCount = useAppSelector(selectUnreadableRecordCount);
@@ -13,6 +16,9 @@ export function DataSection(): ReactNode {
 
   return (
     <RowGroup title="Your data">
+      <ExportCsvRow />
+      <BackupRow />
+      <ImportRow />
       {unreadableRecordCount > 0 && (
         <ButtonRow
           glyph={TriangleAlert}
