@@ -206,6 +206,17 @@ describe('a backup', () => {
     ).toBeOnTheScreen();
   });
 
+  it('offers the system settings after a denied permission', async () => {
+    const services = await openFile(await buildFullBackup());
+    services.reminderScheduler.permission = 'denied';
+    const openAppSettings = jest.spyOn(services.systemSettings, 'openAppSettings');
+    await startTask('Restore');
+
+    await pressButton('Open phone settings');
+
+    expect(openAppSettings).toHaveBeenCalledTimes(1);
+  });
+
   it('has nothing to restore when the phone holds everything', async () => {
     const sessions = [buildSession({ photoKinds: ['before'] })];
 

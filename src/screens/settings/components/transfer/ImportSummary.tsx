@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
+import { useAppSettingsLink } from '@/hooks/useAppSettingsLink';
 import { formatCount } from '@/lib/count';
 import { MAX_UPCOMING_REMINDERS } from '@/lib/reminder';
 import type { CompletedImport } from '@/store/transfer/applyImport';
@@ -30,6 +31,7 @@ export function ImportSummary({
   participle,
   onViewRecords,
 }: ImportSummaryProps): ReactNode {
+  const openAppSettings = useAppSettingsLink();
   const { restoredCount, skipped } = result.reminders;
   const countsByNoun = {
     session: result.sessionCount,
@@ -52,6 +54,14 @@ export function ImportSummary({
         />
       )}
       <Button label="View records" onPress={onViewRecords} />
+      {skipped?.cause === 'permission_denied' && (
+        <Button
+          variant="secondary"
+          label="Open phone settings"
+          className="-mt-2"
+          onPress={openAppSettings}
+        />
+      )}
     </>
   );
 }
