@@ -16,9 +16,48 @@ export const photoSchema = z.object({
   createdAt: timestampSchema,
 });
 
+/** A form's unsaved changes. Unlike a full list, they keep a photo that was stored meanwhile. */
+export const photoChangesSchema = z.object({
+  addedPhotos: z.array(photoSchema),
+  removedPhotoIds: z.array(idSchema),
+});
+
 export type Photo = z.infer<typeof photoSchema>;
 export type PhotoKind = Photo['kind'];
+export type PhotoChanges = z.infer<typeof photoChangesSchema>;
+export type PhotoSource = 'camera' | 'library';
+
+export const PHOTO_KIND_LABELS: Record<PhotoKind, string> = { before: 'Before', after: 'After' };
+export const PHOTO_LIMIT_MESSAGE = `A session can have at most ${MAX_PHOTOS_PER_SESSION} photos.`;
 
 export function getPhotoFileUri(photoId: string): string {
   return `${PHOTO_DIRECTORY_NAME}/${photoId}.jpg`;
+}
+
+export function filterByKind<Item extends { kind: PhotoKind }>(
+  items: readonly Item[],
+  kind: PhotoKind,
+): Item[] {
+  return items.filter((item) => item.kind === kind);
+}
+
+/** Puts the before photos first, and keeps the order within each kind. */
+export function sortPhotosByKind(photos: readonly Photo[]): Photo[] {
+  return PHOTO_KINDS.flatMap((kind) => filterByKind(photos, kind));
+}
+
+/** Returns the first before photo and the last after photo, or null when a kind is missing. */
+export function getComparisonPair(photos: readonly Photo[]): Record<PhotoKind, Photo> | null {
+  const before = filterByKind(photos, 'before').at(0);
+  const after = filterByKind(photos, 'after').at(-1);
+  return before && after ? { before, after } : null;
+}
+
+/** Idempotent, because a form still renders its changes after they are saved. */
+export function applyPhotoChanges(
+  photos: readonly Photo[],
+  { addedPhotos, removedPhotoIds }: PhotoChanges,
+): Photo[] {
+  const newPhotos = addedPhotos.filter((added) => !photos.some(({ id }) => id === added.id));
+  return [...photos, ...newPhotos].filter(({ id }) => !removedPhotoIds.includes(id));
 }
