@@ -1,5 +1,6 @@
 import type { PhotoPicker, PhotoPickResult } from '@/services/photoPicker.service';
 import { CACHE_DIRECTORY_URI, type FakeDisk } from './fakeDisk';
+import { waitForDelay } from './waitForDelay';
 
 export interface FakePhotoPicker extends PhotoPicker {
   cameraStatus: PhotoPickResult['status'];
@@ -10,6 +11,8 @@ export interface FakePhotoPicker extends PhotoPicker {
   images: Uint8Array<ArrayBuffer>[];
   /** Simulates a photo taken after the OS ended the process. */
   hasPendingImage: boolean;
+  /** How long the camera or the library stays open. */
+  pickingDelayMs: number;
 }
 
 export const JPEG_SIGNATURE = Uint8Array.of(0xff, 0xd8, 0xff);
@@ -24,7 +27,11 @@ export function createFakePhotoPicker(disk: FakeDisk): FakePhotoPicker {
     return uri;
   }
 
-  function pickImages(status: PhotoPickResult['status'], imageCount: number): PhotoPickResult {
+  async function pickImages(
+    status: PhotoPickResult['status'],
+    imageCount: number,
+  ): Promise<PhotoPickResult> {
+    await waitForDelay(picker.pickingDelayMs);
     if (status !== 'picked') return { status };
     return { status, imageUris: Array.from({ length: imageCount }, copyNextImageToCache) };
   }
@@ -35,8 +42,9 @@ export function createFakePhotoPicker(disk: FakeDisk): FakePhotoPicker {
     librarySelectionCount: 1,
     images: [JPEG_SIGNATURE],
     hasPendingImage: false,
-    takePhoto: async () => pickImages(picker.cameraStatus, 1),
-    pickFromLibrary: async (selectionLimit) =>
+    pickingDelayMs: 0,
+    takePhoto: () => pickImages(picker.cameraStatus, 1),
+    pickFromLibrary: (selectionLimit) =>
       pickImages(picker.libraryStatus, Math.min(picker.librarySelectionCount, selectionLimit)),
     getPendingImageUris: async () => {
       const imageUris = picker.hasPendingImage ? [copyNextImageToCache()] : [];

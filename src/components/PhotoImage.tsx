@@ -1,4 +1,4 @@
-import { Image, type ImageContentFit } from 'expo-image';
+import { Image } from 'expo-image';
 import { cn } from 'heroui-native/utils';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactNode } from 'react';
@@ -12,11 +12,16 @@ interface PhotoImageProps {
   photo: Photo;
   /** Must give the image a size. */
   className: string;
-  contentFit?: ImageContentFit;
+  /** Decodes every pixel, for zooming. By default the image is downscaled to the view's size. */
+  isFullResolution?: boolean;
 }
 
 /** Shows a stored photo, or a placeholder when its file is missing or unreadable. */
-export function PhotoImage({ photo, className, contentFit = 'cover' }: PhotoImageProps): ReactNode {
+export function PhotoImage({
+  photo,
+  className,
+  isFullResolution = false,
+}: PhotoImageProps): ReactNode {
   const { photoStorage } = useServices();
   // The photo is stored rather than a flag, because a recycled row receives another photo.
   const [unreadablePhoto, setUnreadablePhoto] = useState<Photo | null>(null);
@@ -47,7 +52,7 @@ export function PhotoImage({ photo, className, contentFit = 'cover' }: PhotoImag
           recyclingKey={photo.id}
           // A disk cache would keep a copy of the photo after its deletion.
           cachePolicy="memory"
-          contentFit={contentFit}
+          allowDownscaling={!isFullResolution}
           style={StyleSheet.absoluteFill}
           onError={() => setUnreadablePhoto(photo)}
         />

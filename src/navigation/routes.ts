@@ -4,6 +4,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { Draft } from '@/lib/draft';
 import type { NameField, SessionFields } from '@/lib/session';
 
 export type TabParamList = {
@@ -19,11 +20,13 @@ export interface SessionFormParams {
   /** Replaces the default values of a new session. */
   initialFields?: Partial<SessionFields>;
   shouldOpenEndPicker?: boolean;
+  recoveredDraft?: Draft;
 }
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  SessionDetail: { sessionId: string };
+  SessionDetail: { sessionId: string; recoveredDraft?: Draft };
+  PhotoViewer: { sessionId: string; photoId: string };
   SessionForm: SessionFormParams;
   LastWeeded: { field: NameField };
   History: { field: NameField; name: string };

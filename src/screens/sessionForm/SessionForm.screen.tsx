@@ -7,6 +7,7 @@ import { DiscardGuard } from './components/DiscardGuard';
 import { MethodField } from './components/MethodField';
 import { NameFields } from './components/NameFields';
 import { NotesField } from './components/NotesField';
+import { PhotosField } from './components/PhotosField';
 import { TimeFields } from './components/TimeFields';
 import { useSessionForm } from './hooks/useSessionForm';
 
@@ -15,7 +16,8 @@ export function SessionFormScreen({
   route,
 }: RootScreenProps<'SessionForm'>): ReactNode {
   const form = useSessionForm(route.params);
-  const { control, sessionId, isNew, isSaved, fieldsToConfirm } = form;
+  const { control, formPhotos, sessionId, isNew, isSaved, fieldsToConfirm } = form;
+  const title = isNew ? 'New session' : 'Edit session';
 
   // Closing waits for this render, in which DiscardGuard has stopped blocking it.
   useEffect(() => {
@@ -27,7 +29,7 @@ export function SessionFormScreen({
 
   return (
     <ModalLayout
-      title={isNew ? 'New session' : 'Edit session'}
+      title={form.isWaitingForPhotos ? 'Saving…' : title}
       isSaving={form.isSaving}
       onCancel={() => navigation.goBack()}
       onSave={form.submitForm}
@@ -35,8 +37,12 @@ export function SessionFormScreen({
       <NameFields control={control} />
       <MethodField control={control} />
       <TimeFields control={control} shouldOpenEndPicker={route.params.shouldOpenEndPicker} />
+      <PhotosField formPhotos={formPhotos} isSaving={form.isWaitingForPhotos} />
       <NotesField control={control} />
-      <DiscardGuard hasUnsavedChanges={form.isDirty && !isSaved} />
+      <DiscardGuard
+        hasUnsavedChanges={form.isDirty && !isSaved}
+        onDiscard={formPhotos.discardChanges}
+      />
       {fieldsToConfirm && (
         <LongSessionDialog timeRange={fieldsToConfirm} onClose={form.cancelConfirmation}>
           <Button label="Save anyway" onPress={() => form.saveFields(fieldsToConfirm)} />

@@ -4,8 +4,13 @@ import { Keyboard } from 'react-native';
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 
+interface DiscardGuardProps {
+  hasUnsavedChanges: boolean;
+  onDiscard: () => void;
+}
+
 /** Asks before the screen closes through Cancel, the iOS swipe-down or Android's back button. */
-export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }): ReactNode {
+export function DiscardGuard({ hasUnsavedChanges, onDiscard }: DiscardGuardProps): ReactNode {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
@@ -30,6 +35,7 @@ export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean
         label="Discard"
         onPress={() => {
           closeDialog();
+          onDiscard();
           navigation.dispatch(blockedAction);
         }}
       />

@@ -3,23 +3,28 @@ import { useState } from 'react';
 import { useForm, useFormState, type Control } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { playLightHaptic } from '@/components/haptics';
+import { showErrorToast } from '@/components/Toast';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useServices } from '@/hooks/useServices';
 import { floorToMinute } from '@/lib/dateTime';
 import { isLongerThan24Hours } from '@/lib/duration';
 import { DEFAULT_METHOD } from '@/lib/method';
-import { sessionFieldsSchema, type SessionFields } from '@/lib/session';
+import { PHOTO_LIMIT_MESSAGE } from '@/lib/photo';
+import { sessionFieldsSchema, type Session, type SessionFields } from '@/lib/session';
 import type { SessionFormParams } from '@/navigation/routes';
+import { saveSessionWithPhotos } from '@/store/photos/photos.thunks';
 import { selectSessionById } from '@/store/sessions/sessions.selectors';
-import { createSession, updateSession } from '@/store/sessions/sessions.thunks';
+import { useFormPhotos, type FormPhotos } from './useFormPhotos';
 
 interface SessionForm {
   control: Control<SessionFields>;
+  formPhotos: FormPhotos;
   sessionId: string;
   isNew: boolean;
   isDirty: boolean;
   isSaving: boolean;
+  isWaitingForPhotos: boolean;
   isSaved: boolean;
   /** Valid fields that await the over-24-hours confirmation. */
   fieldsToConfirm: SessionFields | null;
@@ -33,7 +38,14 @@ function getDefaultFields(): SessionFields {
   return { plot: '', weedType: '', method: DEFAULT_METHOD, startAt, endAt: null, notes: '' };
 }
 
+function getInitialFields(params: SessionFormParams, storedSession?: Session): SessionFields {
+  if (params.recoveredDraft?.form) return params.recoveredDraft.form.fields;
+  if (storedSession) return sessionFieldsSchema.parse(storedSession);
+  return { ...getDefaultFields(), ...params.initialFields };
+}
+
 export function useSessionForm(params: SessionFormParams): SessionForm {
+  const { recoveredDraft } = params;
   const dispatch = useAppDispatch();
   const { generateId } = useServices();
   const storedSession = useAppSelector((state) => selectSessionById(state, params.sessionId));
@@ -42,21 +54,27 @@ export function useSessionForm(params: SessionFormParams): SessionForm {
   const [isSaved, setIsSaved] = useState(false);
   const [fieldsToConfirm, setFieldsToConfirm] = useState<SessionFields | null>(null);
 
-  const { control, handleSubmit } = useForm<SessionFields>({
+  const { control, getValues, handleSubmit } = useForm<SessionFields>({
     resolver: zodResolver(sessionFieldsSchema),
-    defaultValues: storedSession
-      ? sessionFieldsSchema.parse(storedSession)
-      : { ...getDefaultFields(), ...params.initialFields },
+    defaultValues: getInitialFields(params, storedSession),
   });
   const { isDirty } = useFormState({ control });
+  const formPhotos = useFormPhotos({
+    sessionId,
+    storedPhotos: storedSession?.photos ?? [],
+    recoveredDraft,
+    getFields: getValues,
+  });
 
   const { startAction: saveFields, isPending } = useAsyncAction(async (fields: SessionFields) => {
     setFieldsToConfirm(null);
-    await dispatch(
-      isNew
-        ? createSession(sessionId, { ...fields, photos: [] })
-        : updateSession(sessionId, () => fields),
+    const status = await dispatch(
+      saveSessionWithPhotos(sessionId, fields, formPhotos.getChanges()),
     );
+    if (status === 'limit_reached') {
+      showErrorToast(PHOTO_LIMIT_MESSAGE);
+      return;
+    }
     playLightHaptic();
     setIsSaved(true);
   });
@@ -69,15 +87,24 @@ export function useSessionForm(params: SessionFormParams): SessionForm {
     else saveFields(fields);
   });
 
+  // The fields are read after the wait, so that text typed meanwhile is saved too.
+  const { startAction: submitForm, isPending: isSubmitting } = useAsyncAction(async () => {
+    const areAllImported = await formPhotos.waitForImports();
+    if (areAllImported) await validateAndSave();
+  });
+  const isWaitingForPhotos = isSubmitting && formPhotos.pendingPhotos.length > 0;
+
   return {
     control,
+    formPhotos,
     sessionId,
     isNew,
-    isDirty,
-    isSaving: isPending || isSaved,
+    isDirty: isDirty || formPhotos.isDirty || recoveredDraft !== undefined,
+    isSaving: isWaitingForPhotos || isPending || isSaved,
+    isWaitingForPhotos,
     isSaved,
     fieldsToConfirm,
-    submitForm: () => void validateAndSave(),
+    submitForm,
     saveFields,
     cancelConfirmation: () => setFieldsToConfirm(null),
   };

@@ -1,0 +1,103 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import { useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import type { PhotoImport } from '@/hooks/usePhotoImport';
+import { useServices } from '@/hooks/useServices';
+import type { PhotoKind, PhotoSource } from '@/lib/photo';
+import { Button } from '../Button';
+import { FieldError } from '../FieldError';
+import type { Glyph } from '../Icon';
+import { ButtonRow } from '../Row';
+import { Sheet } from '../Sheet';
+
+interface SourceOptionProps {
+  glyph: Glyph;
+  title: string;
+  description: string;
+  isDenied: boolean;
+  onPress: () => void;
+}
+
+function SourceOption({ isDenied, ...rowProps }: SourceOptionProps): ReactNode {
+  const { systemSettings } = useServices();
+  const { startAction: openSettings } = useAsyncAction(
+    systemSettings.openAppSettings,
+    "Couldn't open Settings.",
+  );
+
+  return (
+    <View className="overflow-hidden rounded-[20px] border border-separator">
+      <ButtonRow {...rowProps} />
+      {isDenied && (
+        <View className="gap-3 px-3 pt-1 pb-3">
+          <FieldError message="Access denied — enable in Settings to attach photos" />
+          <Button variant="secondary" label="Open Settings" onPress={openSettings} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+interface PhotoSourceSheetProps {
+  kind: PhotoKind;
+  photoImport: PhotoImport;
+  onClose: () => void;
+}
+
+/** Offers Camera and Library. It is hidden while the picker is open, and returns after a denial. */
+export function PhotoSourceSheet({ kind, photoImport, onClose }: PhotoSourceSheetProps): ReactNode {
+  const { remainingCount, pickPhotos, endPicking } = photoImport;
+  const selectedSourceRef = useRef<PhotoSource | null>(null);
+  const [shouldDismiss, setShouldDismiss] = useState(false);
+  const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
+
+  function selectSource(source: PhotoSource | null): void {
+    selectedSourceRef.current = source;
+    setShouldDismiss(source !== null);
+  }
+
+  async function openPicker(source: PhotoSource): Promise<void> {
+    const { status } = await pickPhotos(kind, source);
+    if (status !== 'denied') {
+      onClose();
+      return;
+    }
+    setDeniedSource(source);
+    selectSource(null);
+  }
+
+  // On iOS, a picker that is launched during the sheet's dismissal can hang.
+  function handleDismissed(): void {
+    if (selectedSourceRef.current) {
+      void openPicker(selectedSourceRef.current);
+      return;
+    }
+    endPicking();
+    onClose();
+  }
+
+  return (
+    <Sheet title={`Add ${kind} photo`} shouldDismiss={shouldDismiss} onDismissed={handleDismissed}>
+      <View className="gap-2.5">
+        <SourceOption
+          glyph={Camera}
+          title="Camera"
+          description="Take a photo now"
+          isDenied={deniedSource === 'camera'}
+          onPress={() => selectSource('camera')}
+        />
+        <SourceOption
+          glyph={Images}
+          title="Library"
+          description={
+            remainingCount > 1 ? `Choose up to ${remainingCount} photos` : 'Choose 1 photo'
+          }
+          isDenied={deniedSource === 'library'}
+          onPress={() => selectSource('library')}
+        />
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
+import { useColor } from '@/hooks/useColor';
+import type { PendingPhoto } from '@/hooks/usePendingPhotos';
+import { filterByKind, PHOTO_KIND_LABELS, type Photo, type PhotoKind } from '@/lib/photo';
+import { Text } from '../Text';
+
+/** The narrowest window in which "Photo unavailable" fits a quarter-width tile. */
+const MIN_FOUR_COLUMN_WIDTH_POINTS = 360;
+
+interface PhotoStripProps {
+  kind: PhotoKind;
+  photos: Photo[];
+  pendingPhotos: PendingPhoto[];
+  /** position starts at 1 for each kind. */
+  renderPhoto: (photo: Photo, position: number) => ReactNode;
+  addTile?: ReactNode;
+}
+
+/** Shows the photos and pendingPhotos of one kind. The tiles wrap, to keep addTile visible. */
+export function PhotoStrip({
+  kind,
+  photos,
+  pendingPhotos,
+  renderPhoto,
+  addTile,
+}: PhotoStripProps): ReactNode {
+  const accentColor = useColor('accent');
+  const { width } = useWindowDimensions();
+  const cellClassName = width < MIN_FOUR_COLUMN_WIDTH_POINTS ? 'w-1/3 p-1' : 'w-1/4 p-1';
+  const stripPhotos = filterByKind(photos, kind);
+  const placeholders = filterByKind(pendingPhotos, kind);
+  const photoCount = stripPhotos.length + placeholders.length;
+
+  if (photoCount === 0 && !addTile) return null;
+  return (
+    <View className="gap-2">
+      <Text role="heading" variant="caption">
+        {`${PHOTO_KIND_LABELS[kind]} · ${photoCount}`}
+      </Text>
+      <View className="-m-1 flex-row flex-wrap">
+        {stripPhotos.map((photo, index) => (
+          <View key={photo.id} className={cellClassName}>
+            {renderPhoto(photo, index + 1)}
+          </View>
+        ))}
+        {placeholders.map((_placeholder, index) => (
+          <View key={index} className={cellClassName}>
+            <View
+              accessible
+              role="progressbar"
+              aria-label={`Processing ${kind} photo`}
+              className="aspect-square items-center justify-center rounded-2xl bg-surface-secondary"
+            >
+              <ActivityIndicator aria-hidden color={accentColor} />
+            </View>
+          </View>
+        ))}
+        {addTile && <View className={cellClassName}>{addTile}</View>}
+      </View>
+    </View>
+  );
+}
