@@ -4,26 +4,46 @@ import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { useColor } from '@/hooks/useColor';
 import { HistoryScreen } from '@/screens/history/History.screen';
+import { PhotoViewerScreen } from '@/screens/photoViewer/PhotoViewer.screen';
 import { SessionDetailScreen } from '@/screens/sessionDetail/SessionDetail.screen';
 import { SessionFormScreen } from '@/screens/sessionForm/SessionForm.screen';
 import { LastWeededScreen } from '@/screens/stats/LastWeeded.screen';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
+import { usePhotoRecovery } from './usePhotoRecovery';
+
+const FADE_DURATION_MS = 200;
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator(): ReactNode {
   const background = useColor('background');
   const isDark = useColorScheme() === 'dark';
+  const initialState = usePhotoRecovery();
 
   return (
     <NavigationContainer
+      initialState={initialState}
       theme={{ ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, background } }}
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
+        <Stack.Screen
+          name="SessionDetail"
+          component={SessionDetailScreen}
+          // From iOS 26, a swipe anywhere goes back by default, which conflicts with the comparison.
+          options={{ fullScreenGestureEnabled: false }}
+        />
+        <Stack.Screen
+          name="PhotoViewer"
+          component={PhotoViewerScreen}
+          options={{
+            animation: 'fade',
+            animationDuration: FADE_DURATION_MS,
+            gestureEnabled: false,
+          }}
+        />
         <Stack.Screen name="LastWeeded" component={LastWeededScreen} />
         <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen

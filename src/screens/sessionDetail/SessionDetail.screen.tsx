@@ -11,7 +11,9 @@ import { StackHeader } from '@/layouts/StackHeader';
 import type { RootScreenProps } from '@/navigation/routes';
 import { selectSessionById } from '@/store/sessions/sessions.selectors';
 import { HistoryLinks } from './components/HistoryLinks';
+import { LeadPhoto } from './components/LeadPhoto';
 import { NotesCard } from './components/NotesCard';
+import { PhotosCard } from './components/PhotosCard';
 import { SessionActions } from './components/SessionActions';
 import { SessionHeading } from './components/SessionHeading';
 import { TimeCard } from './components/TimeCard';
@@ -20,9 +22,13 @@ export function SessionDetailScreen({
   navigation,
   route,
 }: RootScreenProps<'SessionDetail'>): ReactNode {
-  const { sessionId } = route.params;
+  const { sessionId, recoveredDraft } = route.params;
   const session = useLastDefined(useAppSelector((state) => selectSessionById(state, sessionId)));
   const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
+
+  function openPhoto(photoId: string): void {
+    navigation.navigate('PhotoViewer', { sessionId, photoId });
+  }
 
   if (!session) return null;
   return (
@@ -45,8 +51,10 @@ export function SessionDetailScreen({
     >
       <ScrollContent>
         <SessionHeading session={session} />
+        <LeadPhoto photos={session.photos} onOpenPhoto={openPhoto} />
         <TimeCard session={session} />
         <NotesCard notes={session.notes} />
+        <PhotosCard session={session} recoveredDraft={recoveredDraft} onOpenPhoto={openPhoto} />
         <HistoryLinks session={session} />
       </ScrollContent>
       {isDeleteDialogOpen && (

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { Button } from '@/components/Button';
+import { Dialog } from '@/components/Dialog';
+import { playLightHaptic } from '@/components/haptics';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import type { Photo } from '@/lib/photo';
+import { removeSessionPhoto } from '@/store/photos/photos.thunks';
+
+interface DeletePhotoDialogProps {
+  photo: Photo;
+  onClose: () => void;
+  onDeleted: () => void;
+}
+
+export function DeletePhotoDialog({
+  photo,
+  onClose,
+  onDeleted,
+}: DeletePhotoDialogProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const { startAction: confirmDelete } = useAsyncAction(async () => {
+    onClose();
+    await dispatch(removeSessionPhoto(photo.sessionId, photo.id));
+    playLightHaptic();
+    onDeleted();
+  });
+
+  return (
+    <Dialog
+      title="Delete this photo?"
+      description={`This ${photo.kind} photo will be deleted from the session. This can't be undone.`}
+      onClose={onClose}
+    >
+      <Button variant="danger" label="Delete" onPress={confirmDelete} />
+      <Button variant="secondary" label="Cancel" onPress={onClose} />
+    </Dialog>
+  );
+}

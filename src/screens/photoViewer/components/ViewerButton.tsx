@@ -1,0 +1,34 @@
+import { cn } from 'heroui-native/utils';
+import type { ReactNode } from 'react';
+import { Pressable } from 'react-native';
+import { Icon, type Glyph } from '@/components/Icon';
+
+interface ViewerButtonProps {
+  glyph: Glyph;
+  accessibilityLabel: string;
+  isDisabled?: boolean;
+  onPress: () => void;
+}
+
+/** An icon button for the viewer's background, which is black in both themes. */
+export function ViewerButton({
+  glyph,
+  accessibilityLabel,
+  isDisabled = false,
+  onPress,
+}: ViewerButtonProps): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      disabled={isDisabled}
+      className={cn(
+        'size-12 items-center justify-center rounded-full bg-photo-foreground/15 active:bg-photo-foreground/30',
+        isDisabled && 'opacity-40',
+      )}
+      onPress={() => onPress()}
+    >
+      <Icon glyph={glyph} color="photo-foreground" size={22} />
+    </Pressable>
+  );
+}

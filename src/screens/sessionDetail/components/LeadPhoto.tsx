@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { Pressable } from 'react-native';
+import { PhotoImage } from '@/components/PhotoImage';
+import { getComparisonPair, type Photo } from '@/lib/photo';
+import { PhotoComparison } from './PhotoComparison';
+import { PhotoKindBadge } from './PhotoKindBadge';
+
+interface LeadPhotoProps {
+  photos: Photo[];
+  onOpenPhoto: (photoId: string) => void;
+}
+
+/** Shows the comparison when photos has both kinds, and otherwise the first photo. */
+export function LeadPhoto({ photos, onOpenPhoto }: LeadPhotoProps): ReactNode {
+  const comparisonPair = getComparisonPair(photos);
+  if (comparisonPair) return <PhotoComparison {...comparisonPair} />;
+
+  const [photo] = photos;
+  if (!photo) return null;
+  return (
+    <Pressable
+      role="button"
+      aria-label={`First ${photo.kind} photo`}
+      className="active:opacity-80"
+      onPress={() => onOpenPhoto(photo.id)}
+    >
+      <PhotoImage photo={photo} className="aspect-5/3 rounded-3xl" />
+      <PhotoKindBadge kind={photo.kind} />
+    </Pressable>
+  );
+}

@@ -1,0 +1,19 @@
+import { cn } from 'heroui-native/utils';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from '@/components/Text';
+import { PHOTO_KIND_LABELS, type PhotoKind } from '@/lib/photo';
+
+/** Sits in a top corner of its parent: left for before, right for after. */
+export function PhotoKindBadge({ kind }: { kind: PhotoKind }): ReactNode {
+  return (
+    <View
+      className={cn(
+        'absolute top-3 rounded-full bg-photo-background/60 px-2.5 py-1',
+        kind === 'before' ? 'left-3' : 'right-3',
+      )}
+    >
+      <Text className="font-semibold text-xs text-photo-foreground">{PHOTO_KIND_LABELS[kind]}</Text>
+    </View>
+  );
+}
