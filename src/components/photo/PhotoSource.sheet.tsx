@@ -1,6 +1,6 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import type { PhotoImport } from '@/hooks/usePhotoImport';
@@ -49,14 +49,8 @@ interface PhotoSourceSheetProps {
 /** Offers Camera and Library. It is hidden while the picker is open, and returns after a denial. */
 export function PhotoSourceSheet({ kind, photoImport, onClose }: PhotoSourceSheetProps): ReactNode {
   const { remainingCount, pickPhotos, endPicking } = photoImport;
-  const selectedSourceRef = useRef<PhotoSource | null>(null);
-  const [shouldDismiss, setShouldDismiss] = useState(false);
+  const [selectedSource, setSelectedSource] = useState<PhotoSource | null>(null);
   const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
-
-  function selectSource(source: PhotoSource | null): void {
-    selectedSourceRef.current = source;
-    setShouldDismiss(source !== null);
-  }
 
   async function openPicker(source: PhotoSource): Promise<void> {
     const { status } = await pickPhotos(kind, source);
@@ -65,13 +59,13 @@ export function PhotoSourceSheet({ kind, photoImport, onClose }: PhotoSourceShee
       return;
     }
     setDeniedSource(source);
-    selectSource(null);
+    setSelectedSource(null);
   }
 
   // On iOS, a picker that is launched during the sheet's dismissal can hang.
   function handleDismissed(): void {
-    if (selectedSourceRef.current) {
-      void openPicker(selectedSourceRef.current);
+    if (selectedSource) {
+      void openPicker(selectedSource);
       return;
     }
     endPicking();
@@ -79,14 +73,18 @@ export function PhotoSourceSheet({ kind, photoImport, onClose }: PhotoSourceShee
   }
 
   return (
-    <Sheet title={`Add ${kind} photo`} shouldDismiss={shouldDismiss} onDismissed={handleDismissed}>
+    <Sheet
+      title={`Add ${kind} photo`}
+      shouldDismiss={selectedSource !== null}
+      onDismissed={handleDismissed}
+    >
       <View className="gap-2.5">
         <SourceOption
           glyph={Camera}
           title="Camera"
           description="Take a photo now"
           isDenied={deniedSource === 'camera'}
-          onPress={() => selectSource('camera')}
+          onPress={() => setSelectedSource('camera')}
         />
         <SourceOption
           glyph={Images}
@@ -95,7 +93,7 @@ export function PhotoSourceSheet({ kind, photoImport, onClose }: PhotoSourceShee
             remainingCount > 1 ? `Choose up to ${remainingCount} photos` : 'Choose 1 photo'
           }
           isDenied={deniedSource === 'library'}
-          onPress={() => selectSource('library')}
+          onPress={() => setSelectedSource('library')}
         />
       </View>
     </Sheet>
