@@ -2,9 +2,8 @@ import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useAppSettingsLink } from '@/hooks/useAppSettingsLink';
 import type { PhotoImport } from '@/hooks/usePhotoImport';
-import { useServices } from '@/hooks/useServices';
 import type { PhotoKind, PhotoSource } from '@/lib/photo';
 import { Button } from '../Button';
 import { FieldError } from '../FieldError';
@@ -21,11 +20,7 @@ interface SourceOptionProps {
 }
 
 function SourceOption({ isDenied, ...rowProps }: SourceOptionProps): ReactNode {
-  const { systemSettings } = useServices();
-  const { startAction: openSettings } = useAsyncAction(
-    systemSettings.openAppSettings,
-    "Couldn't open Settings.",
-  );
+  const openAppSettings = useAppSettingsLink();
 
   return (
     <View className="overflow-hidden rounded-[20px] border border-separator">
@@ -33,7 +28,7 @@ function SourceOption({ isDenied, ...rowProps }: SourceOptionProps): ReactNode {
       {isDenied && (
         <View className="gap-3 px-3 pt-1 pb-3">
           <FieldError message="Access denied — enable in Settings to attach photos" />
-          <Button variant="secondary" label="Open Settings" onPress={openSettings} />
+          <Button variant="secondary" label="Open Settings" onPress={openAppSettings} />
         </View>
       )}
     </View>
