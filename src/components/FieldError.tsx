@@ -1,14 +1,13 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 /** Shows and announces message. Renders nothing when message is undefined. */
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   if (!message) return null;
   return (

@@ -1,6 +1,7 @@
 import { BottomSheet, type BottomSheetRef } from 'heroui-native/bottom-sheet';
 import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
+import { registerOpenSheet } from './openSheets';
 import { ToastHost } from './Toast';
 
 const CORNER_RADIUS = 28;
@@ -27,6 +28,7 @@ export function Sheet({
   const sheetRef = useRef<BottomSheetRef>(null);
   const scrollRef = useRef<ScrollView>(null);
 
+  useEffect(() => registerOpenSheet(), []);
   useEffect(() => {
     if (shouldDismiss) void sheetRef.current?.dismiss();
     else void sheetRef.current?.present();

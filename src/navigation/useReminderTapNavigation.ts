@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { hasReminderTapGuard } from '@/hooks/useReminderTapGuard';
+import { hasOpenSheet } from '@/components/openSheets';
 import { useServices } from '@/hooks/useServices';
 import type { RootNavigation } from './routes';
 
-/** Opens Records when the user taps a notification, unless that would discard an open form. */
+/** Opens Records when the user taps a notification, unless that would close a form or a sheet. */
 export function useReminderTapNavigation(): void {
   const navigation = useNavigation<RootNavigation>();
   const { reminderScheduler } = useServices();
@@ -13,7 +13,7 @@ export function useReminderTapNavigation(): void {
     const isSessionFormOpen = navigation
       .getState()
       .routes.some(({ name }) => name === 'SessionForm');
-    if (isSessionFormOpen || hasReminderTapGuard()) return;
+    if (isSessionFormOpen || hasOpenSheet()) return;
     navigation.navigate('Tabs', { screen: 'Records' }, { pop: true });
   });
 

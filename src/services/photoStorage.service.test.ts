@@ -268,13 +268,21 @@ describe('deleteFiles', () => {
 });
 
 describe('deleteAllFiles', () => {
-  it('deletes only the photo directory', () => {
+  it('keeps the other contents of the documents directory', () => {
     writePhotoFile('a.jpg');
     new Directory(Paths.document, 'mmkv').create();
 
     storage.deleteAllFiles();
 
     expect(Paths.document.list().map(({ name }) => name)).toEqual(['mmkv']);
+  });
+
+  it('deletes a picked image that remains in the cache', () => {
+    new File(Paths.cache, 'remaining.jpg').write('image');
+
+    storage.deleteAllFiles();
+
+    expect(Paths.cache.list()).toEqual([]);
   });
 
   it('ignores a missing photo directory', () => {

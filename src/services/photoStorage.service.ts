@@ -29,6 +29,7 @@ export interface PhotoStorage {
   listFileUris: () => string[];
   /** Skips files that are missing or cannot be deleted. Never throws. */
   deleteFiles: (fileUris: readonly string[]) => void;
+  /** Also empties the cache, where a process that ends during an import leaves the picked image. */
   deleteAllFiles: () => void;
 }
 
@@ -40,7 +41,7 @@ function getPhotoFile(fileUri: string): File {
   return new File(Paths.document, fileUri);
 }
 
-function tryDeleteFile(file: File): void {
+function tryDeleteFile(file: File | Directory): void {
   try {
     file.delete();
   } catch {
@@ -120,6 +121,7 @@ export function createPhotoStorage(): PhotoStorage {
     deleteAllFiles: () => {
       const directory = getPhotoDirectory();
       if (directory.exists) directory.delete();
+      Paths.cache.list().forEach(tryDeleteFile);
     },
   };
 }

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAppSettingsLink } from '@/hooks/useAppSettingsLink';
 import { useCalendar } from '@/hooks/useCalendar';
-import { useReminderTapGuard } from '@/hooks/useReminderTapGuard';
 import { formatFireAt, MAX_UPCOMING_REMINDERS } from '@/lib/reminder';
 import { Button } from '../Button';
 import { FieldError } from '../FieldError';
@@ -29,7 +28,6 @@ export function AddReminderSheet({
   const openAppSettings = useAppSettingsLink();
   const { control, isSaving, saveResult, getFireAt, submitForm } = useReminderForm(initialMessage);
   const isSaved = saveResult === 'added';
-  useReminderTapGuard();
 
   function handleDismissed(): void {
     onDismissed();

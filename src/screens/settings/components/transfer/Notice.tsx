@@ -6,8 +6,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type Glyph } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { ColorToken } from '@/hooks/useColor';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 const TONES = {
   success: { glyph: CircleCheck, color: 'accent', className: 'bg-accent/12' },

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useColor } from '@/hooks/useColor';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 interface TaskProgressProps {
   label: string;
