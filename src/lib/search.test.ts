@@ -1,11 +1,16 @@
 import { buildSession } from '@test/builders';
-import { searchSessions } from './search';
+import { createSessionSearch } from './search';
+import type { Session } from './session';
+
+function searchSessions(sessions: Session[], query: string) {
+  return createSessionSearch(sessions)(query);
+}
 
 function countMatches(query: string, notes: string) {
   return searchSessions([buildSession({ notes })], query).length;
 }
 
-describe('searchSessions', () => {
+describe('createSessionSearch', () => {
   it.each([
     ['NETTLE', 'stinging nettles'],
     ['incir', 'İncir'],

@@ -44,9 +44,17 @@ const getSearchText = memoizeByIdentity(({ plot, weedType, notes }: Session) =>
   normalizeSearchText([plot, weedType, notes].join(FIELD_SEPARATOR)),
 );
 
-/** Returns sessions itself when query is blank. */
-export function searchSessions(sessions: readonly Session[], query: string): readonly Session[] {
-  const normalizedQuery = normalizeSearchText(query.trim());
-  if (normalizedQuery === '') return sessions;
-  return sessions.filter((session) => getSearchText(session).includes(normalizedQuery));
+/** The returned function keeps the order of sessions, and returns sessions itself for a blank query. */
+export function createSessionSearch(
+  sessions: readonly Session[],
+): (query: string) => readonly Session[] {
+  // Built on the first query, so that it adds nothing to launch.
+  let searchTexts: string[] | undefined;
+
+  return (query) => {
+    const normalizedQuery = normalizeSearchText(query.trim());
+    if (normalizedQuery === '') return sessions;
+    const texts = (searchTexts ??= sessions.map(getSearchText));
+    return sessions.filter((_session, index) => texts[index]?.includes(normalizedQuery));
+  };
 }

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { rankByLastWeeded } from '@/lib/lastWeeded';
 import { findNameGroup, groupSessionsByName, type NameGroup } from '@/lib/nameGroups';
-import { searchSessions } from '@/lib/search';
+import { createSessionSearch } from '@/lib/search';
 import type { NameField, Session } from '@/lib/session';
 import { computeStats } from '@/lib/stats';
 import type { RootState } from '../types';
@@ -20,11 +20,11 @@ export const selectSessionById = createSelector(
   (sessions, sessionId) => sessions.find(({ id }) => id === sessionId),
 );
 
+const selectSessionSearch = createSelector([selectSessions], createSessionSearch);
+
 export const selectSearchResults = createSelector(
-  [selectSessions, (_state: RootState, query: string) => query],
-  searchSessions,
-  // A blank query returns the input array by design.
-  { devModeChecks: { identityFunctionCheck: 'never' } },
+  [selectSessionSearch, (_state: RootState, query: string) => query],
+  (searchSessions, query) => searchSessions(query),
 );
 
 export const selectNameGroups = createSelector(
