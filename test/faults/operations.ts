@@ -1,0 +1,116 @@
+import { addHours } from 'date-fns/addHours';
+import { createAppStore } from '@/store/createAppStore';
+import { deleteUnreferencedPhotoFiles } from '@/store/photos/deleteUnreferencedPhotoFiles';
+import {
+  addSessionPhoto,
+  removeSessionPhoto,
+  saveSessionWithPhotos,
+} from '@/store/photos/photos.thunks';
+import { addReminder, deleteReminder, syncReminders } from '@/store/reminders/reminders.thunks';
+import { renameSessions } from '@/store/sessions/renameSessions';
+import { selectSessionById } from '@/store/sessions/sessions.selectors';
+import { deleteSession, updateSession } from '@/store/sessions/sessions.thunks';
+import type { Model, System } from './model';
+
+const PLOTS = ['Bed 3', 'Bed 30', 'Path'];
+
+/** Runs on system, then updates model. A rejection skips the update. choice selects the target. */
+type Operation = (system: System, model: Model, choice: number) => Promise<void>;
+
+function chooseItem<Item>(items: readonly Item[], choice: number) {
+  return items[choice % items.length];
+}
+
+function createUpdateOperation(
+  getChanges: (choice: number) => { notes?: string; endAt?: string },
+): Operation {
+  return async ({ store }, { sessions }, choice) => {
+    const session = chooseItem(sessions, choice);
+    if (!session) return;
+    await store.dispatch(updateSession(session.id, () => getChanges(choice)));
+    Object.assign(session, getChanges(choice));
+  };
+}
+
+export const OPERATIONS: Record<string, Operation> = {
+  saveSession: async ({ store, services }, { sessions }, choice) => {
+    const id = services.generateId();
+    const fields = {
+      plot: chooseItem(PLOTS, choice)!,
+      weedType: 'Dock',
+      method: 'hoeing',
+      startAt: new Date().toISOString(),
+      endAt: null,
+      notes: '',
+    } as const;
+    await store.dispatch(
+      saveSessionWithPhotos(id, fields, { addedPhotos: [], removedPhotoIds: [] }),
+    );
+    sessions.unshift({ ...fields, id, photoCount: 0 });
+  },
+
+  editSession: createUpdateOperation((choice) => ({ notes: `Notes ${choice}` })),
+
+  endSession: createUpdateOperation(() => ({ endAt: new Date().toISOString() })),
+
+  deleteSession: async ({ store }, { sessions }, choice) => {
+    const session = chooseItem(sessions, choice);
+    if (!session) return;
+    await store.dispatch(deleteSession(session.id));
+    sessions.splice(sessions.indexOf(session), 1);
+  },
+
+  addPhoto: async ({ store, services }, { sessions }, choice) => {
+    const session = chooseItem(sessions, choice);
+    const pickResult = await services.photoPicker.takePhoto();
+    if (!session || pickResult.status !== 'picked') return;
+    const status = await store.dispatch(
+      addSessionPhoto(session.id, 'before', pickResult.imageUris[0]!),
+    );
+    if (status === 'stored') session.photoCount += 1;
+  },
+
+  removePhoto: async ({ store }, { sessions }, choice) => {
+    const session = chooseItem(
+      sessions.filter(({ photoCount }) => photoCount > 0),
+      choice,
+    );
+    if (!session) return;
+    const photo = chooseItem(selectSessionById(store.getState(), session.id)!.photos, choice)!;
+    await store.dispatch(removeSessionPhoto(session.id, photo.id));
+    session.photoCount -= 1;
+  },
+
+  renamePlot: async ({ store }, { sessions }, choice) => {
+    const currentName = chooseItem(PLOTS, choice)!;
+    const newName = chooseItem(PLOTS, choice + 1)!;
+    const { renamedCount } = await store.dispatch(renameSessions('plot', currentName, newName));
+    // Sessions are written newest first, so a partial rename covers the newest renamedCount.
+    const renamedSessions = sessions
+      .filter(({ plot }) => plot === currentName)
+      .slice(0, renamedCount);
+    for (const session of renamedSessions) session.plot = newName;
+  },
+
+  addReminder: async ({ store, services }, { reminders }, choice) => {
+    const fields = {
+      fireAt: addHours(new Date(), 1 + choice).toISOString(),
+      message: services.generateId(),
+    };
+    if ((await store.dispatch(addReminder(fields))) === 'added') reminders.push(fields);
+  },
+
+  deleteReminder: async ({ store }, { reminders }, choice) => {
+    const reminder = chooseItem(reminders, choice);
+    if (!reminder) return;
+    const { id } = store.getState().reminders.find(({ message }) => message === reminder.message)!;
+    if ((await store.dispatch(deleteReminder(id))) === 'deleted')
+      reminders.splice(reminders.indexOf(reminder), 1);
+  },
+
+  restartApp: async (system) => {
+    system.store = await createAppStore(system.services);
+    system.store.dispatch(deleteUnreferencedPhotoFiles());
+    await system.store.dispatch(syncReminders());
+  },
+};
