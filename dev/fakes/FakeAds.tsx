@@ -1,25 +1,26 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import type { CSSProperties, ReactNode } from 'react';
 
-const styles = StyleSheet.create({
-  ad: { alignItems: 'center', justifyContent: 'center', backgroundColor: '#d9dde3' },
-  splash: { flex: 1 },
-  banner: { height: 50 },
-  text: { color: '#30363f', fontFamily: 'Inter_600SemiBold', fontSize: 15 },
-});
+// The fakes import no React Native module, so that the benchmark can load them in plain Node.
+const AD_STYLE: CSSProperties = {
+  display: 'grid',
+  placeItems: 'center',
+  background: '#d9dde3',
+  color: '#30363f',
+  font: '15px Inter_600SemiBold',
+};
 
-export function FakeSplashAd(): ReactNode {
+function FakeAd({ label, height }: { label: string; height: CSSProperties['height'] }): ReactNode {
   return (
-    <View style={[styles.ad, styles.splash]}>
-      <Text style={styles.text}>Test splash ad</Text>
-    </View>
+    <div role="img" aria-label={label} style={{ ...AD_STYLE, height }}>
+      {label}
+    </div>
   );
 }
 
+export function FakeSplashAd(): ReactNode {
+  return <FakeAd label="Test splash ad" height="100%" />;
+}
+
 export function FakeBannerAd(): ReactNode {
-  return (
-    <View style={[styles.ad, styles.banner]}>
-      <Text style={styles.text}>Test banner ad</Text>
-    </View>
-  );
+  return <FakeAd label="Test banner ad" height={50} />;
 }

@@ -28,7 +28,7 @@ describe('splash ad', () => {
   it('appears once it has loaded', async () => {
     await launchWithAds();
 
-    expect(screen.getByText('Test splash ad')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Test splash ad')).toBeOnTheScreen();
   });
 
   it('opens Records on Skip ad', async () => {
@@ -44,7 +44,7 @@ describe('splash ad', () => {
 
     await advanceTime(4000);
 
-    expect(screen.getByText('Test splash ad')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Test splash ad')).toBeOnTheScreen();
   });
 
   it('opens Records when the ad ends', async () => {
@@ -147,12 +147,12 @@ describe('banner ad', () => {
 
   it('is replaced when the tracking status changes', async () => {
     const services = await openRecords();
-    const previousBanner = screen.getByText('Test banner ad');
+    const previousBanner = screen.getByLabelText('Test banner ad');
     services.trackingConsent.status = 'granted';
 
     await returnToForeground();
 
-    expect(screen.getByText('Test banner ad') === previousBanner).toBe(false);
+    expect(screen.getByLabelText('Test banner ad') === previousBanner).toBe(false);
   });
 
   it.each(['setPersonalizationEnabled', 'isBannerAvailable', 'Banner'])(
