@@ -10,7 +10,7 @@ const getChipClassNames = tv({
     text: 'font-semibold text-md',
   },
   variants: {
-    isCompact: { true: { target: 'grow', pill: 'px-2', text: 'text-sm' } },
+    isCompact: { true: { target: 'grow', pill: 'px-1.5', text: 'text-sm' } },
     isAccented: {
       true: { pill: 'bg-accent/12', text: 'text-accent' },
       false: { pill: 'bg-surface-secondary' },
@@ -24,6 +24,7 @@ interface ChipProps extends AccessibilityProps {
   isAccented?: boolean;
   /** Uses smaller text and stretches, so that four chips fill a row. */
   isCompact?: boolean;
+  className?: string;
 }
 
 /** The touch target is taller than the pill, to reach 44 points. */
@@ -32,6 +33,7 @@ export function Chip({
   onPress,
   isAccented = false,
   isCompact,
+  className,
   ...accessibilityProps
 }: ChipProps): ReactNode {
   const classNames = getChipClassNames({ isAccented, isCompact });
@@ -40,7 +42,7 @@ export function Chip({
     <Pressable
       role="button"
       onPress={() => onPress()}
-      className={classNames.target()}
+      className={classNames.target({ className })}
       {...accessibilityProps}
     >
       <View className={classNames.pill()}>

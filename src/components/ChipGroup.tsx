@@ -13,6 +13,7 @@ interface ChipGroupProps<Value> {
   selectedValue: Value | undefined;
   onSelect: (value: Value) => void;
   isCompact?: boolean;
+  chipClassName?: string;
 }
 
 export function ChipGroup<Value>({
@@ -21,6 +22,7 @@ export function ChipGroup<Value>({
   selectedValue,
   onSelect,
   isCompact,
+  chipClassName,
 }: ChipGroupProps<Value>): ReactNode {
   return (
     <View
@@ -32,6 +34,7 @@ export function ChipGroup<Value>({
         <Chip
           key={label}
           role="radio"
+          className={chipClassName}
           isCompact={isCompact}
           aria-checked={value === selectedValue}
           isAccented={value === selectedValue}

@@ -57,19 +57,19 @@ export function DateTimeField({
 
   return (
     <View>
-      <View className="flex-row flex-wrap items-center gap-x-2 py-1.5">
-        <Text className="font-medium">{label}</Text>
-        <View className="shrink grow flex-row flex-wrap items-center justify-end gap-x-1.5">
-          {hasNowShortcut && (
-            <Chip
-              isAccented
-              label="Now"
-              onPress={() => {
-                closePicker();
-                onChange(new Date().toISOString());
-              }}
-            />
-          )}
+      <View className="flex-row flex-wrap items-center justify-end gap-x-1.5 py-1.5">
+        <Text className="grow font-medium">{label}</Text>
+        {hasNowShortcut && (
+          <Chip
+            isAccented
+            label="Now"
+            onPress={() => {
+              closePicker();
+              onChange(new Date().toISOString());
+            }}
+          />
+        )}
+        <View className="shrink flex-row flex-wrap items-center justify-end gap-x-1.5">
           {!isEmpty && renderPickerChip('date', formatDay(value))}
           {renderPickerChip('time', isEmpty ? 'Set time' : formatTime(value))}
           {!isEmpty && onClear && (

@@ -7,7 +7,9 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-const STATUS_BAR_GAP = 10;
+/** Places a toast under a screen's header, so that it covers no button there. */
+export const TOAST_HEADER_OFFSET = 80;
+
 const ERROR_VISIBILITY_MS = 6000;
 const SUCCESS_VISIBILITY_MS = 3000;
 
@@ -50,5 +52,5 @@ export function showSuccessToast(message: string): void {
 export function ToastHost({ topOffset }: { topOffset?: number }): ReactNode {
   const insets = useSafeAreaInsets();
 
-  return <Toast config={TOAST_CONFIG} topOffset={topOffset ?? insets.top + STATUS_BAR_GAP} />;
+  return <Toast config={TOAST_CONFIG} topOffset={topOffset ?? insets.top + TOAST_HEADER_OFFSET} />;
 }

@@ -1,20 +1,22 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { Platform, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
-import { ToastHost } from '@/components/Toast';
+import { TOAST_HEADER_OFFSET, ToastHost } from '@/components/Toast';
 import { ScreenLayout } from './Screen.layout';
 import { useContentStyle } from './useContentStyle';
 
 /** Leaves room above the keyboard for a field's error or suggestions. */
 const KEYBOARD_GAP = 72;
-/** Places a toast under the header, so that it does not cover Save. */
-const TOAST_TOP_OFFSET = 80;
 
 interface ModalLayoutProps extends PropsWithChildren {
   title: string;
+  scrollRef: Ref<KeyboardAwareScrollViewRef>;
   isSaving: boolean;
   onCancel: () => void;
   onSave: () => void;
@@ -23,6 +25,7 @@ interface ModalLayoutProps extends PropsWithChildren {
 /** A form with Cancel and Save, whose focused field stays above the keyboard. */
 export function ModalLayout({
   title,
+  scrollRef,
   isSaving,
   onCancel,
   onSave,
@@ -54,6 +57,7 @@ export function ModalLayout({
       <View collapsable={false} className="flex-1">
         <ScreenLayout header={header} topInset={topInset}>
           <KeyboardAwareScrollView
+            ref={scrollRef}
             bottomOffset={KEYBOARD_GAP}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={contentStyle}
@@ -62,7 +66,7 @@ export function ModalLayout({
           </KeyboardAwareScrollView>
         </ScreenLayout>
       </View>
-      <ToastHost topOffset={topInset + TOAST_TOP_OFFSET} />
+      <ToastHost topOffset={topInset + TOAST_HEADER_OFFSET} />
     </>
   );
 }

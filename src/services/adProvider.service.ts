@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-export type SplashAdResult = 'loaded' | 'none';
+type SplashAdResult = 'loaded' | 'none';
 
 export interface AdProvider {
   setPersonalizationEnabled: (isEnabled: boolean) => void;

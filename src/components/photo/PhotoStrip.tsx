@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { useColor } from '@/hooks/useColor';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import type { PendingPhoto } from '@/hooks/usePendingPhotos';
 import { filterByKind, PHOTO_KIND_LABELS, type Photo, type PhotoKind } from '@/lib/photo';
 import { Text } from '../Text';
-
-/** The narrowest window in which "Photo unavailable" fits a quarter-width tile. */
-const MIN_FOUR_COLUMN_WIDTH_POINTS = 360;
 
 interface PhotoStripProps {
   kind: PhotoKind;
@@ -26,8 +24,8 @@ export function PhotoStrip({
   addTile,
 }: PhotoStripProps): ReactNode {
   const accentColor = useColor('accent');
-  const { width } = useWindowDimensions();
-  const cellClassName = width < MIN_FOUR_COLUMN_WIDTH_POINTS ? 'w-1/3 p-1' : 'w-1/4 p-1';
+  const isNarrow = useIsNarrowLayout();
+  const cellClassName = isNarrow ? 'w-1/3 p-1' : 'w-1/4 p-1';
   const stripPhotos = filterByKind(photos, kind);
   const placeholders = filterByKind(pendingPhotos, kind);
   const photoCount = stripPhotos.length + placeholders.length;

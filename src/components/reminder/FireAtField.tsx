@@ -1,14 +1,12 @@
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useCalendar } from '@/hooks/useCalendar';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { getShortcutFireAt, type ReminderFields } from '@/lib/reminder';
 import { ChipGroup } from '../ChipGroup';
 import { DateTimeField } from '../DateTimeField';
 import { FieldError } from '../FieldError';
-
-/** In a narrower window, the shortcuts fit on one line only as compact chips. */
-const MIN_REGULAR_WINDOW_WIDTH = 360;
 
 const SHORTCUTS = [
   { label: 'Tomorrow', dayCount: 1 },
@@ -18,14 +16,14 @@ const SHORTCUTS = [
 
 export function FireAtField({ control }: { control: Control<ReminderFields> }): ReactNode {
   const { today } = useCalendar();
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
   const { field, fieldState } = useController({ control, name: 'fireAt' });
 
   return (
     <View className="gap-1">
       <ChipGroup
         accessibilityLabel="Shortcuts"
-        isCompact={width < MIN_REGULAR_WINDOW_WIDTH}
+        isCompact={isNarrow}
         options={SHORTCUTS.map(({ label, dayCount }) => ({
           label,
           value: getShortcutFireAt(today, dayCount),

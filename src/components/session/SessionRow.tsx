@@ -33,8 +33,8 @@ export function SessionRow({ session, onPress, onDelete }: SessionRowProps): Rea
     >
       <SessionThumbnail session={session} />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <Text numberOfLines={2} className="shrink font-semibold text-lg">
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text numberOfLines={2} className="grow basis-2/5 font-semibold text-lg">
             {plot}
           </Text>
           {endAt === null ? (

@@ -2,6 +2,7 @@ import { Card } from 'heroui-native/card';
 import { cn } from 'heroui-native/utils';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import type { Glyph } from '../Icon';
 import { IconTile } from '../IconTile';
 import { Text } from '../Text';
@@ -14,6 +15,8 @@ interface StatCardProps {
 }
 
 export function StatCard({ label, value, glyph, className }: StatCardProps): ReactNode {
+  const isNarrow = useIsNarrowLayout();
+
   return (
     <Card
       accessible
@@ -22,7 +25,7 @@ export function StatCard({ label, value, glyph, className }: StatCardProps): Rea
       className={cn('shrink grow gap-0.5', className)}
     >
       <View className="flex-row items-center justify-between gap-3">
-        <Text variant="title" className="shrink">
+        <Text variant={isNarrow ? 'heading' : 'title'} className="shrink">
           {value}
         </Text>
         {glyph && <IconTile glyph={glyph} />}

@@ -1,4 +1,5 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { Button } from '@/components/Button';
 import { LongSessionDialog } from '@/components/session/LongSessionDialog';
 import { ModalLayout } from '@/layouts/Modal.layout';
@@ -15,6 +16,7 @@ export function SessionFormScreen({
   navigation,
   route,
 }: RootScreenProps<'SessionForm'>): ReactNode {
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const form = useSessionForm(route.params);
   const { control, formPhotos, sessionId, isNew, isSaved, fieldsToConfirm } = form;
   const title = isNew ? 'New session' : 'Edit session';
@@ -29,6 +31,7 @@ export function SessionFormScreen({
 
   return (
     <ModalLayout
+      scrollRef={scrollRef}
       title={form.isWaitingForPhotos ? 'Saving…' : title}
       isSaving={form.isSaving}
       onCancel={() => navigation.goBack()}
@@ -36,7 +39,11 @@ export function SessionFormScreen({
     >
       <NameFields control={control} />
       <MethodField control={control} />
-      <TimeFields control={control} shouldOpenEndPicker={route.params.shouldOpenEndPicker} />
+      <TimeFields
+        control={control}
+        shouldOpenEndPicker={route.params.shouldOpenEndPicker}
+        scrollToOffset={(y) => scrollRef.current?.scrollTo({ y })}
+      />
       <PhotosField formPhotos={formPhotos} isSaving={form.isWaitingForPhotos} />
       <NotesField control={control} />
       <DiscardGuard

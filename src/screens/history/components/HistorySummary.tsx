@@ -5,6 +5,7 @@ import { MethodsCard } from '@/components/stats/MethodsCard';
 import { StatCard, StatCardRow } from '@/components/stats/StatCard';
 import { Text } from '@/components/Text';
 import { useCalendar } from '@/hooks/useCalendar';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { formatNumber } from '@/lib/count';
 import { formatDuration } from '@/lib/duration';
 import { countDaysSinceLastSession, formatDaysAgo } from '@/lib/lastWeeded';
@@ -34,6 +35,7 @@ export function HistorySummary({
   onPeriodChange,
 }: HistorySummaryProps): ReactNode {
   const { today } = useCalendar();
+  const isNarrow = useIsNarrowLayout();
   const stats = computeStats(periodSessions, today);
 
   return (
@@ -48,6 +50,7 @@ export function HistorySummary({
       </View>
       <ChipGroup
         isCompact
+        chipClassName={isNarrow ? 'min-w-[47%]' : undefined}
         accessibilityLabel="Period"
         options={PERIOD_OPTIONS}
         selectedValue={period}

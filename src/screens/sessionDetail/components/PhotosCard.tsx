@@ -1,8 +1,7 @@
 import { Card } from 'heroui-native/card';
-import Camera from 'lucide-react-native/icons/camera';
 import { useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { Icon } from '@/components/Icon';
+import { AddPhotoButtons } from '@/components/photo/AddPhotoButtons';
 import { PhotoSourceSheet } from '@/components/photo/PhotoSource.sheet';
 import { PhotoStrip } from '@/components/photo/PhotoStrip';
 import { PhotoImage } from '@/components/PhotoImage';
@@ -13,6 +12,7 @@ import type { Draft } from '@/lib/draft';
 import { PHOTO_KIND_LABELS, PHOTO_KINDS, PHOTO_LIMIT_MESSAGE, type PhotoKind } from '@/lib/photo';
 import type { Session } from '@/lib/session';
 import { addSessionPhoto } from '@/store/photos/photos.thunks';
+import { AddPhotoTile } from './AddPhotoTile';
 
 interface PhotosCardProps {
   session: Session;
@@ -31,48 +31,44 @@ export function PhotosCard({ session, recoveredDraft, onOpenPhoto }: PhotosCardP
     addPhoto: (kind, imageUri) => dispatch(addSessionPhoto(session.id, kind, imageUri)),
   });
   const isAtLimit = photoImport.remainingCount === 0;
+  const isEmpty = session.photos.length + photoImport.pendingPhotos.length === 0;
+  const isPicking = kindToAdd !== null;
+
+  function renderStrip(kind: PhotoKind): ReactNode {
+    return (
+      <PhotoStrip
+        key={kind}
+        kind={kind}
+        photos={session.photos}
+        pendingPhotos={photoImport.pendingPhotos}
+        renderPhoto={(photo, position) => (
+          <Pressable
+            role="button"
+            aria-label={`${PHOTO_KIND_LABELS[kind]} photo ${position}`}
+            className="active:opacity-60"
+            onPress={() => onOpenPhoto(photo.id)}
+          >
+            <PhotoImage photo={photo} className="aspect-square rounded-2xl" />
+          </Pressable>
+        )}
+        addTile={
+          !isAtLimit && <AddPhotoTile kind={kind} isDisabled={isPicking} onPress={setKindToAdd} />
+        }
+      />
+    );
+  }
 
   return (
     <View>
       <Card className="gap-3">
-        {PHOTO_KINDS.map((kind) => (
-          <PhotoStrip
-            key={kind}
-            kind={kind}
-            photos={session.photos}
-            pendingPhotos={photoImport.pendingPhotos}
-            renderPhoto={(photo, position) => (
-              <Pressable
-                role="button"
-                aria-label={`${PHOTO_KIND_LABELS[kind]} photo ${position}`}
-                className="active:opacity-60"
-                onPress={() => onOpenPhoto(photo.id)}
-              >
-                <PhotoImage photo={photo} className="aspect-square rounded-2xl" />
-              </Pressable>
-            )}
-            addTile={
-              !isAtLimit && (
-                <Pressable
-                  role="button"
-                  aria-label={`Add ${kind} photo`}
-                  disabled={kindToAdd !== null}
-                  className="aspect-square items-center justify-center gap-0.5 rounded-2xl bg-accent/12 active:opacity-60"
-                  onPress={() => setKindToAdd(kind)}
-                >
-                  <Icon glyph={Camera} color="accent" size={22} />
-                  <Text
-                    adjustsFontSizeToFit
-                    numberOfLines={1}
-                    className="font-semibold text-xs text-accent"
-                  >
-                    Add
-                  </Text>
-                </Pressable>
-              )
-            }
-          />
-        ))}
+        {isEmpty ? (
+          <>
+            <Text variant="caption">Photos</Text>
+            <AddPhotoButtons isDisabled={isPicking} onPress={setKindToAdd} />
+          </>
+        ) : (
+          PHOTO_KINDS.map(renderStrip)
+        )}
         {isAtLimit && (
           <Text variant="caption">{`${PHOTO_LIMIT_MESSAGE} Delete one to add another.`}</Text>
         )}

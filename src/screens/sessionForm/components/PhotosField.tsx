@@ -1,9 +1,7 @@
 import { Surface } from 'heroui-native/surface';
-import { cn } from 'heroui-native/utils';
-import Camera from 'lucide-react-native/icons/camera';
 import { useState, type ReactNode } from 'react';
-import { Keyboard, Pressable, View } from 'react-native';
-import { Icon } from '@/components/Icon';
+import { Keyboard, View } from 'react-native';
+import { AddPhotoButtons } from '@/components/photo/AddPhotoButtons';
 import { PhotoSourceSheet } from '@/components/photo/PhotoSource.sheet';
 import { PhotoStrip } from '@/components/photo/PhotoStrip';
 import { SectionLabel } from '@/components/SectionLabel';
@@ -16,29 +14,6 @@ import {
 } from '@/lib/photo';
 import { RemovablePhoto } from './RemovablePhoto';
 import type { FormPhotos } from '../hooks/useFormPhotos';
-
-interface AddPhotoButtonProps {
-  kind: PhotoKind;
-  isDisabled: boolean;
-  onPress: () => void;
-}
-
-function AddPhotoButton({ kind, isDisabled, onPress }: AddPhotoButtonProps): ReactNode {
-  return (
-    <Pressable
-      role="button"
-      disabled={isDisabled}
-      className={cn(
-        'min-h-19 flex-1 items-center justify-center gap-1 rounded-2xl border border-dashed border-muted p-2 active:bg-accent/12',
-        isDisabled && 'opacity-40',
-      )}
-      onPress={() => onPress()}
-    >
-      <Icon glyph={Camera} color="accent" />
-      <Text className="text-center font-semibold text-sm text-accent">{`Add ${kind} photo`}</Text>
-    </Pressable>
-  );
-}
 
 interface PhotosFieldProps {
   formPhotos: FormPhotos;
@@ -77,19 +52,13 @@ export function PhotosField({ formPhotos, isSaving }: PhotosFieldProps): ReactNo
             ))}
           </Surface>
         )}
-        <View className="flex-row gap-3">
-          {PHOTO_KINDS.map((kind) => (
-            <AddPhotoButton
-              key={kind}
-              kind={kind}
-              isDisabled={remainingCount === 0 || kindToAdd !== null || isSaving}
-              onPress={() => {
-                Keyboard.dismiss();
-                setKindToAdd(kind);
-              }}
-            />
-          ))}
-        </View>
+        <AddPhotoButtons
+          isDisabled={remainingCount === 0 || kindToAdd !== null || isSaving}
+          onPress={(kind) => {
+            Keyboard.dismiss();
+            setKindToAdd(kind);
+          }}
+        />
         {remainingCount === 0 && (
           <Text variant="caption" className="px-1.5">
             {`${PHOTO_LIMIT_MESSAGE} Remove one to add another.`}

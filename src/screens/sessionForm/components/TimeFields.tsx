@@ -1,9 +1,9 @@
 import { Separator } from 'heroui-native/separator';
 import { Surface } from 'heroui-native/surface';
 import { cn } from 'heroui-native/utils';
-import type { ReactNode } from 'react';
+import { useImperativeHandle, useRef, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { DateTimeField } from '@/components/DateTimeField';
 import { FieldError } from '@/components/FieldError';
 import { SectionLabel } from '@/components/SectionLabel';
@@ -14,16 +14,37 @@ import { END_TIME_MESSAGE, isValidTimeRange, type SessionFields } from '@/lib/se
 interface TimeFieldsProps {
   control: Control<SessionFields>;
   shouldOpenEndPicker?: boolean;
+  scrollToOffset: (y: number) => void;
 }
 
-export function TimeFields({ control, shouldOpenEndPicker }: TimeFieldsProps): ReactNode {
+export function TimeFields({
+  control,
+  shouldOpenEndPicker,
+  scrollToOffset,
+}: TimeFieldsProps): ReactNode {
   const { field: startField } = useController({ control, name: 'startAt' });
-  const { field: endField } = useController({ control, name: 'endAt' });
+  const {
+    field: { ref: endRef, ...endField },
+  } = useController({ control, name: 'endAt' });
   const range = { startAt: startField.value, endAt: endField.value };
   const isValid = isValidTimeRange(range);
+  const offsetRef = useRef(0);
+
+  // react-hook-form calls focus() on the first invalid field, and this one has no text input.
+  useImperativeHandle(endRef, () => ({
+    focus: () => {
+      Keyboard.dismiss();
+      scrollToOffset(offsetRef.current);
+    },
+  }));
 
   return (
-    <View className="gap-2">
+    <View
+      className="gap-2"
+      onLayout={({ nativeEvent }) => {
+        offsetRef.current = nativeEvent.layout.y;
+      }}
+    >
       <SectionLabel title="Time">
         {isValid && range.endAt !== null && (
           <Text aria-live="polite" className="font-semibold text-md text-accent">

@@ -32,10 +32,12 @@ export function LastWeededRow({ field, entry, className }: LastWeededRowProps): 
       onPress={() => navigation.navigate('History', { field, name: entry.name })}
     >
       <View className="flex-1">
-        <Text className="font-medium">{entry.name}</Text>
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text className="grow basis-1/2 font-medium">{entry.name}</Text>
+          <Text className="font-semibold text-md">{daysAgoText}</Text>
+        </View>
         <Text variant="caption">{summary}</Text>
       </View>
-      <Text className="max-w-2/5 text-right font-semibold text-md">{daysAgoText}</Text>
       <Icon glyph={ChevronRight} color="muted" />
     </Pressable>
   );
