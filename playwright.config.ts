@@ -17,7 +17,11 @@ export default defineConfig({
     actionTimeout: 20_000,
     launchOptions: { executablePath: which.sync(process.env.CHROMIUM_PATH ?? 'chromium') },
   },
-  projects: [{ name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' }],
+  projects: [
+    { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'screenshots', testDir: 'e2e', testMatch: 'screenshots.ts' },
+    { name: 'bench', testDir: 'e2e', testMatch: 'benchmark.ts' },
+  ],
   webServer: {
     command: `serve dev/dist --listen tcp://127.0.0.1:${PORT} --no-clipboard --no-request-logging`,
     env: { NO_UPDATE_CHECK: '1' },

@@ -1,22 +1,5 @@
-import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
-import { test, type AppDriver } from './fixtures';
-
-async function chooseFile(app: AppDriver, buttonName: string | RegExp, buffer: Buffer) {
-  const [fileChooser] = await Promise.all([
-    app.page.waitForEvent('filechooser'),
-    app.pressButton(buttonName),
-  ]);
-  await fileChooser.setFiles({ name: 'file', mimeType: 'application/octet-stream', buffer });
-}
-
-async function downloadFile(app: AppDriver, buttonName: string | RegExp) {
-  const [download] = await Promise.all([
-    app.page.waitForEvent('download'),
-    app.pressButton(buttonName),
-  ]);
-  return readFile(await download.path());
-}
+import { test } from './fixtures';
 
 test('backs up, deletes all data and restores it', async ({ app, page }) => {
   await app.openApp();
@@ -24,7 +7,7 @@ test('backs up, deletes all data and restores it', async ({ app, page }) => {
 
   const backup = await test.step('back up', async () => {
     await app.pressButton(/^Back up with photos/);
-    return downloadFile(app, 'Save or share');
+    return app.downloadFile('Save or share');
   });
 
   await test.step('delete all data', async () => {
@@ -35,7 +18,7 @@ test('backs up, deletes all data and restores it', async ({ app, page }) => {
   });
 
   await test.step('restore', async () => {
-    await chooseFile(app, 'Restore a backup', backup);
+    await app.chooseFile('Restore a backup', backup);
     await app.pressButton('Restore');
     await expect(app.getText(/^48 sessions, \d+ photos and 1 reminder restored\.$/)).toBeVisible();
   });
@@ -50,10 +33,10 @@ test('backs up, deletes all data and restores it', async ({ app, page }) => {
 test('imports an exported CSV file into an empty app', async ({ app }) => {
   await app.openApp();
   await app.openTab('Settings');
-  const csv = await downloadFile(app, /^Export CSV/);
+  const csv = await app.downloadFile(/^Export CSV/);
 
   await app.openApp('data=empty');
-  await chooseFile(app, 'Restore a backup', csv);
+  await app.chooseFile('Restore a backup', csv);
   await app.pressButton('Import 48 sessions');
 
   await expect(app.getText('48 sessions imported.')).toBeVisible();
@@ -73,7 +56,7 @@ test('reaches the last of 3,000 rejected rows on a small phone', async ({ app, p
   await page.setViewportSize({ width: 320, height: 568 });
   await app.openApp('data=empty');
   const csv = Buffer.from(`plot,weed_type,start\n${'Path,Dock,\n'.repeat(3000)}`);
-  await chooseFile(app, 'Restore a backup', csv);
+  await app.chooseFile('Restore a backup', csv);
 
   await app.pressButton('Previous page');
   await page.mouse.wheel(0, 2000);

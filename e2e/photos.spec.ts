@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
-import { test, type AppDriver } from './fixtures';
+import type { AppDriver } from './AppDriver';
+import { test } from './fixtures';
 
 async function openSampleSession(app: AppDriver) {
   await app.openApp();

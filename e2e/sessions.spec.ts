@@ -32,6 +32,7 @@ test('logs, reloads, finds, edits and deletes a session', async ({ app, page }) 
   await test.step('delete', async () => {
     await app.pressButton('Delete session');
     await app.pressButton('Delete');
+    await app.pressButton('Clear');
     await expect(app.getText('No sessions yet.')).toBeVisible();
   });
 });
@@ -72,4 +73,17 @@ test('shows the app at phone width in a wide window', async ({ app, page }) => {
   await app.openApp();
 
   expect(await page.getByRole('tablist').boundingBox()).toMatchObject({ x: 445, width: 390 });
+});
+
+test('scrolls to the end-time error on Save', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.openApp('data=empty');
+  await app.fillNewSession();
+  await app.pickDateTime('Start time', '09:00');
+  await app.pickDateTime('End time', '08:00');
+  await app.enterText('Plot', 'Bed 4');
+
+  await app.pressButton('Save');
+
+  await expect(app.getText('End time must be after start time.')).toBeInViewport();
 });

@@ -1,5 +1,9 @@
 import { memoizeByIdentity } from '@/lib/memoize';
-import { SCHEMA_VERSION, SCHEMA_VERSION_KEY } from '@/store/persistence/storageFormat';
+import {
+  SCHEMA_VERSION,
+  SCHEMA_VERSION_KEY,
+  SETTINGS_KEY,
+} from '@/store/persistence/storageFormat';
 import { downloadFile } from './downloadFile';
 import { startNotificationDelivery } from './notificationBanner';
 import { openFileChooser } from './openFileChooser';
@@ -45,6 +49,8 @@ export async function createPreviewServices(options: PreviewOptions): Promise<Fa
     options.storage === 'newer'
       ? new FakeDisk(new Map([[SCHEMA_VERSION_KEY, String(SCHEMA_VERSION + 1)]]))
       : await openPreviewDisk(options.data, sampleImages);
+  // The consent dialog appears only while no answer is stored.
+  if (options.tracking === 'unknown') disk.values.delete(SETTINGS_KEY);
   if (options.storage === 'full') disk.failWrites();
   if (options.storage === 'low') disk.freeSpaceBytes = LOW_FREE_SPACE_BYTES;
 

@@ -42,3 +42,17 @@ body * {
   resize: none;
   scrollbar-width: none;
 }
+
+/*
+ * A covered screen keeps its layout on a phone. In a browser React Navigation sets display: none,
+ * and FlashList, which then measures every row as 0 high, mounts thousands of them.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
+/* With overflow: hidden, scrolling a control into view during the slide-in displaces the sheet. */
+[data-vaul-detached-wrapper] {
+  overflow: clip !important;
+}

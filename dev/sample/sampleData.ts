@@ -1,4 +1,4 @@
-import type { Reminder } from '@/lib/reminder';
+import { MAX_UPCOMING_REMINDERS, type Reminder } from '@/lib/reminder';
 import type { Session } from '@/lib/session';
 import type { StoredData } from '@/store/persistence/storageFormat';
 import { addDays } from 'date-fns/addDays';
@@ -6,10 +6,10 @@ import { setHours } from 'date-fns/setHours';
 import { startOfDay } from 'date-fns/startOfDay';
 import { generateLargeHistory, generateSessions } from './generateSessions';
 
-function createReminder(message: string, now: Date): Reminder {
+function createReminder(message: string, now: Date, dayOffset: number): Reminder {
   return {
     id: crypto.randomUUID(),
-    fireAt: setHours(startOfDay(addDays(now, 13)), 9).toISOString(),
+    fireAt: setHours(startOfDay(addDays(now, dayOffset)), 9).toISOString(),
     message,
     notificationId: crypto.randomUUID(),
     state: 'scheduled',
@@ -33,9 +33,13 @@ export function createSampleData(
 
   const sessions = generateSessions({ sessionCount: 48, dayCount: 150, now });
   const message = 'Check Bed 3 for Bindweed';
-  if (dataSet === 'sample') return { sessions, reminders: [createReminder(message, now)] };
+  if (dataSet === 'sample') return { sessions, reminders: [createReminder(message, now, 13)] };
+
+  const upcomingReminders = Array.from({ length: MAX_UPCOMING_REMINDERS }, (_, index) =>
+    createReminder(message.padEnd(200, ' and everything along the fence'), now, index + 1),
+  );
   return {
     sessions: sessions.map(padToMaximumLength),
-    reminders: [createReminder(message.padEnd(200, ' and everything along the fence'), now)],
+    reminders: [...upcomingReminders, createReminder(message, now, -3)],
   };
 }

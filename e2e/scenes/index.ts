@@ -1,0 +1,23 @@
+import { PHOTO_SCENES } from './photoScenes';
+import type { Scene } from './scene';
+import { SESSION_SCENES } from './sessionScenes';
+import { SETTINGS_SCENES } from './settingsScenes';
+import { STATS_SCENES } from './statsScenes';
+import { TRANSFER_SCENES } from './transferScenes';
+
+const LAUNCH_SCENES: Scene[] = [
+  { name: 'launch', query: 'ads=slow', expectedText: 'Tilth' },
+  { name: 'launch-consent', query: 'tracking=unknown', expectedText: 'Allow ad tracking?' },
+  { name: 'launch-splash-ad', query: 'ads=loaded', expectedText: 'Skip ad' },
+  { name: 'load-error', query: 'storage=newer', expectedText: 'Export raw data' },
+  { name: 'crash', query: 'photos=crash', expectedText: 'Something went wrong' },
+];
+
+export const SCENES = [
+  ...LAUNCH_SCENES,
+  ...SESSION_SCENES,
+  ...PHOTO_SCENES,
+  ...STATS_SCENES,
+  ...SETTINGS_SCENES,
+  ...TRANSFER_SCENES,
+];
