@@ -7,10 +7,10 @@ import type { Session } from './session';
 
 export type Period = 'this_month' | 'last_month' | 'this_year' | 'all_time';
 
-function filterByStart(sessions: readonly Session[], first: Date, last: Date): Session[] {
-  const firstAt = first.toISOString();
-  const lastAt = last.toISOString();
-  return sessions.filter(({ startAt }) => startAt >= firstAt && startAt <= lastAt);
+function filterByStart(sessions: readonly Session[], startDate: Date, endDate: Date): Session[] {
+  const minStartAt = startDate.toISOString();
+  const maxStartAt = endDate.toISOString();
+  return sessions.filter(({ startAt }) => startAt >= minStartAt && startAt <= maxStartAt);
 }
 
 /** Returns the sessions that start in the local calendar period. */

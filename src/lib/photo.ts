@@ -61,3 +61,7 @@ export function applyPhotoChanges(
   const newPhotos = addedPhotos.filter((added) => !photos.some(({ id }) => id === added.id));
   return [...photos, ...newPhotos].filter(({ id }) => !removedPhotoIds.includes(id));
 }
+
+export function getPhotoFileUris(owners: readonly { photos: Photo[] }[]): Set<string> {
+  return new Set(owners.flatMap(({ photos }) => photos.map(({ fileUri }) => fileUri)));
+}

@@ -1,5 +1,6 @@
 import type { Services } from '@/services/services';
 import { allDataDeleted } from './actions';
+import { withReminderLock } from './reminders/reminders.thunks';
 import type { AppThunk } from './types';
 
 /** Files are deleted last, so that a stored record never references a deleted file. */
@@ -17,7 +18,7 @@ async function deleteDeviceData(
 
 /** Deletes everything except the tracking answer. */
 export function deleteAllData(): AppThunk<Promise<void>> {
-  return (dispatch, _getState, { persistence, ...services }) =>
+  return withReminderLock((dispatch, _getState, { persistence, ...services }) =>
     deleteDeviceData(services, () =>
       persistence.commitMutex.runExclusive(async () => {
         persistence.adapter.clearStorage();
@@ -25,7 +26,8 @@ export function deleteAllData(): AppThunk<Promise<void>> {
         // Rewrites the first-launch keys. If that fails, the next commit retries.
         await Promise.allSettled([persistence.flushWrites()]);
       }),
-    );
+    ),
+  );
 }
 
 /** Deletes everything after a failed load, when no store exists. */

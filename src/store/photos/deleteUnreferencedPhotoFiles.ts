@@ -1,3 +1,4 @@
+import { getPhotoFileUris } from '@/lib/photo';
 import { CORRUPT_KEY_PREFIX } from '../persistence/storageFormat';
 import { selectUnreadableRecordCount } from '../persistence/unreadableRecords.slice';
 import { selectSessions } from '../sessions/sessions.selectors';
@@ -17,8 +18,7 @@ export function deleteUnreferencedPhotoFiles(): AppThunk {
       if (keyValueStorage.getAllKeys().some((key) => key.startsWith(CORRUPT_KEY_PREFIX))) return;
 
       const draftPhotos = dispatch(readDraft())?.form?.photoChanges.addedPhotos ?? [];
-      const photos = [...sessions.flatMap((session) => session.photos), ...draftPhotos];
-      const referencedUris = new Set(photos.map(({ fileUri }) => fileUri));
+      const referencedUris = getPhotoFileUris([...sessions, { photos: draftPhotos }]);
       photoStorage.deleteFiles(
         photoStorage.listFileUris().filter((fileUri) => !referencedUris.has(fileUri)),
       );

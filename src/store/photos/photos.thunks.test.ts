@@ -8,12 +8,8 @@ import {
   getPhotoUris,
   getStoredPhotos,
 } from '@test/photoActions';
-import {
-  addSessionPhoto,
-  deleteUnsavedPhotoFiles,
-  removeSessionPhoto,
-  saveSessionWithPhotos,
-} from './photos.thunks';
+import { deleteUnsavedPhotoFiles } from './deleteUnsavedPhotoFiles';
+import { addSessionPhoto, removeSessionPhoto, saveSessionWithPhotos } from './photos.thunks';
 
 const IMAGE_URI = 'file:///cache/picked.jpg';
 const FIELDS = sessionFieldsSchema.parse(buildSession());

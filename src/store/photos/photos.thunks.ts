@@ -7,9 +7,10 @@ import {
   type PhotoKind,
 } from '@/lib/photo';
 import type { SessionFields } from '@/lib/session';
+import { deleteUnsavedPhotoFiles } from './deleteUnsavedPhotoFiles';
 import { selectSessionById } from '../sessions/sessions.selectors';
 import { createSession, updateSession } from '../sessions/sessions.thunks';
-import type { AppThunk, RootState } from '../types';
+import type { AppThunk } from '../types';
 import { clearDraft } from './draft.thunks';
 
 type PhotoImportResult =
@@ -34,20 +35,6 @@ export function importPhoto(
     const createdAt = new Date().toISOString();
     return { status, photo: { id, sessionId, kind, fileUri, width, height, createdAt } };
   };
-}
-
-function isPhotoSaved(state: RootState, photo: Photo): boolean {
-  const savedPhotos = selectSessionById(state, photo.sessionId)?.photos ?? [];
-  return savedPhotos.some(({ id }) => id === photo.id);
-}
-
-/** Deletes the files of the photos that their session does not hold after any pending commit. */
-export function deleteUnsavedPhotoFiles(photos: readonly Photo[]): AppThunk<Promise<void>> {
-  return (_dispatch, getState, { persistence, photoStorage }) =>
-    persistence.commitMutex.runExclusive(() => {
-      const unsavedPhotos = photos.filter((photo) => !isPhotoSaved(getState(), photo));
-      photoStorage.deleteFiles(unsavedPhotos.map(({ fileUri }) => fileUri));
-    });
 }
 
 /** Adds a picked image to a stored session. A failure leaves no file. Never rejects. */

@@ -26,7 +26,9 @@ type DeleteReminderResult = 'deleted' | 'cancellation_failed';
 const reminderMutex = new Mutex();
 
 /** Runs reminder changes one at a time, so that a sync cannot reschedule a deleted reminder. */
-function runExclusive<Result>(thunk: AppThunk<Promise<Result>>): AppThunk<Promise<Result>> {
+export function withReminderLock<Result>(
+  thunk: AppThunk<Promise<Result>>,
+): AppThunk<Promise<Result>> {
   return (dispatch) => reminderMutex.runExclusive(() => dispatch(thunk));
 }
 
@@ -40,7 +42,7 @@ function scheduleAndStoreReminder({
   fireAt,
   message,
 }: ReminderFields): AppThunk<Promise<AddReminderResult>> {
-  return runExclusive(async (dispatch, getState, { reminderScheduler, generateId }) => {
+  return withReminderLock(async (dispatch, getState, { reminderScheduler, generateId }) => {
     // fireAt can pass during the permission prompt, and Android drops a past date silently.
     const violation = findRuleViolation(getState(), fireAt);
     if (violation) return violation;
@@ -82,7 +84,7 @@ export function addReminder(fields: ReminderFields): AppThunk<Promise<AddReminde
 
 /** Rejects when the write fails. Unless the result is 'deleted', the reminder stays scheduled. */
 export function deleteReminder(reminderId: string): AppThunk<Promise<DeleteReminderResult>> {
-  return runExclusive(async (dispatch, getState, { reminderScheduler }) => {
+  return withReminderLock(async (dispatch, getState, { reminderScheduler }) => {
     const reminder = selectReminders(getState()).find(({ id }) => id === reminderId);
     if (!reminder) return 'deleted';
 
@@ -108,7 +110,7 @@ export function deleteReminder(reminderId: string): AppThunk<Promise<DeleteRemin
  * now make exact. Never rejects: the next sync retries whatever failed.
  */
 export function syncReminders(): AppThunk<Promise<void>> {
-  return runExclusive(async (dispatch, getState, { reminderScheduler }) => {
+  return withReminderLock(async (dispatch, getState, { reminderScheduler }) => {
     const reminders = selectReminders(getState());
     const now = new Date();
 

@@ -86,3 +86,19 @@ describe('deleteSession', () => {
     expect(services.photoStorage.listFileUris()).toHaveLength(2);
   });
 });
+
+describe('an update followed at once by a failing deletion', () => {
+  it('keeps the photo files', async () => {
+    const { services, store } = await createTestStore({
+      sessions: [buildSession({ id: 'a', photoKinds: ['before', 'after'] })],
+    });
+    services.disk.failWrites(1);
+
+    await Promise.allSettled([
+      store.dispatch(updateSession('a', () => ({ notes: 'Mulched' }))),
+      store.dispatch(deleteSession('a')),
+    ]);
+
+    expect(services.photoStorage.listFileUris()).toHaveLength(2);
+  });
+});

@@ -4,19 +4,9 @@ import { commitChange } from '../persistence/commitChange';
 import type { AppThunk } from '../types';
 import { selectSessionById } from './sessions.selectors';
 import { sessionDeleted, sessionsSaved } from './sessions.slice';
+import { deleteUnsavedPhotoFiles } from '../photos/deleteUnsavedPhotoFiles';
 
 export type SessionContent = SessionFields & { photos: Photo[] };
-
-/** Call only after the commit, so that a stored record never references a deleted file. */
-function deleteRemovedPhotoFiles(previousSession: Session | undefined): AppThunk {
-  return (_dispatch, getState, { photoStorage }) => {
-    if (!previousSession) return;
-    const currentPhotos = selectSessionById(getState(), previousSession.id)?.photos ?? [];
-    const currentFileUris = new Set(currentPhotos.map(({ fileUri }) => fileUri));
-    const previousFileUris = previousSession.photos.map(({ fileUri }) => fileUri);
-    photoStorage.deleteFiles(previousFileUris.filter((fileUri) => !currentFileUris.has(fileUri)));
-  };
-}
 
 /** The caller supplies sessionId, so that a retry cannot create a second session. */
 export function createSession(sessionId: string, content: SessionContent): AppThunk<Promise<void>> {
@@ -34,7 +24,7 @@ export function updateSession(
   getChanges: (session: Session) => Partial<SessionContent>,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const previousSession = selectSessionById(getState(), sessionId);
+    const previousPhotos = selectSessionById(getState(), sessionId)?.photos ?? [];
     await dispatch(
       commitChange((state) => {
         const session = selectSessionById(state, sessionId);
@@ -45,14 +35,14 @@ export function updateSession(
         ]);
       }),
     );
-    dispatch(deleteRemovedPhotoFiles(previousSession));
+    await dispatch(deleteUnsavedPhotoFiles(previousPhotos));
   };
 }
 
 export function deleteSession(sessionId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const previousSession = selectSessionById(getState(), sessionId);
+    const previousPhotos = selectSessionById(getState(), sessionId)?.photos ?? [];
     await dispatch(commitChange(() => sessionDeleted(sessionId)));
-    dispatch(deleteRemovedPhotoFiles(previousSession));
+    await dispatch(deleteUnsavedPhotoFiles(previousPhotos));
   };
 }

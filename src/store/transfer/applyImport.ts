@@ -6,7 +6,12 @@ import { selectSessions } from '../sessions/sessions.selectors';
 import { sessionsSaved } from '../sessions/sessions.slice';
 import type { AppThunk } from '../types';
 import { tryDeleteFiles } from './cachedFiles';
-import { deleteUncommittedPhotoFiles, extractPhotoFiles, storePhotoFile } from './photoFiles';
+import {
+  deleteUncommittedPhotoFiles,
+  extractPhotoFiles,
+  refreshPhotoRecords,
+  storePhotoFile,
+} from './photoFiles';
 import { planImport, type ImportPlan } from './planImport';
 import type { ImportSource } from './readImportFile';
 import { restoreReminders, type ReminderRestoreResult } from './restoreReminders';
@@ -52,6 +57,7 @@ function storeSessions(
       storedCount += 1;
       onProgress(storedCount / itemCount);
     }
+    await dispatch(refreshPhotoRecords(photoFileUris));
     for (const [batchIndex, batch] of splitIntoBatches(sessions, SESSIONS_PER_COMMIT).entries()) {
       // A commit awaits only microtasks, so progress cannot render without this.
       if (batchIndex > 0) await waitForTimeout(0);

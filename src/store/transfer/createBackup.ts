@@ -1,13 +1,13 @@
 import { getBackupFileName, MANIFEST_ENTRY_NAME } from '@/lib/backup/archiveLayout';
 import { assertManifestSize, formatManifest } from '@/lib/backup/manifest';
 import { formatSessionsCsv, getCsvFileName } from '@/lib/csv/formatSessionsCsv';
+import { getPhotoFileUris } from '@/lib/photo';
 import type { Session } from '@/lib/session';
 import { assertFreeSpace } from '@/lib/transferLimits';
 import type { ArchiveOptions } from '@/services/backupArchive.service';
 import type { PhotoStorage } from '@/services/photoStorage.service';
 import type { AppThunk } from '../types';
 import { tryDeleteFiles } from './cachedFiles';
-import { getPhotoFileUris } from './photoFiles';
 
 export interface BackupFile {
   uri: string;

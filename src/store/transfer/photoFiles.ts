@@ -1,18 +1,16 @@
 import { getPhotoEntryName } from '@/lib/backup/archiveLayout';
 import { splitIntoBatches } from '@/lib/batches';
-import type { Session } from '@/lib/session';
+import { getPhotoFileUris } from '@/lib/photo';
 import { TransferError } from '@/lib/transferError';
 import type { ArchiveOptions } from '@/services/backupArchive.service';
+import { commitChange } from '../persistence/commitChange';
 import { selectSessions } from '../sessions/sessions.selectors';
+import { sessionsSaved } from '../sessions/sessions.slice';
 import type { AppThunk } from '../types';
 
 // The ZIP library compares every entry with every requested name, and on iOS it allocates strings
 // for each comparison without an autorelease pool. Small batches bound that memory.
 const EXTRACTION_BATCH_SIZE = 20;
-
-export function getPhotoFileUris(sessions: readonly Session[]): Set<string> {
-  return new Set(sessions.flatMap(({ photos }) => photos.map(({ fileUri }) => fileUri)));
-}
 
 /** Writes only temporary files. Resolves early when signal aborts. */
 export function extractPhotoFiles(
@@ -39,6 +37,18 @@ export function extractPhotoFiles(
 export function storePhotoFile(fileUri: string): AppThunk<Promise<void>> {
   return (_dispatch, _getState, { backupArchive, photoStorage }) =>
     photoStorage.importFile(backupArchive.getTemporaryUri(getPhotoEntryName(fileUri)), fileUri);
+}
+
+/** Replaces the stored records of fileUris with copies, so that their views find the new files. */
+export function refreshPhotoRecords(fileUris: readonly string[]): AppThunk<Promise<void>> {
+  const restoredUris = new Set(fileUris);
+  return commitChange((state) =>
+    sessionsSaved(
+      selectSessions(state)
+        .filter(({ photos }) => photos.some(({ fileUri }) => restoredUris.has(fileUri)))
+        .map((session) => ({ ...session, photos: session.photos.map((photo) => ({ ...photo })) })),
+    ),
+  );
 }
 
 /** Deletes those of fileUris whose session was not stored. */

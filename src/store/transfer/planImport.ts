@@ -3,11 +3,11 @@ import { findNewReminders } from '@/lib/backup/findNewReminders';
 import type { BackupReminder } from '@/lib/backup/manifest';
 import { mergeSessions, type SkippedPhoto } from '@/lib/backup/mergeSessions';
 import { findNewRows } from '@/lib/csv/findNewRows';
+import { getPhotoFileUris } from '@/lib/photo';
 import type { Session } from '@/lib/session';
 import { assertFreeSpace } from '@/lib/transferLimits';
 import { selectSessions } from '../sessions/sessions.selectors';
 import type { AppThunk } from '../types';
-import { getPhotoFileUris } from './photoFiles';
 import type { BackupSource, CsvSource, ImportSource } from './readImportFile';
 
 export interface ImportPlan {

@@ -5,12 +5,9 @@ import { usePhotoImport, type PhotoImport } from '@/hooks/usePhotoImport';
 import type { Draft } from '@/lib/draft';
 import { applyPhotoChanges, type Photo, type PhotoChanges, type PhotoKind } from '@/lib/photo';
 import type { SessionFields } from '@/lib/session';
+import { deleteUnsavedPhotoFiles } from '@/store/photos/deleteUnsavedPhotoFiles';
 import { clearDraft } from '@/store/photos/draft.thunks';
-import {
-  deleteUnsavedPhotoFiles,
-  importPhoto,
-  type AddPhotoStatus,
-} from '@/store/photos/photos.thunks';
+import { importPhoto, type AddPhotoStatus } from '@/store/photos/photos.thunks';
 
 const NO_CHANGES: PhotoChanges = { addedPhotos: [], removedPhotoIds: [] };
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import type { StoredData } from '@/store/persistence/storageFormat';
 import { buildPhoto, buildReminder, buildSession } from '@test/builders';
-import { readStoredData } from '@test/createTestStore';
+import { createSeededServices, readStoredData } from '@test/createTestStore';
 import { getLabels, getSessionRowLabels } from '@test/queries';
-import { advanceTime, renderApp } from '@test/renderApp';
+import { advanceTime, launchApp, renderApp } from '@test/renderApp';
 import {
   buildArchive,
   buildBackup,
@@ -307,5 +307,22 @@ describe('a CSV file', () => {
     await startTask('Import 1 session');
 
     expect(readStoredData(services).sessions).toMatchObject([{ startAt: expectedStartAt }]);
+  });
+});
+
+describe('restoring a missing photo file', () => {
+  it('replaces the placeholder on Records', async () => {
+    const data = { sessions: [buildSession({ photoKinds: ['before'] })] };
+    const services = createSeededServices(data);
+    services.photoStorage.deleteAllFiles();
+    selectFile(services, await buildBackup(data));
+    await launchApp(services);
+
+    await openTab('Settings');
+    await startTask('Restore or import');
+    await startTask('Restore');
+    await pressButton('View records');
+
+    expect(screen.queryByText('Photo unavailable')).not.toBeOnTheScreen();
   });
 });
