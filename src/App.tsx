@@ -6,6 +6,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { DialogBackground } from '@/components/DialogBackground';
 import { ToastHost } from '@/components/Toast';
 import { ServicesContext } from '@/hooks/useServices';
 import { CrashScreen } from '@/screens/error/Crash.screen';
@@ -23,7 +24,9 @@ export function App({ services }: { services: Services }): ReactNode {
             <HeroUINativeProvider config={HEROUI_CONFIG}>
               <StatusBar style="auto" />
               <ErrorBoundary FallbackComponent={CrashScreen}>
-                <AppContent />
+                <DialogBackground>
+                  <AppContent />
+                </DialogBackground>
               </ErrorBoundary>
               <ToastHost />
             </HeroUINativeProvider>

@@ -1,5 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { advanceTime } from './renderApp';
+
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 type Name = string | RegExp;
 
@@ -17,7 +20,7 @@ export function selectOption(name: Name) {
 }
 
 export function openTab(name: 'Records' | 'Stats' | 'Settings') {
-  return pressByRole('tab', name);
+  return pressByRole(TAB_ROLE, name);
 }
 
 export async function enterText(label: string, text: string) {

@@ -1,7 +1,9 @@
 import { Dialog as HeroDialog } from 'heroui-native/dialog';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { use, useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { FadeIn, FadeOut } from 'react-native-reanimated';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { SetOpenDialogCountContext } from './DialogBackground';
 
 const FADE_DURATION_MS = 150;
 const MAX_WINDOW_HEIGHT_FRACTION = 0.75;
@@ -23,10 +25,17 @@ interface DialogProps extends PropsWithChildren {
  */
 export function Dialog({ title, description, onClose, children }: DialogProps): ReactNode {
   const { height } = useWindowDimensions();
+  const setOpenDialogCount = use(SetOpenDialogCountContext);
+
+  useAnnouncement(title);
+  useEffect(() => {
+    setOpenDialogCount?.((count) => count + 1);
+    return () => setOpenDialogCount?.((count) => count - 1);
+  }, [setOpenDialogCount]);
 
   return (
     <HeroDialog isOpen onOpenChange={() => onClose()} className="absolute">
-      <HeroDialog.Portal unstable_accessibilityContainerViewIsModal>
+      <HeroDialog.Portal>
         <HeroDialog.Overlay aria-hidden />
         <HeroDialog.Content
           isSwipeable={false}

@@ -22,7 +22,7 @@ export function SearchField({ placeholder, value, onChangeText }: SearchFieldPro
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        className="min-h-11 rounded-full border-[1.5px] border-transparent px-10 text-[16px] outline-0 focus:border-accent"
+        className="min-h-11 rounded-full border-[1.5px] border-transparent px-10 text-[16px] outline-0 focus:border-accent ios:outline-0"
         value={value}
         onChangeText={onChangeText}
       />

@@ -40,6 +40,8 @@ export function Sheet({
       scrollableRef={scrollRef}
       cornerRadius={CORNER_RADIUS}
       dismissible={isDismissible}
+      // Otherwise Android's back button navigates behind a sheet that is not dismissible.
+      onBackPress={() => true}
       onDidDismiss={() => onDismissed()}
     >
       <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>

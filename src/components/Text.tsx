@@ -19,6 +19,15 @@ const getTextClassName = tv({
 
 type TextProps = NativeTextProps & VariantProps<typeof getTextClassName>;
 
-export function Text({ variant, className, ...props }: TextProps): ReactNode {
-  return <NativeText className={getTextClassName({ variant, className })} {...props} />;
+// iOS shrinks text to 4 points when a fixed lineHeight exceeds the view by a rounding error.
+const NATURAL_LINE_HEIGHT_STYLE = { lineHeight: undefined };
+
+export function Text({ variant, className, style, ...props }: TextProps): ReactNode {
+  return (
+    <NativeText
+      className={getTextClassName({ variant, className })}
+      style={[props.adjustsFontSizeToFit && NATURAL_LINE_HEIGHT_STYLE, style]}
+      {...props}
+    />
+  );
 }

@@ -7,7 +7,7 @@ import { SectionLabel } from './SectionLabel';
 import { Text } from './Text';
 
 const getInputClassName = tv({
-  base: 'border-[1.5px] px-4 text-[16px] outline-0',
+  base: 'border-[1.5px] px-4 text-[16px] outline-0 ios:outline-0 android:[elevation:0]',
   variants: {
     isInvalid: { true: 'border-danger', false: 'border-transparent focus:border-accent' },
     isMultiline: { true: 'min-h-32 py-3' },

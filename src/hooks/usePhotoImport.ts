@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { showErrorToast } from '@/components/Toast';
 import type { Draft } from '@/lib/draft';
 import {
@@ -8,11 +8,10 @@ import {
   type PhotoSource,
 } from '@/lib/photo';
 import type { PhotoPickResult } from '@/services/photoPicker.service';
-import { clearDraft, writeDraft } from '@/store/photos/draft.thunks';
 import type { AddPhotoStatus } from '@/store/photos/photos.thunks';
-import { useAppDispatch } from './useAppStore';
 import { SAVE_FAILED_MESSAGE } from './useAsyncAction';
 import { usePendingPhotos, type PendingPhoto } from './usePendingPhotos';
+import { usePickerDraft, type PickerDraftOptions } from './usePickerDraft';
 import { useServices } from './useServices';
 
 const ADD_FAILURE_MESSAGES: Partial<Record<AddPhotoStatus, string>> = {
@@ -26,11 +25,8 @@ const PICK_FAILURE_MESSAGES: Record<PhotoSource, string> = {
   library: "Couldn't get the photo from your library. Try again.",
 };
 
-interface PhotoImportOptions {
-  sessionId: string;
-  photoCount: number;
+interface PhotoImportOptions extends PickerDraftOptions {
   recoveredDraft: Draft | undefined;
-  getDraftForm?: () => Draft['form'];
   addPhoto: (kind: PhotoKind, imageUri: string) => Promise<AddPhotoStatus>;
 }
 
@@ -41,7 +37,7 @@ export interface PhotoImport {
   /** Resolves when the picker returns, before its images are processed. */
   pickPhotos: (kind: PhotoKind, source: PhotoSource) => Promise<PhotoPickResult>;
   /** Removes the draft that pickPhotos keeps after a denial. */
-  endPicking: () => void;
+  endDraft: () => void;
   /** Resolves to whether every pending image was added. */
   waitForImports: () => Promise<boolean>;
 }
@@ -54,10 +50,9 @@ export function usePhotoImport({
   getDraftForm,
   addPhoto,
 }: PhotoImportOptions): PhotoImport {
-  const dispatch = useAppDispatch();
   const { photoPicker } = useServices();
   const { pendingPhotos, trackTask, waitForTasks } = usePendingPhotos();
-  const draftKindRef = useRef<PhotoKind | null>(null);
+  const { startDraft, endDraft } = usePickerDraft({ sessionId, photoCount, getDraftForm });
   const remainingCount = Math.max(0, MAX_PHOTOS_PER_SESSION - photoCount - pendingPhotos.length);
 
   async function importImage(kind: PhotoKind, imageUri: string): Promise<boolean> {
@@ -72,24 +67,13 @@ export function usePhotoImport({
     for (const uri of imageUris.slice(0, remainingCount)) trackTask(kind, importImage(kind, uri));
   }
 
-  function updateDraft(): void {
-    const photoKind = draftKindRef.current;
-    if (photoKind) dispatch(writeDraft({ sessionId, photoKind, form: getDraftForm?.() ?? null }));
-  }
-
-  function endPicking(): void {
-    draftKindRef.current = null;
-    dispatch(clearDraft());
-  }
-
   async function openPicker(kind: PhotoKind, source: PhotoSource): Promise<PhotoPickResult> {
-    draftKindRef.current = kind;
-    updateDraft();
+    startDraft(kind);
     const result = await (source === 'camera'
       ? photoPicker.takePhoto()
       : photoPicker.pickFromLibrary(remainingCount));
     // The draft outlasts a denial, because iOS ends the app when access is changed in Settings.
-    if (result.status !== 'denied') endPicking();
+    if (result.status !== 'denied') endDraft();
 
     if (result.status === 'picked') importImages(kind, result.imageUris);
     if (result.status === 'failed') showErrorToast(PICK_FAILURE_MESSAGES[source]);
@@ -104,13 +88,9 @@ export function usePhotoImport({
     return result;
   }
 
-  // An earlier image can finish processing while the picker is open.
-  const handlePhotoCountChange = useEffectEvent(updateDraft);
-  useEffect(() => handlePhotoCountChange(), [photoCount]);
-
   const recoverImages = useEffectEvent((kind: PhotoKind) => {
     const recoveryTask = photoPicker.getPendingImageUris().then((imageUris) => {
-      dispatch(clearDraft());
+      endDraft();
       importImages(kind, imageUris);
       return true;
     });
@@ -120,5 +100,5 @@ export function usePhotoImport({
     if (recoveredDraft) recoverImages(recoveredDraft.photoKind);
   }, [recoveredDraft]);
 
-  return { pendingPhotos, remainingCount, pickPhotos, endPicking, waitForImports: waitForTasks };
+  return { pendingPhotos, remainingCount, pickPhotos, endDraft, waitForImports: waitForTasks };
 }

@@ -7,7 +7,10 @@ import { BottomBar } from './BottomBar';
 export function ActionBar({ children }: PropsWithChildren): ReactNode {
   return (
     <BottomBar>
-      <View className="flex-row flex-wrap gap-2.5 px-4 py-3.5">{children}</View>
+      {/* Yoga ignores a wrapping row's own padding when it resolves a percentage min-width. */}
+      <View className="px-4 py-3.5">
+        <View className="flex-row flex-wrap gap-2.5">{children}</View>
+      </View>
     </BottomBar>
   );
 }

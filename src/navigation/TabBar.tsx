@@ -4,7 +4,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 import { Icon, type Glyph } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { BottomBar } from '@/layouts/BottomBar';
@@ -16,6 +16,9 @@ const TAB_GLYPHS: Record<keyof TabParamList, Glyph> = {
   Settings,
 };
 
+// iOS maps the tab role to no trait, so VoiceOver would read a tab as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   return (
     <BottomBar>
@@ -25,7 +28,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
           return (
             <Pressable
               key={key}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               className="flex-1 items-center gap-0.5 pt-2.5 pb-2 active:opacity-60"
               onPress={() => {
@@ -35,6 +38,8 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
               }}
             >
               <View
+                // Android drops borderRadius from a flattened view that later gains a background.
+                collapsable={false}
                 className={cn(
                   'h-8 w-15 items-center justify-center rounded-2xl',
                   isSelected && 'bg-accent/12',

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import type { FakeServices } from '@dev/fakes/createFakeServices';
 import { buildSession } from '@test/builders';
 import { advanceTime, renderApp } from '@test/renderApp';
-import { enterText, fillNewSession, openTab, pressButton } from '@test/userActions';
+import { enterText, fillNewSession, openTab, pressButton, TAB_ROLE } from '@test/userActions';
 
 async function tapNotification(services: FakeServices) {
   act(() => services.reminderScheduler.tapNotification());
@@ -16,7 +16,7 @@ describe('tapping a notification', () => {
 
     await tapNotification(services);
 
-    expect(screen.getByRole('tab', { name: 'Records' })).toBeSelected();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Records' })).toBeSelected();
   });
 
   it('opens Records a second time', async () => {
@@ -26,7 +26,7 @@ describe('tapping a notification', () => {
 
     await tapNotification(services);
 
-    expect(screen.getByRole('tab', { name: 'Records' })).toBeSelected();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Records' })).toBeSelected();
   });
 
   it('opens Records from Session Detail after its sheet has closed', async () => {

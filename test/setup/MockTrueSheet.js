@@ -10,6 +10,8 @@ class MockTrueSheet extends Component {
 
   async dismiss() {
     this.setState({ isPresented: false });
+    // The native event follows the dismissal animation, never the same render.
+    await Promise.resolve();
     this.props.onDidDismiss?.();
   }
 

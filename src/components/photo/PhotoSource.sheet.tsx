@@ -43,7 +43,7 @@ interface PhotoSourceSheetProps {
 
 /** Offers Camera and Library. It is hidden while the picker is open, and returns after a denial. */
 export function PhotoSourceSheet({ kind, photoImport, onClose }: PhotoSourceSheetProps): ReactNode {
-  const { remainingCount, pickPhotos, endPicking } = photoImport;
+  const { remainingCount, pickPhotos, endDraft } = photoImport;
   const [selectedSource, setSelectedSource] = useState<PhotoSource | null>(null);
   const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
 
@@ -63,7 +63,7 @@ export function PhotoSourceSheet({ kind, photoImport, onClose }: PhotoSourceShee
       void openPicker(selectedSource);
       return;
     }
-    endPicking();
+    endDraft();
     onClose();
   }
 

@@ -46,7 +46,7 @@ export function PhotoViewerScreen({
       <StatusBar style="light" />
       <View className="flex-row items-center gap-2.5 px-4 py-3">
         <ViewerButton glyph={X} accessibilityLabel="Close" onPress={() => navigation.goBack()} />
-        <View accessible role="heading" aria-live="polite" className="flex-1 pl-1">
+        <View accessible role="heading" className="flex-1 pl-1">
           <Text variant="subheading" className="text-photo-foreground">
             {PHOTO_KIND_LABELS[photo.kind]}
           </Text>

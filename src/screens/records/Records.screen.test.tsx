@@ -93,6 +93,14 @@ describe('search', () => {
 });
 
 describe('row deletion', () => {
+  it('hides the list from screen readers while the dialog is open', async () => {
+    await renderApp({ sessions: [buildSession()] });
+
+    await requestRowDeletion(/^Bed 3,/);
+
+    expect(getSessionRowLabels()).toEqual([]);
+  });
+
   it('keeps the row after Cancel', async () => {
     await renderApp({ sessions: [buildSession()] });
 

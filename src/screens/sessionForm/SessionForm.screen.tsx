@@ -44,7 +44,7 @@ export function SessionFormScreen({
         shouldOpenEndPicker={route.params.shouldOpenEndPicker}
         scrollToOffset={(y) => scrollRef.current?.scrollTo({ y })}
       />
-      <PhotosField formPhotos={formPhotos} isSaving={form.isWaitingForPhotos} />
+      <PhotosField formPhotos={formPhotos} isWaitingForPhotos={form.isWaitingForPhotos} />
       <NotesField control={control} />
       <DiscardGuard
         hasUnsavedChanges={form.isDirty && !isSaved}

@@ -19,7 +19,7 @@ export function ErrorPage({ children, ...emptyStateProps }: ErrorPageProps): Rea
       className="flex-1 bg-background"
       style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
     >
-      <ScrollView contentContainerClassName="grow gap-2 p-4">
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow gap-2 p-4">
         <EmptyState {...emptyStateProps} />
         {children}
       </ScrollView>

@@ -12,6 +12,7 @@ import {
   type Size,
 } from 'react-native-zoom-toolkit';
 import { PhotoImage } from '@/components/PhotoImage';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { PHOTO_KIND_LABELS, type Photo } from '@/lib/photo';
 import { ViewerButton } from './ViewerButton';
 
@@ -52,6 +53,9 @@ export function PhotoGallery({
   const [frameSize, setFrameSize] = useState({ width: 0, height: 0 });
   const [zoomSource, setZoomSource] = useState<'gesture' | 'button' | null>(null);
   const index = photos.indexOf(currentPhoto);
+  const photoLabel = `${PHOTO_KIND_LABELS[currentPhoto.kind]} photo, ${index + 1} of ${photos.length}`;
+
+  useAnnouncement(photoLabel);
 
   function showPhoto(nextIndex: number): void {
     setZoomSource(null);
@@ -69,7 +73,7 @@ export function PhotoGallery({
       <View
         accessible
         role="img"
-        aria-label={`${PHOTO_KIND_LABELS[currentPhoto.kind]} photo, ${index + 1} of ${photos.length}`}
+        aria-label={photoLabel}
         className="flex-1 overflow-hidden"
         onLayout={({ nativeEvent }) => setFrameSize(nativeEvent.layout)}
       >

@@ -34,7 +34,7 @@ export function MethodField({ control }: { control: Control<SessionFields> }): R
               aria-checked={isSelected}
               className={cn(
                 'grow items-center gap-1 rounded-2xl border-[1.5px] border-transparent pt-2.5 pb-1.5 active:opacity-60',
-                isNarrow ? 'min-w-[33%]' : 'basis-0',
+                isNarrow ? 'min-w-[30%]' : 'basis-0',
                 isSelected && [tintClassName, borderClassName],
               )}
               onPress={() => field.onChange(method)}

@@ -17,10 +17,10 @@ import type { FormPhotos } from '../hooks/useFormPhotos';
 
 interface PhotosFieldProps {
   formPhotos: FormPhotos;
-  isSaving: boolean;
+  isWaitingForPhotos: boolean;
 }
 
-export function PhotosField({ formPhotos, isSaving }: PhotosFieldProps): ReactNode {
+export function PhotosField({ formPhotos, isWaitingForPhotos }: PhotosFieldProps): ReactNode {
   const { photos, pendingPhotos, remainingCount, removePhoto } = formPhotos;
   const [kindToAdd, setKindToAdd] = useState<PhotoKind | null>(null);
   const photoCount = photos.length + pendingPhotos.length;
@@ -29,9 +29,7 @@ export function PhotosField({ formPhotos, isSaving }: PhotosFieldProps): ReactNo
     <View>
       <View className="gap-2">
         <SectionLabel title="Photos">
-          <Text aria-live="polite" variant="caption">
-            {`${photoCount} of ${MAX_PHOTOS_PER_SESSION}`}
-          </Text>
+          <Text variant="caption">{`${photoCount} of ${MAX_PHOTOS_PER_SESSION}`}</Text>
         </SectionLabel>
         {photoCount > 0 && (
           <Surface className="gap-3 rounded-[20px]">
@@ -53,7 +51,7 @@ export function PhotosField({ formPhotos, isSaving }: PhotosFieldProps): ReactNo
           </Surface>
         )}
         <AddPhotoButtons
-          isDisabled={remainingCount === 0 || kindToAdd !== null || isSaving}
+          isDisabled={remainingCount === 0 || kindToAdd !== null || isWaitingForPhotos}
           onPress={(kind) => {
             Keyboard.dismiss();
             setKindToAdd(kind);

@@ -47,9 +47,7 @@ export function TimeFields({
     >
       <SectionLabel title="Time">
         {isValid && range.endAt !== null && (
-          <Text aria-live="polite" className="font-semibold text-md text-accent">
-            {formatSessionDuration(range)}
-          </Text>
+          <Text className="font-semibold text-md text-accent">{formatSessionDuration(range)}</Text>
         )}
       </SectionLabel>
       <Surface
