@@ -25,7 +25,14 @@ module.exports = {
     setupFiles: ['<rootDir>/test/setup/nativeMocks.js'],
     setupFilesAfterEnv: ['<rootDir>/test/setup/lifecycle.js'],
     resolver: 'react-native-worklets/jest/resolver',
-    transform: { '\\.mjs$': 'babel-jest' },
+    transform: {
+      // supportsReactCompiler makes the tests run the same compiled components as the app.
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      ],
+      '\\.mjs$': 'babel-jest',
+    },
     moduleNameMapper: {
       '\\.css$': '<rootDir>/test/setup/emptyModule.js',
       '^@/(.*)$': '<rootDir>/src/$1',
