@@ -8,23 +8,43 @@ const HEADER_SEARCH_LENGTH = 10_000;
 const EXPORT_HEADER_LINE = CSV_COLUMNS.map((column) => `"${column}"`).join(',');
 
 const COLUMNS_BY_KEYWORD = new Map(CSV_COLUMNS.map((column) => [normalizeKeyword(column), column]));
+const COLUMNS_BY_ALIAS = new Map<string, CsvColumn>([
+  [normalizeKeyword('weed'), 'weed_type'],
+  [normalizeKeyword('start time'), 'start'],
+  [normalizeKeyword('end time'), 'end'],
+  [normalizeKeyword('note'), 'notes'],
+]);
 
 export interface CsvHeader {
   rowNumber: number;
   delimiter: string;
   /** One entry per header cell; undefined for a column that import does not know. */
   columns: (CsvColumn | undefined)[];
+  /** The non-empty headings of the unknown columns. */
+  ignoredHeadings: string[];
   /** Excludes the empty cells that trailing delimiters add. */
   namedColumnCount: number;
   /** Export quotes every cell; a spreadsheet quotes only the cells that need it. */
   hasExportQuoting: boolean;
 }
 
+/** An alias applies only when no heading has the column's own name. */
+function matchColumns(headings: readonly string[]): CsvHeader['columns'] {
+  const keywords = headings.map(normalizeKeyword);
+  const exactColumns = keywords.map((keyword) => COLUMNS_BY_KEYWORD.get(keyword));
+  return keywords.map((keyword, index) => {
+    const aliasColumn = COLUMNS_BY_ALIAS.get(keyword);
+    return aliasColumn && !exactColumns.includes(aliasColumn) ? aliasColumn : exactColumns[index];
+  });
+}
+
 function createHeader(text: string, { rowNumber, cells }: CsvRecord, delimiter: string): CsvHeader {
+  const columns = matchColumns(cells);
   return {
     rowNumber,
     delimiter,
-    columns: cells.map((cell) => COLUMNS_BY_KEYWORD.get(normalizeKeyword(cell))),
+    columns,
+    ignoredHeadings: cells.filter((cell, index) => !columns[index] && hasText(cell)),
     namedColumnCount: cells.findLastIndex(hasText) + 1,
     hasExportQuoting: text.startsWith(EXPORT_HEADER_LINE),
   };

@@ -260,3 +260,28 @@ describe('unquoted delimiters', () => {
     expect(parseLines(header, line)).toMatchObject({ rows: [], errors: [{ code: 'extra_cells' }] });
   });
 });
+
+describe('heading aliases', () => {
+  it('reads Weed, Start time, End time and Note', () => {
+    const { rows } = parseSessionsCsv(
+      'Plot,Weed,Start time,End time,Note\nBed 1,Dock,18/06/2027 09:00,10:00,Wet',
+    );
+
+    expect(rows).toMatchObject([
+      {
+        weedType: 'Dock',
+        startAt: '2027-06-18T08:00:00.000Z',
+        endAt: '2027-06-18T09:00:00.000Z',
+        notes: 'Wet',
+      },
+    ]);
+  });
+
+  it('prefers the exact heading to its alias', () => {
+    const { rows } = parseSessionsCsv(
+      'plot,weed_type,start,note,notes\nBed 1,Dock,2027-06-18,Alias,Exact',
+    );
+
+    expect(rows).toMatchObject([{ notes: 'Exact' }]);
+  });
+});

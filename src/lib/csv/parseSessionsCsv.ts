@@ -62,3 +62,9 @@ export function parseSessionsCsv(
   }
   return { rows, errors: errors.sort((a, b) => a.rowNumber - b.rowNumber) };
 }
+
+/** Returns the headings of the columns that parseSessionsCsv does not read. */
+export function findIgnoredHeadings(text: string): string[] {
+  const header = parseHeader(text.replace(PREAMBLE_PATTERN, ''));
+  return 'code' in header ? [] : header.ignoredHeadings;
+}

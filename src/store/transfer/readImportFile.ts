@@ -9,7 +9,7 @@ import { DAMAGED_ARCHIVE_MESSAGE } from '@/lib/backup/messages';
 import { assertCsvSize, decodeCsv } from '@/lib/csv/csvFile';
 import type { DateOrder } from '@/lib/csv/dateText';
 import { isFileError, type AmbiguousDateOrderError } from '@/lib/csv/errors';
-import { parseSessionsCsv } from '@/lib/csv/parseSessionsCsv';
+import { findIgnoredHeadings, parseSessionsCsv } from '@/lib/csv/parseSessionsCsv';
 import type { CsvRow } from '@/lib/csv/row';
 import type { ImportProblem } from '@/lib/importProblem';
 import { TransferError } from '@/lib/transferError';
@@ -28,6 +28,7 @@ export interface BackupSource extends Manifest {
 export interface CsvSource {
   kind: 'csv';
   rows: CsvRow[];
+  ignoredHeadings: string[];
   rejections: ImportProblem[];
 }
 
@@ -54,7 +55,7 @@ export function parseCsvSource(text: string, dateOrder?: DateOrder): CsvSource |
     subject: `Row ${rowNumber}`,
     cause: message,
   }));
-  return { kind: 'csv', rows, rejections };
+  return { kind: 'csv', rows, ignoredHeadings: findIgnoredHeadings(text), rejections };
 }
 
 function throwDamagedArchiveError(): never {

@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { formatCount } from '@/lib/count';
+import { quoteValue } from '@/lib/csv/errors';
+import { isLongerThan24Hours } from '@/lib/duration';
 import type { ImportPlan } from '@/store/transfer/planImport';
 import type { CsvSource } from '@/store/transfer/readImportFile';
 import { CountCards } from './CountCards';
+import { Notice } from './Notice';
 import { ProblemList } from './ProblemList';
 import { StepDescription } from './StepDescription';
 
@@ -16,6 +19,7 @@ interface CsvPreviewProps {
 
 export function CsvPreview({ source, plan, onConfirm, onPickFile }: CsvPreviewProps): ReactNode {
   const newCount = plan.newSessions.length;
+  const longSessionCount = plan.newSessions.filter(isLongerThan24Hours).length;
 
   return (
     <>
@@ -33,6 +37,18 @@ export function CsvPreview({ source, plan, onConfirm, onPickFile }: CsvPreviewPr
           'Already in Tilth, not changed': plan.unchangedCount,
         }}
       />
+      {source.ignoredHeadings.length > 0 && (
+        <Notice
+          tone="info"
+          message={`Columns left out: ${source.ignoredHeadings.map(quoteValue).join(', ')}. Tilth reads plot, weed type, method, start, end, duration minutes and notes.`}
+        />
+      )}
+      {longSessionCount > 0 && (
+        <Notice
+          tone="info"
+          message={`${formatCount(longSessionCount, 'session')} would last longer than 24 hours. Check the end dates in the file.`}
+        />
+      )}
       {newCount > 0 ? (
         <Button label={`Import ${formatCount(newCount, 'session')}`} onPress={onConfirm} />
       ) : (

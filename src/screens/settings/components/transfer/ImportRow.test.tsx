@@ -326,3 +326,19 @@ describe('restoring a missing photo file', () => {
     expect(screen.queryByText('Photo unavailable')).not.toBeOnTheScreen();
   });
 });
+
+describe('CSV preview notices', () => {
+  it('names the columns that are left out', async () => {
+    await openFile(encodeText('plot,weed_type,start,Hours,\nPath,Dock,2027-06-18,2,'));
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^Columns left out: “Hours”\./);
+  });
+
+  it('counts the sessions that are longer than 24 hours', async () => {
+    await openFile(encodeText('plot,weed_type,start,end\nPath,Dock,2026-06-18,2062-06-18 13:00'));
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      /^1 session would last longer than 24 hours/,
+    );
+  });
+});
