@@ -42,7 +42,7 @@ export interface PhotoImport {
   waitForImports: () => Promise<boolean>;
 }
 
-/** Takes images from the picker to addPhoto, and keeps a draft while the picker is open. */
+/** Takes images from the picker to addPhoto, and keeps a draft until they are processed. */
 export function usePhotoImport({
   sessionId,
   photoCount,
@@ -68,14 +68,16 @@ export function usePhotoImport({
   }
 
   async function openPicker(kind: PhotoKind, source: PhotoSource): Promise<PhotoPickResult> {
-    startDraft(kind);
+    const endOwnDraft = startDraft(kind);
     const result = await (source === 'camera'
       ? photoPicker.takePhoto()
       : photoPicker.pickFromLibrary(remainingCount));
     // The draft outlasts a denial, because iOS ends the app when access is changed in Settings.
-    if (result.status !== 'denied') endDraft();
+    if (result.status === 'denied') return result;
 
     if (result.status === 'picked') importImages(kind, result.imageUris);
+    // Decoding a large image can also end the process.
+    void waitForTasks().then(endOwnDraft);
     if (result.status === 'failed') showErrorToast(PICK_FAILURE_MESSAGES[source]);
     return result;
   }

@@ -11,7 +11,8 @@ export interface PickerDraftOptions {
 }
 
 interface PickerDraft {
-  startDraft: (photoKind: PhotoKind) => void;
+  /** Returns a function that ends this draft, unless a later one has replaced it. */
+  startDraft: (photoKind: PhotoKind) => () => void;
   endDraft: () => void;
 }
 
@@ -22,22 +23,29 @@ export function usePickerDraft({
   getDraftForm,
 }: PickerDraftOptions): PickerDraft {
   const dispatch = useAppDispatch();
-  const photoKindRef = useRef<PhotoKind | null>(null);
+  const currentDraftRef = useRef<{ photoKind: PhotoKind } | null>(null);
 
-  function startDraft(photoKind: PhotoKind): void {
-    photoKindRef.current = photoKind;
-    dispatch(writeDraft({ sessionId, photoKind, form: getDraftForm?.() ?? null }));
+  function writeCurrentDraft(): void {
+    if (!currentDraftRef.current) return;
+    dispatch(writeDraft({ ...currentDraftRef.current, sessionId, form: getDraftForm?.() ?? null }));
   }
 
   function endDraft(): void {
-    photoKindRef.current = null;
+    currentDraftRef.current = null;
     dispatch(clearDraft());
   }
 
+  function startDraft(photoKind: PhotoKind): () => void {
+    const draft = { photoKind };
+    currentDraftRef.current = draft;
+    writeCurrentDraft();
+    return () => {
+      if (currentDraftRef.current === draft) endDraft();
+    };
+  }
+
   // An earlier image can finish processing while the picker is open.
-  const rewriteDraft = useEffectEvent(() => {
-    if (photoKindRef.current) startDraft(photoKindRef.current);
-  });
+  const rewriteDraft = useEffectEvent(writeCurrentDraft);
   useEffect(() => rewriteDraft(), [photoCount]);
 
   return { startDraft, endDraft };
