@@ -15,6 +15,10 @@ describe('groupSessionsByName', () => {
     ]);
   });
 
+  it('groups curly and straight apostrophes', () => {
+    expect(groupPlots(['Ann’s bed', "Ann's bed"])).toHaveLength(1);
+  });
+
   it('separates a name from a longer name with the same prefix', () => {
     expect(groupPlots(['Bed 3', 'Bed 30']).map(({ name }) => name)).toEqual(['Bed 3', 'Bed 30']);
   });

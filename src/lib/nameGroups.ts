@@ -12,9 +12,9 @@ export interface NameGroup {
   sessions: [Session, ...Session[]];
 }
 
-/** Names that differ only in case or repeated spaces have the same key. */
+/** Names that differ only in case, repeated spaces or apostrophe style have the same key. */
 function getNameKey(name: string): string {
-  return name.normalize('NFC').trim().replace(/\s+/g, ' ').toLowerCase();
+  return name.normalize('NFC').trim().replace(/\s+/g, ' ').replaceAll('’', "'").toLowerCase();
 }
 
 /** sessions must be newest first; the groups are then most recently used first. */
