@@ -8,8 +8,7 @@ import type { Draft } from '@/lib/draft';
 import type { NameField, SessionFields } from '@/lib/session';
 
 export type TabParamList = {
-  /** A change of createdSessionId clears the search, so that the new session is listed. */
-  Records: { createdSessionId: string } | undefined;
+  Records: undefined;
   Stats: undefined;
   Settings: { shouldStartImport?: boolean } | undefined;
 };

@@ -81,6 +81,16 @@ describe('search', () => {
     expect(getSessionRowLabels()).toHaveLength(1);
   });
 
+  it('is cleared when no session is left', async () => {
+    await renderApp({ sessions: [buildSession()] });
+    await searchRecords('bed');
+
+    await requestRowDeletion(/^Bed 3,/);
+    await pressButton('Delete');
+
+    expect(screen.getByText('No sessions yet.')).toBeOnTheScreen();
+  });
+
   it('is cleared when a session is created', async () => {
     await renderApp({ sessions: [buildSession()] });
     await searchRecords('dock');

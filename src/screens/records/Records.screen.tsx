@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { SearchField } from '@/components/SearchField';
 import { SessionList, type SessionListRef } from '@/components/session/SessionList';
 import { useAppSelector } from '@/hooks/useAppStore';
@@ -12,21 +12,21 @@ import { BannerAd } from './components/BannerAd';
 import { NewSessionButton, NewSessionButtonSpacer } from './components/NewSessionButton';
 import { RecordsEmptyState } from './components/RecordsEmptyState';
 import { useSearchQuery } from './hooks/useSearchQuery';
+import { useSessionCountEffect } from './hooks/useSessionCountEffect';
 
-export function RecordsScreen({ navigation, route }: TabScreenProps<'Records'>): ReactNode {
+export function RecordsScreen({ navigation }: TabScreenProps<'Records'>): ReactNode {
   const listRef = useRef<SessionListRef>(null);
   const { typedText, query, changeText } = useSearchQuery();
   const sessions = useAppSelector((state) => selectSearchResults(state, query));
-  const createdSessionId = route.params?.createdSessionId;
-  const clearSearch = useEffectEvent(() => changeText(''));
 
   useScrollToTop(listRef);
-  useEffect(() => {
-    if (createdSessionId) clearSearch();
-  }, [createdSessionId]);
-  useEffect(() => {
-    listRef.current?.scrollToTop();
-  }, [query, createdSessionId]);
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [query]);
+  // An earlier search or scroll position would hide new sessions, or the empty state.
+  useSessionCountEffect((count, previousCount) => {
+    if (count > 0 && count < previousCount) return;
+    changeText('');
+    listRef.current?.scrollToTop({ animated: false });
+  });
 
   return (
     <ScreenLayout

@@ -18,16 +18,15 @@ export function SessionFormScreen({
 }: RootScreenProps<'SessionForm'>): ReactNode {
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const form = useSessionForm(route.params);
-  const { control, formPhotos, sessionId, isNew, isSaved, fieldsToConfirm } = form;
+  const { control, formPhotos, isNew, isSaved, fieldsToConfirm } = form;
   const title = isNew ? 'New session' : 'Edit session';
 
   // Closing waits for this render, in which DiscardGuard has stopped blocking it.
   useEffect(() => {
     if (!isSaved) return;
-    if (isNew)
-      navigation.popTo('Tabs', { screen: 'Records', params: { createdSessionId: sessionId } });
+    if (isNew) navigation.popTo('Tabs', { screen: 'Records' });
     else navigation.goBack();
-  }, [isSaved, isNew, sessionId, navigation]);
+  }, [isSaved, isNew, navigation]);
 
   return (
     <ModalLayout

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { SearchField } from '@/components/SearchField';
 import { Text } from '@/components/Text';
 import { useAppSelector } from '@/hooks/useAppStore';
@@ -7,6 +7,7 @@ import { useCalendar } from '@/hooks/useCalendar';
 import { ScreenLayout } from '@/layouts/Screen.layout';
 import { StackHeader } from '@/layouts/StackHeader';
 import { useContentStyle } from '@/layouts/useContentStyle';
+import type { LastWeededEntry } from '@/lib/lastWeeded';
 import { searchNameGroups } from '@/lib/nameGroups';
 import type { RootScreenProps } from '@/navigation/routes';
 import { selectLastWeededEntries } from '@/store/sessions/sessions.selectors';
@@ -19,6 +20,9 @@ export function LastWeededScreen({ route }: RootScreenProps<'LastWeeded'>): Reac
   const [field, setField] = useState(route.params.field);
   const [query, setQuery] = useState('');
   const entries = useAppSelector((state) => selectLastWeededEntries(state, field, today));
+  const listRef = useRef<FlashListRef<LastWeededEntry>>(null);
+
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [field, query]);
 
   return (
     <ScreenLayout
@@ -32,7 +36,7 @@ export function LastWeededScreen({ route }: RootScreenProps<'LastWeeded'>): Reac
       }
     >
       <FlashList
-        key={field}
+        ref={listRef}
         data={searchNameGroups(entries, query)}
         keyExtractor={({ key }) => key}
         renderItem={({ item }) => (

@@ -20,7 +20,6 @@ import { useFormPhotos, type FormPhotos } from './useFormPhotos';
 interface SessionForm {
   control: Control<SessionFields>;
   formPhotos: FormPhotos;
-  sessionId: string;
   isNew: boolean;
   isDirty: boolean;
   isSaving: boolean;
@@ -97,7 +96,6 @@ export function useSessionForm(params: SessionFormParams): SessionForm {
   return {
     control,
     formPhotos,
-    sessionId,
     isNew,
     isDirty: isDirty || formPhotos.isDirty || recoveredDraft !== undefined,
     isSaving: isWaitingForPhotos || isPending || isSaved,

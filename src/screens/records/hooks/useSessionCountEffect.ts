@@ -1,0 +1,17 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { selectSessionCount } from '@/store/sessions/sessions.selectors';
+
+/** Calls onChange after each change of the number of sessions. */
+export function useSessionCountEffect(
+  onChange: (count: number, previousCount: number) => void,
+): void {
+  const count = useAppSelector(selectSessionCount);
+  const previousCountRef = useRef(count);
+  const handleChange = useEffectEvent(onChange);
+
+  useEffect(() => {
+    if (count !== previousCountRef.current) handleChange(count, previousCountRef.current);
+    previousCountRef.current = count;
+  }, [count]);
+}
