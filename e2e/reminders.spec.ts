@@ -34,3 +34,27 @@ test('delivers a reminder whose notification opens Records', async ({ app, page 
     await expect(app.getControl('tab', 'Records')).toHaveAttribute('aria-selected', 'true');
   });
 });
+
+test.describe('a sheet with a typed message', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.openApp();
+    await app.openTab('Settings');
+    await app.pressButton('Add reminder');
+    await app.enterText('Message', 'Hoe the onions');
+  });
+
+  test('ignores a tap on the backdrop', async ({ app, page }) => {
+    await app.getButton('Close').hover();
+    await page.mouse.click(195, 40);
+
+    await app.pressButton('Save reminder');
+
+    await expect(app.getButton(/^Hoe the onions,/)).toBeVisible();
+  });
+
+  test('closes with its Close button', async ({ app, page }) => {
+    await app.pressButton('Close');
+
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  });
+});

@@ -2,6 +2,7 @@ import { Button as HeroButton, type ButtonVariant } from 'heroui-native/button';
 import { cn } from 'heroui-native/utils';
 import type { ReactNode } from 'react';
 import { useColor, type ColorToken } from '@/hooks/useColor';
+import { isCrossControlDoubleTap } from './doubleTap';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
 
@@ -37,7 +38,9 @@ export function Button({
     <HeroButton
       variant={heroVariant}
       isDisabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={(event) => {
+        if (!isCrossControlDoubleTap(label, event)) onPress();
+      }}
       className={cn('h-auto min-h-12.5 rounded-full px-5 py-2', className)}
     >
       {glyph && <Icon glyph={glyph} color={contentColor} />}

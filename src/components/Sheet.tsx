@@ -13,6 +13,8 @@ interface SheetProps extends PropsWithChildren {
   shouldDismiss?: boolean;
   /** When false, the user cannot dismiss the sheet. */
   isDismissible?: boolean;
+  /** When true, only the Close button dismisses the sheet, so that an accidental tap loses no text. */
+  hasUnsavedText?: boolean;
   /** Called after the dismissal animation. The parent then unmounts the sheet. */
   onDismissed: () => void;
 }
@@ -22,6 +24,7 @@ export function Sheet({
   title,
   shouldDismiss = false,
   isDismissible = true,
+  hasUnsavedText = false,
   onDismissed,
   children,
 }: SheetProps): ReactNode {
@@ -39,7 +42,7 @@ export function Sheet({
       ref={sheetRef}
       scrollableRef={scrollRef}
       cornerRadius={CORNER_RADIUS}
-      dismissible={isDismissible}
+      dismissible={isDismissible && !hasUnsavedText}
       // Otherwise Android's back button navigates behind a sheet that is not dismissible.
       onBackPress={() => true}
       onDidDismiss={() => onDismissed()}

@@ -4,6 +4,7 @@ import { Pressable } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { isCrossControlDoubleTap } from './doubleTap';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -55,7 +56,8 @@ export function SwipeableRow({
         aria-hidden={!isOpen}
         disabled={!isOpen}
         className="ml-2 min-w-22 items-center justify-center gap-0.5 rounded-3xl bg-danger px-3 active:opacity-80"
-        onPress={() => {
+        onPress={(event) => {
+          if (isCrossControlDoubleTap(itemId, event)) return;
           swipeableRef.current?.close();
           onDelete();
         }}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { useAppSettingsLink } from '@/hooks/useAppSettingsLink';
 import { useCalendar } from '@/hooks/useCalendar';
@@ -27,6 +28,7 @@ export function AddReminderSheet({
   const calendar = useCalendar();
   const openAppSettings = useAppSettingsLink();
   const { control, isSaving, saveResult, getFireAt, submitForm } = useReminderForm(initialMessage);
+  const message = useWatch({ control, name: 'message' });
   const isSaved = saveResult === 'added';
 
   function handleDismissed(): void {
@@ -35,7 +37,12 @@ export function AddReminderSheet({
   }
 
   return (
-    <Sheet title="Add reminder" shouldDismiss={isSaved} onDismissed={handleDismissed}>
+    <Sheet
+      title="Add reminder"
+      hasUnsavedText={message !== initialMessage}
+      shouldDismiss={isSaved}
+      onDismissed={handleDismissed}
+    >
       <FireAtField control={control} />
       <MessageField control={control} />
       {saveResult === 'limit_reached' && <FieldError message={LIMIT_MESSAGE} />}

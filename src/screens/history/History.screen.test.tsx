@@ -93,6 +93,18 @@ describe('History', () => {
     expect(screen.getByLabelText('Sessions: 2')).toBeOnTheScreen();
   });
 
+  it('skips the Session Detail of a session that it deleted on Back', async () => {
+    await renderApp({ sessions: SESSIONS });
+    await pressButton(/^Bed 30,/);
+    await pressButton(/^Plot history/);
+    await requestRowDeletion(/^Bed 30,/);
+    await pressButton('Delete');
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('heading', { name: 'Records' })).toBeOnTheScreen();
+  });
+
   it('fills Log again from the latest session', async () => {
     await openPlotHistory();
 

@@ -61,6 +61,7 @@ export function RenameSheet({ field, group, onRenamed, onDismissed }: RenameShee
   return (
     <Sheet
       title={mergeTarget ? 'Merge the two?' : `Rename ${NAME_FIELD_LABELS[field].toLowerCase()}`}
+      hasUnsavedText={typedName !== group.name}
       shouldDismiss={isRenamed}
       onDismissed={onDismissed}
     >

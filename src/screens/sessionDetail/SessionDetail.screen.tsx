@@ -1,6 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { IconButton } from '@/components/IconButton';
 import { DeleteSessionDialog } from '@/components/session/DeleteSessionDialog';
 import { useAppSelector } from '@/hooks/useAppStore';
@@ -23,8 +24,18 @@ export function SessionDetailScreen({
   route,
 }: RootScreenProps<'SessionDetail'>): ReactNode {
   const { sessionId, recoveredDraft } = route.params;
-  const session = useLastDefined(useAppSelector((state) => selectSessionById(state, sessionId)));
+  const storedSession = useAppSelector((state) => selectSessionById(state, sessionId));
+  const session = useLastDefined(storedSession);
+  const isFocused = useIsFocused();
   const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
+
+  // The session can be deleted on a screen above this one, such as History.
+  const closeIfDeleted = useEffectEvent(() => {
+    if (!storedSession) navigation.goBack();
+  });
+  useEffect(() => {
+    if (isFocused) closeIfDeleted();
+  }, [isFocused]);
 
   function openPhoto(photoId: string): void {
     navigation.navigate('PhotoViewer', { sessionId, photoId });
