@@ -1,5 +1,5 @@
 import { BottomSheet, type BottomSheetRef } from 'heroui-native/bottom-sheet';
-import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { registerOpenSheet } from './openSheets';
 import { ToastHost } from './Toast';
@@ -30,12 +30,16 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const sheetRef = useRef<BottomSheetRef>(null);
   const scrollRef = useRef<ScrollView>(null);
+  const [isPresented, setIsPresented] = useState(false);
 
   useEffect(() => registerOpenSheet(), []);
   useEffect(() => {
-    if (shouldDismiss) void sheetRef.current?.dismiss();
-    else void sheetRef.current?.present();
+    if (!shouldDismiss) void sheetRef.current?.present();
   }, [shouldDismiss]);
+  // A dismiss() that precedes onWillPresent emits no onDidDismiss.
+  useEffect(() => {
+    if (shouldDismiss && isPresented) void sheetRef.current?.dismiss();
+  }, [shouldDismiss, isPresented]);
 
   return (
     <BottomSheet
@@ -45,7 +49,11 @@ export function Sheet({
       dismissible={isDismissible && !hasUnsavedText}
       // Otherwise Android's back button navigates behind a sheet that is not dismissible.
       onBackPress={() => true}
-      onDidDismiss={() => onDismissed()}
+      onWillPresent={() => setIsPresented(true)}
+      onDidDismiss={() => {
+        setIsPresented(false);
+        onDismissed();
+      }}
     >
       <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
         <BottomSheet.Content className="pt-6">

@@ -1,11 +1,12 @@
 const { Component } = require('react');
 
-/** Unlike the library's mock, this hides the content of a dismissed sheet and emits onDidDismiss. */
+/** Unlike the library's mock, this hides the content of a dismissed sheet and emits events. */
 class MockTrueSheet extends Component {
   state = { isPresented: false };
 
   async present() {
     this.setState({ isPresented: true });
+    this.props.onWillPresent?.();
   }
 
   async dismiss() {
