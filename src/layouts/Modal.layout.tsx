@@ -44,7 +44,7 @@ export function ModalLayout({
         variant="subheading"
         adjustsFontSizeToFit
         numberOfLines={2}
-        className="flex-1 text-center"
+        className="min-w-0 flex-1 text-center"
       >
         {title}
       </Text>

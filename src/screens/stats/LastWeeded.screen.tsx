@@ -1,5 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { SearchField } from '@/components/SearchField';
 import { Text } from '@/components/Text';
 import { useAppSelector } from '@/hooks/useAppStore';
@@ -28,9 +29,7 @@ export function LastWeededScreen({ route }: RootScreenProps<'LastWeeded'>): Reac
     <ScreenLayout
       header={
         <>
-          <StackHeader title="Last weeded">
-            <NameFieldChips field={field} onSelect={setField} />
-          </StackHeader>
+          <StackHeader title="Last weeded" />
           <SearchField placeholder="Search by name" value={query} onChangeText={setQuery} />
         </>
       }
@@ -42,6 +41,12 @@ export function LastWeededScreen({ route }: RootScreenProps<'LastWeeded'>): Reac
         renderItem={({ item }) => (
           <LastWeededRow field={field} entry={item} className="mb-2 rounded-3xl bg-surface" />
         )}
+        ListHeaderComponent={
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3 pb-2 pl-1.5">
+            <Text variant="caption">Longest ago first</Text>
+            <NameFieldChips field={field} onSelect={setField} />
+          </View>
+        }
         ListEmptyComponent={<Text className="p-6 text-center text-muted">No names found.</Text>}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"

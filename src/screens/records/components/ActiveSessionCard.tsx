@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { EndNowAction } from '@/components/session/EndNowAction';
 import { Text } from '@/components/Text';
 import { useAppSelector } from '@/hooks/useAppStore';
@@ -8,6 +8,9 @@ import { findActiveSession, formatElapsedTime } from '@/lib/activeSession';
 import type { RootNavigation } from '@/navigation/routes';
 import { selectSessionsInProgress } from '@/store/sessions/sessions.selectors';
 import { useClockValue } from '../hooks/useClockValue';
+
+/** With less room than this beside it, End now moves under the timer. */
+const MIN_TIMER_WIDTH = 135;
 
 function ElapsedTime({ startAt }: { startAt: string }): ReactNode {
   const elapsedTime = useClockValue((now) => formatElapsedTime(startAt, now));
@@ -28,6 +31,7 @@ function ElapsedTime({ startAt }: { startAt: string }): ReactNode {
 
 export function ActiveSessionCard(): ReactNode {
   const navigation = useNavigation<RootNavigation>();
+  const { fontScale } = useWindowDimensions();
   const sessionsInProgress = useAppSelector(selectSessionsInProgress);
   const session = useClockValue((now) => findActiveSession(sessionsInProgress, now));
 
@@ -35,10 +39,11 @@ export function ActiveSessionCard(): ReactNode {
   const openSession = (): void => navigation.navigate('SessionDetail', { sessionId: session.id });
 
   return (
-    <View className="mb-2.5 flex-row items-center rounded-3xl bg-highlight pr-4.5">
+    <View className="mb-2.5 flex-row flex-wrap items-center gap-2 rounded-3xl bg-highlight px-4.5 py-4">
       <Pressable
         role="button"
-        className="flex-1 gap-0.5 py-4 pr-2 pl-4.5 active:opacity-70"
+        className="shrink grow gap-0.5 active:opacity-70"
+        style={{ flexBasis: MIN_TIMER_WIDTH * fontScale }}
         onPress={openSession}
       >
         <View className="flex-row items-center gap-1.5">
@@ -58,7 +63,7 @@ export function ActiveSessionCard(): ReactNode {
         renderTrigger={(onPress) => (
           <Pressable
             role="button"
-            className="min-h-12.5 max-w-2/5 justify-center rounded-full bg-highlight-accent px-5 py-2 active:opacity-80"
+            className="min-h-12.5 justify-center rounded-full bg-highlight-accent px-5 py-2 active:opacity-80"
             onPress={onPress}
           >
             <Text variant="label" className="text-center text-highlight">
