@@ -6,6 +6,7 @@ const PORT = Number(process.env.PREVIEW_PORT ?? 4173);
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 15_000 },

@@ -1,5 +1,4 @@
 import { millisecondsInDay, millisecondsInMinute, minutesInHour } from 'date-fns/constants';
-import { memoizeByIdentity } from './memoize';
 import type { TimeRange } from './session';
 
 /** Returns null for a session in progress. */
@@ -8,11 +7,9 @@ export function getDurationMinutes({ startAt, endAt }: TimeRange): number | null
   return Math.floor((Date.parse(endAt) - Date.parse(startAt)) / millisecondsInMinute);
 }
 
-const getCountedMinutes = memoizeByIdentity((range: TimeRange) => getDurationMinutes(range) ?? 0);
-
 /** Sessions in progress add nothing. */
 export function sumDurationMinutes(ranges: readonly TimeRange[]): number {
-  return ranges.reduce((sum, range) => sum + getCountedMinutes(range), 0);
+  return ranges.reduce((sum, range) => sum + (getDurationMinutes(range) ?? 0), 0);
 }
 
 export function isLongerThan24Hours({ startAt, endAt }: TimeRange): boolean {

@@ -42,8 +42,11 @@ function countByMonth(sessions: readonly Session[], now: Date): MonthlyCount[] {
 }
 
 function countByMethod(sessions: readonly Session[]): MethodCount[] {
+  const countsByMethod: Partial<Record<WeedingMethod, number>> = {};
+  for (const { method } of sessions) countsByMethod[method] = (countsByMethod[method] ?? 0) + 1;
+
   return WEEDING_METHODS.map((method) => {
-    const sessionCount = sessions.filter((session) => session.method === method).length;
+    const sessionCount = countsByMethod[method] ?? 0;
     const percentage = sessionCount === 0 ? 0 : Math.round((100 * sessionCount) / sessions.length);
     return { method, sessionCount, percentage };
   }).sort((a, b) => b.sessionCount - a.sessionCount);

@@ -1,11 +1,14 @@
 import { formatISO } from 'date-fns/formatISO';
 import Papa from 'papaparse';
+import { splitIntoBatches } from '../batches';
 import { getDurationMinutes } from '../duration';
 import type { Session } from '../session';
 import { CSV_COLUMNS, type CsvColumn } from './columns';
 import { FORMULA_PATTERN } from './formulaEscaping';
 
 const LINE_ENDING = '\r\n';
+/** Batches keep the intermediate cells short-lived, which makes them cheap to garbage-collect. */
+const ROWS_PER_BATCH = 200;
 
 function formatTimestamp(timestamp: string): string {
   return formatISO(timestamp).replace('Z', '+00:00');
@@ -27,14 +30,22 @@ function formatCells(session: Session): (string | number)[] {
   return CSV_COLUMNS.map((column) => cellsByColumn[column]);
 }
 
-/** Returns the whole file. Excel needs the BOM to read it as UTF-8. */
-export function formatSessionsCsv(sessions: readonly Session[]): string {
-  const csv = Papa.unparse([CSV_COLUMNS, ...sessions.map(formatCells)], {
+/** Ends every row, including the last, with LINE_ENDING. */
+function formatRows(rows: (readonly (string | number)[])[]): string {
+  const csv = Papa.unparse(rows, {
     quotes: true,
     newline: LINE_ENDING,
     escapeFormulae: FORMULA_PATTERN,
   });
-  return `${Papa.BYTE_ORDER_MARK}${csv}${LINE_ENDING}`;
+  return [csv, LINE_ENDING].join('');
+}
+
+/** Returns the whole file. Excel needs the BOM to read it as UTF-8. */
+export function formatSessionsCsv(sessions: readonly Session[]): string {
+  const batchTexts = splitIntoBatches(sessions, ROWS_PER_BATCH).map((batch) =>
+    formatRows(batch.map(formatCells)),
+  );
+  return [Papa.BYTE_ORDER_MARK, formatRows([CSV_COLUMNS]), ...batchTexts].join('');
 }
 
 export function getCsvFileName(now: Date): string {
