@@ -230,3 +230,16 @@ describe('at launch', () => {
     expect(services.photoStorage.listFileUris()).toEqual(['photos/before-1.jpg']);
   });
 });
+
+describe('a process that ends while an image is processed', () => {
+  it('reopens the form with its text', async () => {
+    const services = await renderApp();
+    services.photoStorage.processingDelayMs = 10_000;
+    await fillNewSession('Bed 3');
+    await addPhoto('before');
+
+    await restartApp(services);
+
+    expect(screen.getByLabelText('Plot')).toHaveDisplayValue('Bed 3');
+  });
+});
