@@ -1,4 +1,4 @@
-import { lightFormat } from 'date-fns/lightFormat';
+import { formatIsoDate } from '../dateTime';
 import { PHOTO_DIRECTORY_NAME } from '../photo';
 import { TransferError } from '../transferError';
 import { FOREIGN_ARCHIVE_MESSAGE, SPREADSHEET_MESSAGE } from './messages';
@@ -12,7 +12,7 @@ export const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 const SPREADSHEET_ENTRY_NAMES = ['xl/workbook.xml', 'content.xml', 'Index/Document.iwa'];
 
 export function getBackupFileName(now: Date): string {
-  return `tilth-backup-${lightFormat(now, 'yyyy-MM-dd')}.zip`;
+  return `tilth-backup-${formatIsoDate(now)}.zip`;
 }
 
 /** The archive has no directories, because the ZIP library stores a file under its base name. */

@@ -1,6 +1,7 @@
 import { formatISO } from 'date-fns/formatISO';
 import Papa from 'papaparse';
 import { splitIntoBatches } from '../batches';
+import { formatIsoDate } from '../dateTime';
 import { getDurationMinutes } from '../duration';
 import type { Session } from '../session';
 import { CSV_COLUMNS, type CsvColumn } from './columns';
@@ -49,5 +50,5 @@ export function formatSessionsCsv(sessions: readonly Session[]): string {
 }
 
 export function getCsvFileName(now: Date): string {
-  return `weeding-sessions-${formatISO(now, { representation: 'date' })}.csv`;
+  return `weeding-sessions-${formatIsoDate(now)}.csv`;
 }

@@ -1,10 +1,10 @@
-import { lightFormat } from 'date-fns/lightFormat';
+import { formatIsoDate } from '@/lib/dateTime';
 import type { Services } from '@/services/services';
 
 /** Shares every stored value unparsed, so that data the app cannot load can still be recovered. */
 export async function exportRawData({ keyValueStorage, fileSharing }: Services): Promise<void> {
   const entries = keyValueStorage.getAllKeys().map((key) => [key, keyValueStorage.getString(key)]);
-  const fileName = `tilth-raw-data-${lightFormat(new Date(), 'yyyy-MM-dd')}.json`;
+  const fileName = `tilth-raw-data-${formatIsoDate(new Date())}.json`;
   const uri = fileSharing.writeExportFile(
     fileName,
     JSON.stringify(Object.fromEntries(entries), null, 2),
