@@ -57,7 +57,7 @@ function storeSessions(
       storedCount += 1;
       onProgress(storedCount / itemCount);
     }
-    await dispatch(refreshPhotoRecords(photoFileUris));
+    if (photoFileUris.length > 0) await dispatch(refreshPhotoRecords(photoFileUris));
     for (const [batchIndex, batch] of splitIntoBatches(sessions, SESSIONS_PER_COMMIT).entries()) {
       // A commit awaits only microtasks, so progress cannot render without this.
       if (batchIndex > 0) await waitForTimeout(0);
