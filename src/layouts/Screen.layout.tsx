@@ -5,7 +5,7 @@ import { BAR_OVERLAP } from './useContentStyle';
 
 interface ScreenLayoutProps extends PropsWithChildren {
   header: ReactNode;
-  /** An ActionBar. */
+  /** Must overlap the content by BAR_OVERLAP, as ActionBar does. */
   footer?: ReactNode;
   /** Overrides the top safe-area inset. */
   topInset?: number;

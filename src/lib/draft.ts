@@ -14,7 +14,7 @@ const draftFormSchema = z.object({
   photoChanges: photoChangesSchema,
 });
 
-/** The work in progress while the picker is open, when the OS may end the process. */
+/** The unsaved state while an image is picked or processed, when the OS may end the process. */
 export const draftSchema = z.object({
   sessionId: idSchema,
   /** The session's updatedAt when the draft was written, or null for a new session. */
