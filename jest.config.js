@@ -15,36 +15,57 @@ const UNTRANSPILED_PACKAGES = [
   '@reduxjs',
 ];
 
-module.exports = {
-  testTimeout: 60000,
-  projects: ['ios', 'android'].map((platform) => ({
-    preset: `jest-expo/${platform}`,
-    roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test', '<rootDir>/plugins'],
-    testMatch: ['**/*.test.ts?(x)'],
-    testEnvironment: '<rootDir>/test/setup/environment.js',
-    setupFiles: ['<rootDir>/test/setup/nativeMocks.js'],
-    setupFilesAfterEnv: ['<rootDir>/test/setup/lifecycle.js'],
-    resolver: 'react-native-worklets/jest/resolver',
-    transform: {
-      // supportsReactCompiler makes the tests run the same compiled components as the app.
-      '\\.[jt]sx?$': [
-        'babel-jest',
-        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
-      ],
-      '\\.mjs$': 'babel-jest',
-    },
-    moduleNameMapper: {
-      '\\.css$': '<rootDir>/test/setup/emptyModule.js',
-      '^@/(.*)$': '<rootDir>/src/$1',
-      '^@(dev|test)/(.*)$': '<rootDir>/$1/$2',
-      // The CommonJS build captures the whole react-native module in worklet closures.
-      '^react-native-gesture-handler/ReanimatedSwipeable$':
-        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
-    },
-    transformIgnorePatterns: [
-      `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
-      '/node_modules/react-native-reanimated/plugin/',
-      '/node_modules/@react-native/babel-preset/',
-    ],
-  })),
+// These directories import no React Native module, so their tests need no phone preset.
+const NODE_ROOTS = ['src/lib', 'src/store', 'test/faults', 'plugins'].map(
+  (path) => `<rootDir>/${path}/`,
+);
+
+const PATH_ALIASES = {
+  '^@/(.*)$': '<rootDir>/src/$1',
+  '^@(dev|test)/(.*)$': '<rootDir>/$1/$2',
 };
+
+const COMMON_CONFIG = {
+  testMatch: ['**/*.test.ts?(x)'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup/lifecycle.js'],
+};
+
+const nodeProject = {
+  ...COMMON_CONFIG,
+  displayName: 'Node',
+  roots: NODE_ROOTS,
+  testEnvironment: '<rootDir>/test/setup/nodeEnvironment.js',
+  moduleNameMapper: PATH_ALIASES,
+};
+
+const phoneProjects = ['ios', 'android'].map((platform) => ({
+  ...COMMON_CONFIG,
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
+  testPathIgnorePatterns: NODE_ROOTS,
+  testEnvironment: '<rootDir>/test/setup/phoneEnvironment.js',
+  setupFiles: ['<rootDir>/test/setup/nativeMocks.js'],
+  resolver: 'react-native-worklets/jest/resolver',
+  transform: {
+    // supportsReactCompiler makes the tests run the same compiled components as the app.
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+    ],
+    '\\.mjs$': 'babel-jest',
+  },
+  moduleNameMapper: {
+    '\\.css$': '<rootDir>/test/setup/emptyModule.js',
+    ...PATH_ALIASES,
+    // The CommonJS build captures the whole react-native module in worklet closures.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+}));
+
+module.exports = { testTimeout: 60000, projects: [nodeProject, ...phoneProjects] };

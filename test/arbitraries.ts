@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { WEEDING_METHODS } from '@/lib/method';
+import { WEEDING_METHODS } from '@/lib/sessions/method';
 
 export const SEED = 20270618;
 const SYNTAX_FRAGMENTS = ['"', ',', ', "', ';', '|', '\t', ' ', '\ufeff', 'sep=;'];

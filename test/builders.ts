@@ -1,6 +1,6 @@
-import { getPhotoFileUri, type Photo, type PhotoKind } from '@/lib/photo';
-import type { Reminder } from '@/lib/reminder';
-import type { Session } from '@/lib/session';
+import { getPhotoFileUri, type Photo, type PhotoKind } from '@/lib/photos/photo';
+import type { Reminder } from '@/lib/reminders/reminder';
+import type { Session } from '@/lib/sessions/session';
 
 const CREATED_AT = '2027-06-18T08:00:00.000Z';
 

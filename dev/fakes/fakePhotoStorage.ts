@@ -1,4 +1,4 @@
-import { PHOTO_DIRECTORY_NAME } from '@/lib/photo';
+import { PHOTO_DIRECTORY_NAME } from '@/lib/photos/photo';
 import type { ImageImportResult, PhotoStorage } from '@/services/photoStorage.service';
 import type { FakeDisk } from './fakeDisk';
 import { JPEG_SIGNATURE } from './fakePhotoPicker';

@@ -1,6 +1,6 @@
-import { floorToMinute } from '@/lib/dateTime';
-import { getPhotoFileUri, PHOTO_KINDS, type Photo } from '@/lib/photo';
-import type { Session, TimeRange } from '@/lib/session';
+import { getPhotoFileUri, PHOTO_KINDS, type Photo } from '@/lib/photos/photo';
+import type { Session, TimeRange } from '@/lib/sessions/session';
+import { floorToMinute } from '@/lib/time/dateTime';
 import { addMinutes } from 'date-fns/addMinutes';
 import { startOfDay } from 'date-fns/startOfDay';
 import { subDays } from 'date-fns/subDays';

@@ -1,5 +1,5 @@
-import { MAX_UPCOMING_REMINDERS, type Reminder } from '@/lib/reminder';
-import type { Session } from '@/lib/session';
+import { MAX_UPCOMING_REMINDERS, type Reminder } from '@/lib/reminders/reminder';
+import type { Session } from '@/lib/sessions/session';
 import type { StoredData } from '@/store/persistence/storageFormat';
 import { addDays } from 'date-fns/addDays';
 import { setHours } from 'date-fns/setHours';

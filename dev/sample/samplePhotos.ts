@@ -1,4 +1,4 @@
-import type { Photo } from '@/lib/photo';
+import type { Photo } from '@/lib/photos/photo';
 import { Asset } from 'expo-asset';
 import cabbageAfter from './photos/cabbage-after.jpg';
 import cabbageBefore from './photos/cabbage-before.jpg';

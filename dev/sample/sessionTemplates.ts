@@ -1,4 +1,4 @@
-import type { SessionFields } from '@/lib/session';
+import type { SessionFields } from '@/lib/sessions/session';
 
 export interface SessionTemplate extends Omit<SessionFields, 'startAt' | 'endAt'> {
   durationMinutes: number;

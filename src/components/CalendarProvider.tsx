@@ -4,7 +4,7 @@ import { useCalendars, useLocales } from 'expo-localization';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { CalendarContext } from '@/hooks/useCalendar';
 import { useForegroundEffect } from '@/hooks/useForegroundEffect';
-import { createDateFormatter } from '@/lib/dateFormatter';
+import { createDateFormatter } from '@/lib/time/dateFormatter';
 
 function getTodayMs(): number {
   return startOfToday().getTime();

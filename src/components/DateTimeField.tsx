@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard, Pressable, View } from 'react-native';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useServices } from '@/hooks/useServices';
-import { floorToMinute } from '@/lib/dateTime';
+import { floorToMinute } from '@/lib/time/dateTime';
 import type { DateTimePickerMode } from '@/services/dateTimePicker.types';
 import { Chip } from './Chip';
 import { Icon } from './Icon';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
+import { playLightHaptic } from '@/feedback/haptics';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { Button } from './Button';
-import { playLightHaptic } from './haptics';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { TextField } from './TextField';

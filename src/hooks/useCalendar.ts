@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import type { DateFormatter } from '@/lib/dateFormatter';
+import type { DateFormatter } from '@/lib/time/dateFormatter';
 
 interface Calendar extends DateFormatter {
   /** The start of the current local day. */

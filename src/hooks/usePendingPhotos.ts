@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import type { PhotoKind } from '@/lib/photo';
+import type { PhotoKind } from '@/lib/photos/photo';
 
 export interface PendingPhoto {
   kind: PhotoKind;

@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent } from 'react';
 import { showErrorToast } from '@/components/Toast';
-import type { Draft } from '@/lib/draft';
 import {
   MAX_PHOTOS_PER_SESSION,
   PHOTO_LIMIT_MESSAGE,
   type PhotoKind,
   type PhotoSource,
-} from '@/lib/photo';
+} from '@/lib/photos/photo';
+import type { Draft } from '@/lib/sessions/draft';
 import type { PhotoPickResult } from '@/services/photoPicker.service';
 import type { AddPhotoStatus } from '@/store/photos/photos.thunks';
 import { SAVE_FAILED_MESSAGE } from './useAsyncAction';

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
-import type { Draft } from '@/lib/draft';
-import type { PhotoKind } from '@/lib/photo';
+import type { PhotoKind } from '@/lib/photos/photo';
+import type { Draft } from '@/lib/sessions/draft';
 import { clearDraft, writeDraft } from '@/store/photos/draft.thunks';
 import { useAppDispatch } from './useAppStore';
 

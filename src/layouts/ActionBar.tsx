@@ -1,6 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button, type ButtonProps } from '@/components/Button';
 import { BottomBar } from './BottomBar';
 
 /** A screen's main actions. Its ActionBarButtons share a row, and stack when they do not fit. */
@@ -13,8 +12,4 @@ export function ActionBar({ children }: PropsWithChildren): ReactNode {
       </View>
     </BottomBar>
   );
-}
-
-export function ActionBarButton(props: Omit<ButtonProps, 'className'>): ReactNode {
-  return <Button className="min-w-[47%] grow px-3" {...props} />;
 }

@@ -8,8 +8,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { TOAST_HEADER_OFFSET, ToastHost } from '@/components/Toast';
+import { useContentStyle } from '@/hooks/useContentStyle';
 import { ScreenLayout } from './Screen.layout';
-import { useContentStyle } from './useContentStyle';
 
 /** Leaves room above the keyboard for a field's error or suggestions. */
 const KEYBOARD_GAP = 72;

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BAR_OVERLAP } from './useContentStyle';
+import { BAR_OVERLAP } from '@/hooks/useContentStyle';
 
 interface ScreenLayoutProps extends PropsWithChildren {
   header: ReactNode;

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { useContentStyle } from './useContentStyle';
+import { useContentStyle } from '@/hooks/useContentStyle';
 
 export function ScrollContent({ children }: PropsWithChildren): ReactNode {
   const contentStyle = useContentStyle();

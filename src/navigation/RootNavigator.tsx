@@ -8,7 +8,7 @@ import { PhotoViewerScreen } from '@/screens/photoViewer/PhotoViewer.screen';
 import { SessionDetailScreen } from '@/screens/sessionDetail/SessionDetail.screen';
 import { SessionFormScreen } from '@/screens/sessionForm/SessionForm.screen';
 import { LastWeededScreen } from '@/screens/stats/LastWeeded.screen';
-import type { RootStackParamList } from './routes';
+import type { RootStackParamList } from '@/types/routes';
 import { TabNavigator } from './TabNavigator';
 import { usePhotoRecovery } from './usePhotoRecovery';
 

@@ -8,7 +8,7 @@ import { Platform, Pressable, View } from 'react-native';
 import { Icon, type Glyph } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { BottomBar } from '@/layouts/BottomBar';
-import type { TabParamList } from './routes';
+import type { TabParamList } from '@/types/routes';
 
 const TAB_GLYPHS: Record<keyof TabParamList, Glyph> = {
   Records: NotebookText,

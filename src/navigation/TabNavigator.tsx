@@ -4,7 +4,7 @@ import { useReminderSync } from '@/hooks/useReminderSync';
 import { RecordsScreen } from '@/screens/records/Records.screen';
 import { SettingsScreen } from '@/screens/settings/Settings.screen';
 import { StatsScreen } from '@/screens/stats/Stats.screen';
-import type { TabParamList } from './routes';
+import type { TabParamList } from '@/types/routes';
 import { TabBar } from './TabBar';
 import { useReminderTapNavigation } from './useReminderTapNavigation';
 

@@ -1,14 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import type { FakeServices } from '@dev/fakes/createFakeServices';
 import { createSeededServices } from '@test/createTestStore';
-import {
-  addPhoto,
-  buildSessionWithPhotos,
-  getPhotoTileLabels,
-  getPhotoUris,
-  getStoredPhotos,
-  openSessionWithPhotos,
-} from '@test/photoActions';
+import { addPhoto, getPhotoTileLabels, openSessionWithPhotos } from '@test/photoActions';
+import { buildSessionWithPhotos, getPhotoUris, getStoredPhotos } from '@test/photoData';
 import { advanceTime, launchApp, renderApp, restartApp } from '@test/renderApp';
 import { enterText, fillNewSession, pickDateTime, pressButton } from '@test/userActions';
 

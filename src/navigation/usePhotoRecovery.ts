@@ -1,10 +1,10 @@
 import type { InitialState } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useAppDispatch } from '@/hooks/useAppStore';
-import type { Draft } from '@/lib/draft';
+import type { Draft } from '@/lib/sessions/draft';
 import { deleteUnreferencedPhotoFiles } from '@/store/photos/deleteUnreferencedPhotoFiles';
 import { clearDraft, readDraft } from '@/store/photos/draft.thunks';
-import type { RootStackParamList } from './routes';
+import type { RootStackParamList } from '@/types/routes';
 
 interface InitialRoute {
   name: keyof RootStackParamList;

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { hasOpenSheet } from '@/components/openSheets';
 import { useServices } from '@/hooks/useServices';
-import type { RootNavigation } from './routes';
+import type { RootNavigation } from '@/types/routes';
 
 /** Opens Records when the user taps a notification, unless that would close a form or a sheet. */
 export function useReminderTapNavigation(): void {

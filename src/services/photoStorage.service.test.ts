@@ -1,5 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import type { ImageSize } from '@/lib/imageSize';
+import type { ImageSize } from '@/lib/photos/imageSize';
 import { createPhotoStorage } from './photoStorage.service';
 
 // expo-file-system needs no mock here: jest-expo backs it with an in-memory file system.

@@ -1,8 +1,8 @@
 import { Mutex } from 'async-mutex';
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
-import { getDownscaledSize } from '@/lib/imageSize';
-import { PHOTO_DIRECTORY_NAME } from '@/lib/photo';
+import { getDownscaledSize } from '@/lib/photos/imageSize';
+import { PHOTO_DIRECTORY_NAME } from '@/lib/photos/photo';
 
 const JPEG_QUALITY = 0.8;
 

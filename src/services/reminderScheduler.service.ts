@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import type { Reminder } from '@/lib/reminder';
+import type { Reminder } from '@/lib/reminders/reminder';
 
 const CHANNEL_ID = 'reminders';
 const NOTIFICATION_TITLE = 'Weeding reminder';

@@ -2,11 +2,11 @@ import { configureStore } from '@reduxjs/toolkit';
 import { Mutex } from 'async-mutex';
 import { persistReducer, persistStore, type PersistConfig, type Persistor } from 'redux-persist';
 import type { Services } from '@/services/services';
+import { tryDeleteCachedFiles } from './cachedFiles';
 import { loadStoredData } from './persistence/loadStoredData';
 import { createStorageAdapter, type StorageAdapter } from './persistence/storageAdapter';
 import { unreadableRecordsCounted } from './persistence/unreadableRecords.slice';
 import { rootReducer } from './rootReducer';
-import { tryDeleteCachedFiles } from './transfer/cachedFiles';
 import type { AppStore, Persistence, RootState } from './types';
 
 // redux-persist reads `deserialize`, but its types lack the option.

@@ -1,4 +1,4 @@
-import type { SessionFields } from '@/lib/session';
+import type { SessionFields } from '@/lib/sessions/session';
 import type { AppStore } from '@/store/types';
 import type { FakeServices } from '@dev/fakes/createFakeServices';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { METHOD_LABELS, type WeedingMethod } from '@/lib/method';
+import { METHOD_LABELS, type WeedingMethod } from '@/lib/sessions/method';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { METHOD_STYLES } from './methodStyles';

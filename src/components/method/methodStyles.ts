@@ -2,7 +2,7 @@ import HandGrab from 'lucide-react-native/icons/hand-grab';
 import Shapes from 'lucide-react-native/icons/shapes';
 import SprayCan from 'lucide-react-native/icons/spray-can';
 import type { ColorToken } from '@/hooks/useColor';
-import type { WeedingMethod } from '@/lib/method';
+import type { WeedingMethod } from '@/lib/sessions/method';
 import type { Glyph } from '../Icon';
 import { Hoe, Mower } from './methodGlyphs';
 

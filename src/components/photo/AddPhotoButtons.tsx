@@ -2,7 +2,7 @@ import { cn } from 'heroui-native/utils';
 import Camera from 'lucide-react-native/icons/camera';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { PHOTO_KINDS, type PhotoKind } from '@/lib/photo';
+import { PHOTO_KINDS, type PhotoKind } from '@/lib/photos/photo';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 

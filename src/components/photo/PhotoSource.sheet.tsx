@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAppSettingsLink } from '@/hooks/useAppSettingsLink';
 import type { PhotoImport } from '@/hooks/usePhotoImport';
-import type { PhotoKind, PhotoSource } from '@/lib/photo';
+import type { PhotoKind, PhotoSource } from '@/lib/photos/photo';
 import { Button } from '../Button';
 import { FieldError } from '../FieldError';
 import type { Glyph } from '../Icon';

@@ -3,7 +3,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { useColor } from '@/hooks/useColor';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import type { PendingPhoto } from '@/hooks/usePendingPhotos';
-import { filterByKind, PHOTO_KIND_LABELS, type Photo, type PhotoKind } from '@/lib/photo';
+import { filterByKind, PHOTO_KIND_LABELS, type Photo, type PhotoKind } from '@/lib/photos/photo';
 import { Text } from '../Text';
 
 interface PhotoStripProps {

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { useAppSettingsLink } from '@/hooks/useAppSettingsLink';
 import { useCalendar } from '@/hooks/useCalendar';
-import { formatFireAt, MAX_UPCOMING_REMINDERS } from '@/lib/reminder';
+import { formatFireAt, MAX_UPCOMING_REMINDERS } from '@/lib/reminders/reminder';
 import { Button } from '../Button';
 import { FieldError } from '../FieldError';
 import { Sheet } from '../Sheet';

@@ -3,7 +3,7 @@ import { useController, type Control } from 'react-hook-form';
 import { View } from 'react-native';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
-import { getShortcutFireAt, type ReminderFields } from '@/lib/reminder';
+import { getShortcutFireAt, type ReminderFields } from '@/lib/reminders/reminder';
 import { ChipGroup } from '../ChipGroup';
 import { DateTimeField } from '../DateTimeField';
 import { FieldError } from '../FieldError';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { DEFAULT_REMINDER_MESSAGE, type ReminderFields } from '@/lib/reminder';
+import { DEFAULT_REMINDER_MESSAGE, type ReminderFields } from '@/lib/reminders/reminder';
 import { TextField } from '../TextField';
 
 /** The field starts one line high, and grows with its text. */

@@ -1,7 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
 import { useState, type ReactNode } from 'react';
-import { ActionBarButton } from '@/layouts/ActionBar';
-import type { Session } from '@/lib/session';
+import type { Session } from '@/lib/sessions/session';
+import { ActionBarButton } from '../ActionBarButton';
 import { AddReminderSheet } from './AddReminder.sheet';
 
 export function RemindMeButton({ session }: { session: Session }): ReactNode {

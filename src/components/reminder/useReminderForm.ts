@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { Keyboard } from 'react-native';
+import { playLightHaptic } from '@/feedback/haptics';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useCalendar } from '@/hooks/useCalendar';
@@ -10,9 +11,8 @@ import {
   PAST_TIME_MESSAGE,
   reminderFieldsSchema,
   type ReminderFields,
-} from '@/lib/reminder';
+} from '@/lib/reminders/reminder';
 import { addReminder, type AddReminderResult } from '@/store/reminders/reminders.thunks';
-import { playLightHaptic } from '../haptics';
 import { showErrorToast } from '../Toast';
 
 const DEFAULT_DELAY_DAYS = 14;

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
+import { playLightHaptic } from '@/feedback/haptics';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useCalendar } from '@/hooks/useCalendar';
 import { formatCount } from '@/lib/count';
-import type { Session } from '@/lib/session';
+import type { Session } from '@/lib/sessions/session';
 import { deleteSession } from '@/store/sessions/sessions.thunks';
 import { Button } from '../Button';
 import { Dialog } from '../Dialog';
-import { playLightHaptic } from '../haptics';
 
 interface DeleteSessionDialogProps {
   session: Session;

@@ -1,13 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
+import { playLightHaptic } from '@/feedback/haptics';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { isLongerThan24Hours } from '@/lib/duration';
-import { END_TIME_MESSAGE, isValidTimeRange, type Session, type TimeRange } from '@/lib/session';
-import type { RootNavigation } from '@/navigation/routes';
+import { isLongerThan24Hours } from '@/lib/sessions/duration';
+import {
+  END_TIME_MESSAGE,
+  isValidTimeRange,
+  type Session,
+  type TimeRange,
+} from '@/lib/sessions/session';
 import { updateSession } from '@/store/sessions/sessions.thunks';
+import type { RootNavigation } from '@/types/routes';
 import { Button } from '../Button';
-import { playLightHaptic } from '../haptics';
 import { showErrorToast } from '../Toast';
 import { LongSessionDialog } from './LongSessionDialog';
 

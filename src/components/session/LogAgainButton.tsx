@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
-import { ActionBarButton } from '@/layouts/ActionBar';
-import type { Session } from '@/lib/session';
-import type { RootNavigation } from '@/navigation/routes';
+import type { Session } from '@/lib/sessions/session';
+import type { RootNavigation } from '@/types/routes';
+import { ActionBarButton } from '../ActionBarButton';
 
 export function LogAgainButton({ session }: { session: Session }): ReactNode {
   const navigation = useNavigation<RootNavigation>();

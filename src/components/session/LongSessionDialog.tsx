@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { formatSessionDuration } from '@/lib/duration';
-import type { TimeRange } from '@/lib/session';
+import { formatSessionDuration } from '@/lib/sessions/duration';
+import type { TimeRange } from '@/lib/sessions/session';
 import { Dialog } from '../Dialog';
 
 interface LongSessionDialogProps extends PropsWithChildren {

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useCalendar } from '@/hooks/useCalendar';
-import type { MonthSection } from '@/lib/sessionListItems';
-import { formatSessionSummary } from '@/lib/sessionSummary';
+import type { MonthSection } from '@/lib/sessions/sessionListItems';
+import { formatSessionSummary } from '@/lib/sessions/sessionSummary';
 import { SectionLabel } from '../SectionLabel';
 import { Text } from '../Text';
 

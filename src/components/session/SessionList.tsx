@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useState, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
-import { useContentStyle } from '@/layouts/useContentStyle';
-import type { Session } from '@/lib/session';
+import { useContentStyle } from '@/hooks/useContentStyle';
+import type { Session } from '@/lib/sessions/session';
 import {
   buildSessionListItems,
   isMonthSection,
   type SessionListItem,
-} from '@/lib/sessionListItems';
-import type { RootNavigation } from '@/navigation/routes';
+} from '@/lib/sessions/sessionListItems';
+import type { RootNavigation } from '@/types/routes';
 import { DeleteSessionDialog } from './DeleteSessionDialog';
 import { MonthHeader } from './MonthHeader';
 import { SessionRow } from './SessionRow';

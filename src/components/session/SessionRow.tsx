@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useCalendar } from '@/hooks/useCalendar';
-import { formatSessionDuration } from '@/lib/duration';
-import { METHOD_LABELS } from '@/lib/method';
-import type { Session } from '@/lib/session';
+import { formatSessionDuration } from '@/lib/sessions/duration';
+import { METHOD_LABELS } from '@/lib/sessions/method';
+import type { Session } from '@/lib/sessions/session';
 import { MethodLabel } from '../method/MethodLabel';
 import { SwipeableRow } from '../SwipeableRow';
 import { Text } from '../Text';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Session } from '@/lib/session';
+import type { Session } from '@/lib/sessions/session';
 import { Icon } from '../Icon';
 import { METHOD_STYLES } from '../method/methodStyles';
-import { PhotoImage } from '../PhotoImage';
+import { PhotoImage } from '../photo/PhotoImage';
 
 /** Shows the session's first photo, or its method icon when it has none. */
 export function SessionThumbnail({ session }: { session: Session }): ReactNode {

@@ -1,7 +1,7 @@
-import { formatIsoDate } from '../dateTime';
-import { PHOTO_DIRECTORY_NAME } from '../photo';
-import { TransferError } from '../transferError';
 import { FOREIGN_ARCHIVE_MESSAGE, SPREADSHEET_MESSAGE } from './messages';
+import { UserFacingError } from '../errors/userFacingError';
+import { PHOTO_DIRECTORY_NAME } from '../photos/photo';
+import { formatIsoDate } from '../time/dateTime';
 
 export const MANIFEST_ENTRY_NAME = 'manifest.json';
 
@@ -29,5 +29,5 @@ export function getManifestSize(entrySizes: ReadonlyMap<string, number>): number
   const sizeBytes = entrySizes.get(MANIFEST_ENTRY_NAME);
   if (sizeBytes !== undefined) return sizeBytes;
   const isSpreadsheet = SPREADSHEET_ENTRY_NAMES.some((name) => entrySizes.has(name));
-  throw new TransferError(isSpreadsheet ? SPREADSHEET_MESSAGE : FOREIGN_ARCHIVE_MESSAGE);
+  throw new UserFacingError(isSpreadsheet ? SPREADSHEET_MESSAGE : FOREIGN_ARCHIVE_MESSAGE);
 }

@@ -1,7 +1,7 @@
 import { compareAsc } from 'date-fns/compareAsc';
 import { isAfter } from 'date-fns/isAfter';
-import { getUpcomingReminders, type Reminder } from '../reminder';
 import type { BackupReminder } from './manifest';
+import { getUpcomingReminders, type Reminder } from '../reminders/reminder';
 
 /**
  * Returns the future backupReminders that are not scheduled, soonest first. They match by fireAt

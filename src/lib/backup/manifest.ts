@@ -1,14 +1,14 @@
 import { z } from 'zod';
 import { formatNumber } from '../count';
+import { UserFacingError } from '../errors/userFacingError';
 import { timestampSchema } from '../fieldSchemas';
-import { formatFileSize } from '../fileSize';
-import type { ImportProblem } from '../importProblem';
 import { parseJson } from '../json';
-import { reminderSchema, type Reminder } from '../reminder';
-import { sessionSchema, type Session } from '../session';
-import { TransferError } from '../transferError';
-import { MAX_SESSIONS_PER_FILE, MAX_TEXT_FILE_BYTES } from '../transferLimits';
 import { DAMAGED_ARCHIVE_MESSAGE, FOREIGN_ARCHIVE_MESSAGE, NEWER_FORMAT_MESSAGE } from './messages';
+import { reminderSchema, type Reminder } from '../reminders/reminder';
+import { sessionSchema, type Session } from '../sessions/session';
+import { formatFileSize } from '../transfer/fileSize';
+import type { ImportProblem } from '../transfer/importProblem';
+import { MAX_SESSIONS_PER_FILE, MAX_TEXT_FILE_BYTES } from '../transfer/transferLimits';
 
 const FORMAT_NAME = 'tilth-backup';
 const FORMAT_VERSION = 1;
@@ -39,14 +39,14 @@ export interface Manifest {
 
 export function assertManifestSize(sizeBytes: number): void {
   if (sizeBytes <= MAX_TEXT_FILE_BYTES) return;
-  throw new TransferError(
+  throw new UserFacingError(
     `The records in this backup are over the limit of ${formatFileSize(MAX_TEXT_FILE_BYTES)}, not counting photos.`,
   );
 }
 
 function assertSessionCount(sessionCount: number): void {
   if (sessionCount <= MAX_SESSIONS_PER_FILE) return;
-  throw new TransferError(
+  throw new UserFacingError(
     `This backup has ${formatNumber(sessionCount)} sessions, and the limit is ${formatNumber(MAX_SESSIONS_PER_FILE)}.`,
   );
 }
@@ -89,17 +89,17 @@ function parseRecords<Value extends { id: string }>(
   return { records: [...recordsById.values()], rejections };
 }
 
-/** Throws a TransferError when the whole manifest is refused. */
+/** Throws a UserFacingError when the whole manifest is refused. */
 export function parseManifest(text: string): Manifest {
   const json = parseJson(text, z.unknown());
-  if (json === null) throw new TransferError(DAMAGED_ARCHIVE_MESSAGE);
+  if (json === null) throw new UserFacingError(DAMAGED_ARCHIVE_MESSAGE);
 
   const header = headerSchema.safeParse(json).data;
-  if (!header) throw new TransferError(FOREIGN_ARCHIVE_MESSAGE);
-  if (header.formatVersion > FORMAT_VERSION) throw new TransferError(NEWER_FORMAT_MESSAGE);
+  if (!header) throw new UserFacingError(FOREIGN_ARCHIVE_MESSAGE);
+  if (header.formatVersion > FORMAT_VERSION) throw new UserFacingError(NEWER_FORMAT_MESSAGE);
 
   const body = bodySchema.safeParse(json).data;
-  if (!body) throw new TransferError(DAMAGED_ARCHIVE_MESSAGE);
+  if (!body) throw new UserFacingError(DAMAGED_ARCHIVE_MESSAGE);
   assertSessionCount(body.sessions.length);
 
   const sessions = parseRecords(body.sessions, sessionSchema, 'Session');

@@ -1,6 +1,6 @@
 import { buildPhoto, buildSession } from '@test/builders';
-import type { Session } from '../session';
 import { mergeSessions } from './mergeSessions';
+import type { Session } from '../sessions/session';
 
 const LATER = '2027-06-19T08:00:00.000Z';
 

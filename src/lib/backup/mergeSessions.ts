@@ -1,5 +1,5 @@
-import { MAX_PHOTOS_PER_SESSION, type Photo } from '../photo';
-import type { Session } from '../session';
+import { MAX_PHOTOS_PER_SESSION, type Photo } from '../photos/photo';
+import type { Session } from '../sessions/session';
 
 export interface SkippedPhoto {
   session: Session;

@@ -1,5 +1,5 @@
-import type { Session, SessionFields } from '../session';
 import type { CsvRow } from './row';
+import type { Session, SessionFields } from '../sessions/session';
 
 const MINUTE_PRECISION_LENGTH = 'YYYY-MM-DDTHH:mm'.length;
 

@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
 import { buildSession } from '@test/builders';
 import { setTimeZone } from '@test/clock';
-import type { Session } from '../session';
 import { formatSessionsCsv, getCsvFileName } from './formatSessionsCsv';
+import type { Session } from '../sessions/session';
 
 const HEADER =
   '"id","plot","weed_type","method","start","end","duration_minutes","notes","photo_count"';

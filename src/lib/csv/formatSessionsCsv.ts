@@ -1,11 +1,11 @@
 import { formatISO } from 'date-fns/formatISO';
 import Papa from 'papaparse';
 import { splitIntoBatches } from '../batches';
-import { formatIsoDate } from '../dateTime';
-import { getDurationMinutes } from '../duration';
-import type { Session } from '../session';
 import { CSV_COLUMNS, type CsvColumn } from './columns';
 import { FORMULA_PATTERN } from './formulaEscaping';
+import { getDurationMinutes } from '../sessions/duration';
+import type { Session } from '../sessions/session';
+import { formatIsoDate } from '../time/dateTime';
 
 const LINE_ENDING = '\r\n';
 /** Batches keep the intermediate cells short-lived, which makes them cheap to garbage-collect. */

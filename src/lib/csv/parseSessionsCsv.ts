@@ -1,5 +1,4 @@
 import { formatNumber } from '../count';
-import { MAX_SESSIONS_PER_FILE } from '../transferLimits';
 import { resolveDateOrder } from './dateOrder';
 import type { DateOrder } from './dateText';
 import type { CsvError, CsvFileError } from './errors';
@@ -7,6 +6,7 @@ import { parseHeader } from './header';
 import { parseRecords, type CsvRecord } from './records';
 import { parseRow, type CsvRow } from './row';
 import { checkRowStructure } from './rowStructure';
+import { MAX_SESSIONS_PER_FILE } from '../transfer/transferLimits';
 
 // Excel hides its "sep=;" line, so that line must not count towards row numbers.
 const PREAMBLE_PATTERN = /^\ufeff?(?:"?sep=."?(?:\r\n|\r|\n))?/i;

@@ -1,6 +1,4 @@
 import { z } from 'zod';
-import { DEFAULT_METHOD, METHOD_LABELS, WEEDING_METHODS, type WeedingMethod } from '../method';
-import { sessionFieldsSchema, type SessionFields } from '../session';
 import type { CsvColumn } from './columns';
 import type { DateOrder } from './dateText';
 import { quoteValue, type RowRejection } from './errors';
@@ -8,6 +6,13 @@ import { unescapeFormula } from './formulaEscaping';
 import { getCell, isPaddedRow, type CsvHeader } from './header';
 import { normalizeKeyword } from './keyword';
 import { parseTimeRange } from './timeRange';
+import {
+  DEFAULT_METHOD,
+  METHOD_LABELS,
+  WEEDING_METHODS,
+  type WeedingMethod,
+} from '../sessions/method';
+import { sessionFieldsSchema, type SessionFields } from '../sessions/session';
 
 const METHODS_BY_KEYWORD = new Map<string, WeedingMethod>([
   ['', DEFAULT_METHOD],

@@ -1,6 +1,5 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { minutesInHour } from 'date-fns/constants';
-import type { TimeRange } from '../session';
 import {
   getTimeText,
   isExistingDate,
@@ -11,6 +10,7 @@ import {
 import { quoteValue, type RowRejection } from './errors';
 import { getCell, type CsvHeader } from './header';
 import { createTimestamp, LOCAL_NOON, parseTime, type TimeOfDay } from './timeText';
+import type { TimeRange } from '../sessions/session';
 
 // Exactly three decimals do not match, because the separator in 1,500 or 1.500 can mark thousands.
 const DURATION_PATTERN = /^\d{1,6}(?:[.,](?:\d{1,2}|\d{4,}))?(?:\s*min(?:ute)?s?)?$/i;

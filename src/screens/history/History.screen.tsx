@@ -11,10 +11,10 @@ import { ActionBar } from '@/layouts/ActionBar';
 import { ScreenLayout } from '@/layouts/Screen.layout';
 import { ScrollContent } from '@/layouts/ScrollContent';
 import { StackHeader } from '@/layouts/StackHeader';
-import { filterSessionsByPeriod, type Period } from '@/lib/period';
-import type { NameField } from '@/lib/session';
-import type { RootScreenProps } from '@/navigation/routes';
+import { filterSessionsByPeriod, type Period } from '@/lib/reports/period';
+import type { NameField } from '@/lib/sessions/session';
 import { selectNameGroup } from '@/store/sessions/sessions.selectors';
+import type { RootScreenProps } from '@/types/routes';
 import { HistorySummary } from './components/HistorySummary';
 import { RenameSheet } from './Rename.sheet';
 

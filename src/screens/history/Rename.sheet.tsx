@@ -1,14 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/Button';
-import { playLightHaptic } from '@/components/haptics';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
+import { playLightHaptic } from '@/feedback/haptics';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { SAVE_FAILED_MESSAGE, useAsyncAction } from '@/hooks/useAsyncAction';
 import { formatCount, formatNumber } from '@/lib/count';
-import { findNameGroup, type NameGroup } from '@/lib/nameGroups';
-import { NAME_FIELD_LABELS, sessionFieldsSchema, type NameField } from '@/lib/session';
+import { findNameGroup, type NameGroup } from '@/lib/sessions/nameGroups';
+import { NAME_FIELD_LABELS, sessionFieldsSchema, type NameField } from '@/lib/sessions/session';
 import { renameSessions } from '@/store/sessions/renameSessions';
 import { selectNameGroups } from '@/store/sessions/sessions.selectors';
 

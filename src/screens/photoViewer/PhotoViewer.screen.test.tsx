@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { getPhotoUris, openSessionWithPhotos } from '@test/photoActions';
+import { openSessionWithPhotos } from '@test/photoActions';
+import { getPhotoUris } from '@test/photoData';
 import { getLabels } from '@test/queries';
 import { pressButton } from '@test/userActions';
 

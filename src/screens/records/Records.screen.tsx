@@ -5,8 +5,8 @@ import { SessionList, type SessionListRef } from '@/components/session/SessionLi
 import { useAppSelector } from '@/hooks/useAppStore';
 import { ScreenLayout } from '@/layouts/Screen.layout';
 import { TabTitle } from '@/layouts/TabTitle';
-import type { TabScreenProps } from '@/navigation/routes';
 import { selectSearchResults } from '@/store/sessions/sessions.selectors';
+import type { TabScreenProps } from '@/types/routes';
 import { ActiveSessionCard } from './components/ActiveSessionCard';
 import { BannerAd } from './components/BannerAd';
 import { NewSessionButton, NewSessionButtonSpacer } from './components/NewSessionButton';

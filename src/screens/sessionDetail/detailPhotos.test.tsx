@@ -1,14 +1,16 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import {
   addPhoto,
-  buildPhotoIds,
-  buildSessionWithPhotos,
   getImageUris,
   getPhotoTileLabels,
-  getPhotoUris,
-  getStoredPhotos,
   openSessionWithPhotos,
 } from '@test/photoActions';
+import {
+  buildPhotoIds,
+  buildSessionWithPhotos,
+  getPhotoUris,
+  getStoredPhotos,
+} from '@test/photoData';
 import { getLabels } from '@test/queries';
 import { advanceTime, renderApp, restartApp } from '@test/renderApp';
 import { pressButton } from '@test/userActions';

@@ -3,7 +3,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { Button } from '@/components/Button';
 import { LongSessionDialog } from '@/components/session/LongSessionDialog';
 import { ModalLayout } from '@/layouts/Modal.layout';
-import type { RootScreenProps } from '@/navigation/routes';
+import type { RootScreenProps } from '@/types/routes';
 import { DiscardGuard } from './components/DiscardGuard';
 import { MethodField } from './components/MethodField';
 import { NameFields } from './components/NameFields';

@@ -1,13 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { readStoredData } from '@test/createTestStore';
-import {
-  addPhoto,
-  buildPhotoIds,
-  getPhotoTileLabels,
-  getPhotoUris,
-  getStoredPhotos,
-  openSessionWithPhotos,
-} from '@test/photoActions';
+import { addPhoto, getPhotoTileLabels, openSessionWithPhotos } from '@test/photoActions';
+import { buildPhotoIds, getPhotoUris, getStoredPhotos } from '@test/photoData';
 import { getLabels } from '@test/queries';
 import { advanceTime, renderApp } from '@test/renderApp';
 import { enterText, fillNewSession, pressButton } from '@test/userActions';

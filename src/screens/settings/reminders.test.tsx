@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import type { Reminder } from '@/lib/reminder';
+import type { Reminder } from '@/lib/reminders/reminder';
 import { buildReminder } from '@test/builders';
 import { setNow } from '@test/clock';
 import { createSeededServices, readStoredData } from '@test/createTestStore';

@@ -5,13 +5,13 @@ import { SearchField } from '@/components/SearchField';
 import { Text } from '@/components/Text';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useCalendar } from '@/hooks/useCalendar';
+import { useContentStyle } from '@/hooks/useContentStyle';
 import { ScreenLayout } from '@/layouts/Screen.layout';
 import { StackHeader } from '@/layouts/StackHeader';
-import { useContentStyle } from '@/layouts/useContentStyle';
-import type { LastWeededEntry } from '@/lib/lastWeeded';
-import { searchNameGroups } from '@/lib/nameGroups';
-import type { RootScreenProps } from '@/navigation/routes';
+import type { LastWeededEntry } from '@/lib/schedules/lastWeeded';
+import { searchNameGroups } from '@/lib/sessions/nameGroups';
 import { selectLastWeededEntries } from '@/store/sessions/sessions.selectors';
+import type { RootScreenProps } from '@/types/routes';
 import { LastWeededRow } from './components/LastWeededRow';
 import { NameFieldChips } from './components/NameFieldChips';
 

@@ -10,7 +10,7 @@ import { ScreenLayout } from '@/layouts/Screen.layout';
 import { ScrollContent } from '@/layouts/ScrollContent';
 import { TabTitle } from '@/layouts/TabTitle';
 import { formatNumber } from '@/lib/count';
-import { formatDuration } from '@/lib/duration';
+import { formatDuration } from '@/lib/sessions/duration';
 import { selectStats } from '@/store/sessions/sessions.selectors';
 import { ActivityCard } from './components/ActivityCard';
 import { LastWeededCard } from './components/LastWeededCard';

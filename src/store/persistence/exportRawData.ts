@@ -1,4 +1,4 @@
-import { formatIsoDate } from '@/lib/dateTime';
+import { formatIsoDate } from '@/lib/time/dateTime';
 import type { Services } from '@/services/services';
 
 /** Shares every stored value unparsed, so that data the app cannot load can still be recovered. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { parseJson } from '@/lib/json';
-import { reminderSchema } from '@/lib/reminder';
-import { compareNewestFirst, sessionSchema, type Session } from '@/lib/session';
+import { reminderSchema } from '@/lib/reminders/reminder';
+import { compareNewestFirst, sessionSchema, type Session } from '@/lib/sessions/session';
 import { DEFAULT_SETTINGS, settingsSchema } from '@/lib/settings';
 import type { KeyValueStorage } from '@/services/keyValueStorage.service';
 import {

@@ -1,5 +1,5 @@
 import type { Storage } from 'redux-persist';
-import { compareNewestFirst, type Session } from '@/lib/session';
+import { compareNewestFirst, type Session } from '@/lib/sessions/session';
 import { DEFAULT_SETTINGS } from '@/lib/settings';
 import type { KeyValueStorage } from '@/services/keyValueStorage.service';
 import type { LoadResult } from './loadStoredData';

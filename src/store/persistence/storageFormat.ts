@@ -1,5 +1,5 @@
-import type { Reminder } from '@/lib/reminder';
-import type { Session } from '@/lib/session';
+import type { Reminder } from '@/lib/reminders/reminder';
+import type { Session } from '@/lib/sessions/session';
 import type { Settings } from '@/lib/settings';
 
 export const SCHEMA_VERSION = 1;

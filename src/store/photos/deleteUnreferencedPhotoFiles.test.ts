@@ -2,7 +2,7 @@ import type { FakeServices } from '@dev/fakes/createFakeServices';
 import { JPEG_SIGNATURE } from '@dev/fakes/fakePhotoPicker';
 import { buildPhoto, buildSession } from '@test/builders';
 import { createSeededServices } from '@test/createTestStore';
-import { buildSessionWithPhotos } from '@test/photoActions';
+import { buildSessionWithPhotos } from '@test/photoData';
 import { createAppStore } from '../createAppStore';
 import { deleteUnreferencedPhotoFiles } from './deleteUnreferencedPhotoFiles';
 import { writeDraft } from './draft.thunks';

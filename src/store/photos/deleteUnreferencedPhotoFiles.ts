@@ -1,4 +1,4 @@
-import { getPhotoFileUris } from '@/lib/photo';
+import { getPhotoFileUris } from '@/lib/photos/photo';
 import { CORRUPT_KEY_PREFIX } from '../persistence/storageFormat';
 import { selectUnreadableRecordCount } from '../persistence/unreadableRecords.slice';
 import { selectSessions } from '../sessions/sessions.selectors';

@@ -1,4 +1,4 @@
-import type { Photo } from '@/lib/photo';
+import type { Photo } from '@/lib/photos/photo';
 import { selectSessionById } from '../sessions/sessions.selectors';
 import type { AppThunk, RootState } from '../types';
 

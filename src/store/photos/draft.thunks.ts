@@ -1,5 +1,5 @@
-import { draftSchema, type Draft } from '@/lib/draft';
 import { parseJson } from '@/lib/json';
+import { draftSchema, type Draft } from '@/lib/sessions/draft';
 import { selectSessionById } from '../sessions/sessions.selectors';
 import type { AppThunk, RootState } from '../types';
 

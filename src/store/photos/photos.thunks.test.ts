@@ -1,4 +1,4 @@
-import { sessionFieldsSchema } from '@/lib/session';
+import { sessionFieldsSchema } from '@/lib/sessions/session';
 import { JPEG_SIGNATURE } from '@dev/fakes/fakePhotoPicker';
 import { buildPhoto, buildSession } from '@test/builders';
 import { createTestStore } from '@test/createTestStore';
@@ -7,7 +7,7 @@ import {
   buildSessionWithPhotos,
   getPhotoUris,
   getStoredPhotos,
-} from '@test/photoActions';
+} from '@test/photoData';
 import { deleteUnsavedPhotoFiles } from './deleteUnsavedPhotoFiles';
 import { addSessionPhoto, removeSessionPhoto, saveSessionWithPhotos } from './photos.thunks';
 

@@ -5,8 +5,8 @@ import {
   type Photo,
   type PhotoChanges,
   type PhotoKind,
-} from '@/lib/photo';
-import type { SessionFields } from '@/lib/session';
+} from '@/lib/photos/photo';
+import type { SessionFields } from '@/lib/sessions/session';
 import { deleteUnsavedPhotoFiles } from './deleteUnsavedPhotoFiles';
 import { selectSessionById } from '../sessions/sessions.selectors';
 import { createSession, updateSession } from '../sessions/sessions.thunks';

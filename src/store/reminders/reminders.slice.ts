@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { expireReminders, type Reminder } from '@/lib/reminder';
+import { expireReminders, type Reminder } from '@/lib/reminders/reminder';
 import { allDataDeleted, writeFailed } from '../actions';
 
 const initialState: Reminder[] = [];

@@ -1,4 +1,4 @@
-import type { Reminder } from '@/lib/reminder';
+import type { Reminder } from '@/lib/reminders/reminder';
 import { buildReminder } from '@test/builders';
 import { setNow } from '@test/clock';
 import { createTestStore, readStoredData } from '@test/createTestStore';

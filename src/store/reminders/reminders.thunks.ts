@@ -9,7 +9,7 @@ import {
   reminderSchema,
   type Reminder,
   type ReminderFields,
-} from '@/lib/reminder';
+} from '@/lib/reminders/reminder';
 import { commitChange } from '../persistence/commitChange';
 import type { AppThunk, RootState } from '../types';
 import {

@@ -1,4 +1,4 @@
-import { sessionFieldsSchema, type NameField, type Session } from '@/lib/session';
+import { sessionFieldsSchema, type NameField, type Session } from '@/lib/sessions/session';
 import { commitChange } from '../persistence/commitChange';
 import type { AppThunk, RootState } from '../types';
 import { selectNameGroup } from './sessions.selectors';

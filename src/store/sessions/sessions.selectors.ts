@@ -1,9 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { rankByLastWeeded } from '@/lib/lastWeeded';
-import { findNameGroup, groupSessionsByName, type NameGroup } from '@/lib/nameGroups';
-import { createSessionSearch } from '@/lib/search';
-import type { NameField, Session } from '@/lib/session';
-import { computeStats } from '@/lib/stats';
+import { computeStats } from '@/lib/reports/stats';
+import { rankByLastWeeded } from '@/lib/schedules/lastWeeded';
+import { findNameGroup, groupSessionsByName, type NameGroup } from '@/lib/sessions/nameGroups';
+import { createSessionSearch } from '@/lib/sessions/search';
+import type { NameField, Session } from '@/lib/sessions/session';
 import type { RootState } from '../types';
 
 /** Newest first. */

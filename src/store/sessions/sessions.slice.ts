@@ -1,5 +1,5 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
-import { compareNewestFirst, type Session } from '@/lib/session';
+import { compareNewestFirst, type Session } from '@/lib/sessions/session';
 import { allDataDeleted, writeFailed } from '../actions';
 
 /** Inserts each session, or replaces the one with the same id. The ids must be distinct. */

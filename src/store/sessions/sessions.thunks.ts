@@ -1,5 +1,5 @@
-import type { Photo } from '@/lib/photo';
-import { sessionSchema, type Session, type SessionFields } from '@/lib/session';
+import type { Photo } from '@/lib/photos/photo';
+import { sessionSchema, type Session, type SessionFields } from '@/lib/sessions/session';
 import { commitChange } from '../persistence/commitChange';
 import type { AppThunk } from '../types';
 import { selectSessionById } from './sessions.selectors';

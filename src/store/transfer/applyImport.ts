@@ -1,11 +1,8 @@
 import { splitIntoBatches } from '@/lib/batches';
-import type { Session } from '@/lib/session';
-import { waitForTimeout } from '@/lib/wait';
-import { commitChange } from '../persistence/commitChange';
-import { selectSessions } from '../sessions/sessions.selectors';
-import { sessionsSaved } from '../sessions/sessions.slice';
+import type { Session } from '@/lib/sessions/session';
+import { waitForTimeout } from '@/lib/time/wait';
+import { tryDeleteFiles } from '../cachedFiles';
 import type { AppThunk } from '../types';
-import { tryDeleteFiles } from './cachedFiles';
 import {
   deleteUncommittedPhotoFiles,
   extractPhotoFiles,
@@ -15,6 +12,9 @@ import {
 import { planImport, type ImportPlan } from './planImport';
 import type { ImportSource } from './readImportFile';
 import { restoreReminders, type ReminderRestoreResult } from './restoreReminders';
+import { commitChange } from '../persistence/commitChange';
+import { selectSessions } from '../sessions/sessions.selectors';
+import { sessionsSaved } from '../sessions/sessions.slice';
 
 const SESSIONS_PER_COMMIT = 1000;
 

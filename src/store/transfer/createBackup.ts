@@ -1,13 +1,13 @@
 import { getBackupFileName, MANIFEST_ENTRY_NAME } from '@/lib/backup/archiveLayout';
 import { assertManifestSize, formatManifest } from '@/lib/backup/manifest';
 import { formatSessionsCsv, getCsvFileName } from '@/lib/csv/formatSessionsCsv';
-import { getPhotoFileUris } from '@/lib/photo';
-import type { Session } from '@/lib/session';
-import { assertFreeSpace } from '@/lib/transferLimits';
+import { getPhotoFileUris } from '@/lib/photos/photo';
+import type { Session } from '@/lib/sessions/session';
+import { assertFreeSpace } from '@/lib/transfer/transferLimits';
 import type { ArchiveOptions } from '@/services/backupArchive.service';
 import type { PhotoStorage } from '@/services/photoStorage.service';
+import { tryDeleteFiles } from '../cachedFiles';
 import type { AppThunk } from '../types';
-import { tryDeleteFiles } from './cachedFiles';
 
 export interface BackupFile {
   uri: string;

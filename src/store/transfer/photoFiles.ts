@@ -1,7 +1,7 @@
 import { getPhotoEntryName } from '@/lib/backup/archiveLayout';
 import { splitIntoBatches } from '@/lib/batches';
-import { getPhotoFileUris } from '@/lib/photo';
-import { TransferError } from '@/lib/transferError';
+import { UserFacingError } from '@/lib/errors/userFacingError';
+import { getPhotoFileUris } from '@/lib/photos/photo';
 import type { ArchiveOptions } from '@/services/backupArchive.service';
 import { commitChange } from '../persistence/commitChange';
 import { selectSessions } from '../sessions/sessions.selectors';
@@ -25,7 +25,7 @@ export function extractPhotoFiles(
       onProgress((batchIndex * EXTRACTION_BATCH_SIZE) / fileUris.length);
       await backupArchive.extractEntries(archiveUri, entryNames).catch(() => {
         // The ZIP library reports both causes with the same code.
-        throw new TransferError(
+        throw new UserFacingError(
           "The photos couldn't be unpacked, so nothing was changed. The backup is damaged, or your phone's storage is full.",
         );
       });

@@ -3,9 +3,9 @@ import { findNewReminders } from '@/lib/backup/findNewReminders';
 import type { BackupReminder } from '@/lib/backup/manifest';
 import { mergeSessions, type SkippedPhoto } from '@/lib/backup/mergeSessions';
 import { findNewRows } from '@/lib/csv/findNewRows';
-import { getPhotoFileUris } from '@/lib/photo';
-import type { Session } from '@/lib/session';
-import { assertFreeSpace } from '@/lib/transferLimits';
+import { getPhotoFileUris } from '@/lib/photos/photo';
+import type { Session } from '@/lib/sessions/session';
+import { assertFreeSpace } from '@/lib/transfer/transferLimits';
 import { selectSessions } from '../sessions/sessions.selectors';
 import type { AppThunk } from '../types';
 import type { BackupSource, CsvSource, ImportSource } from './readImportFile';
@@ -74,7 +74,7 @@ function planRestore(source: BackupSource): AppThunk<ImportPlan> {
   };
 }
 
-/** Compares source with the current data. Throws a TransferError when its photos would not fit. */
+/** Compares source with the current data. Throws a UserFacingError when its photos would not fit. */
 export function planImport(source: ImportSource): AppThunk<ImportPlan> {
   return source.kind === 'csv' ? planCsvImport(source) : planRestore(source);
 }

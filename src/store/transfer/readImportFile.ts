@@ -11,13 +11,13 @@ import type { DateOrder } from '@/lib/csv/dateText';
 import { isFileError, type AmbiguousDateOrderError } from '@/lib/csv/errors';
 import { findIgnoredHeadings, parseSessionsCsv } from '@/lib/csv/parseSessionsCsv';
 import type { CsvRow } from '@/lib/csv/row';
-import type { ImportProblem } from '@/lib/importProblem';
-import { TransferError } from '@/lib/transferError';
-import { assertFreeSpace } from '@/lib/transferLimits';
+import { UserFacingError } from '@/lib/errors/userFacingError';
+import type { ImportProblem } from '@/lib/transfer/importProblem';
+import { assertFreeSpace } from '@/lib/transfer/transferLimits';
 import type { BackupArchive } from '@/services/backupArchive.service';
 import type { PickedFile } from '@/services/filePicker.service';
 import type { Services } from '@/services/services';
-import { tryDeleteFiles } from './cachedFiles';
+import { tryDeleteFiles } from '../cachedFiles';
 
 export interface BackupSource extends Manifest {
   kind: 'backup';
@@ -47,9 +47,9 @@ export function parseCsvSource(text: string, dateOrder?: DateOrder): CsvSource |
   const fileError = errors.find(isFileError);
   if (fileError?.code === 'ambiguous_date_order')
     return { kind: 'ambiguous_csv', text, ambiguity: fileError };
-  if (fileError) throw new TransferError(fileError.message);
+  if (fileError) throw new UserFacingError(fileError.message);
   if (rows.length === 0 && errors.length === 0)
-    throw new TransferError('This file has column headings, but no sessions under them.');
+    throw new UserFacingError('This file has column headings, but no sessions under them.');
 
   const rejections = errors.map(({ rowNumber, message }) => ({
     subject: `Row ${rowNumber}`,
@@ -59,7 +59,7 @@ export function parseCsvSource(text: string, dateOrder?: DateOrder): CsvSource |
 }
 
 function throwDamagedArchiveError(): never {
-  throw new TransferError(DAMAGED_ARCHIVE_MESSAGE);
+  throw new UserFacingError(DAMAGED_ARCHIVE_MESSAGE);
 }
 
 async function readBackup(archiveUri: string, archive: BackupArchive): Promise<BackupSource> {
@@ -78,7 +78,7 @@ async function readBackup(archiveUri: string, archive: BackupArchive): Promise<B
 }
 
 /**
- * Changes no data, and rejects with a TransferError when file is refused. The caller deletes the
+ * Changes no data, and rejects with a UserFacingError when file is refused. The caller deletes the
  * cached copy of file once the import is over.
  */
 export async function readImportFile(

@@ -1,4 +1,4 @@
-import type { Reminder } from '@/lib/reminder';
+import type { Reminder } from '@/lib/reminders/reminder';
 import type { FakeServices } from '@dev/fakes/createFakeServices';
 import { buildReminder, buildSession } from '@test/builders';
 import { createTestStore, readStoredData } from '@test/createTestStore';

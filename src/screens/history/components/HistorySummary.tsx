@@ -7,12 +7,12 @@ import { Text } from '@/components/Text';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { formatNumber } from '@/lib/count';
-import { formatDuration } from '@/lib/duration';
-import { countDaysSinceLastSession, formatDaysAgo } from '@/lib/lastWeeded';
-import type { NameGroup } from '@/lib/nameGroups';
-import type { Period } from '@/lib/period';
-import type { Session } from '@/lib/session';
-import { computeStats } from '@/lib/stats';
+import type { Period } from '@/lib/reports/period';
+import { computeStats } from '@/lib/reports/stats';
+import { countDaysSinceLastSession, formatDaysAgo } from '@/lib/schedules/lastWeeded';
+import { formatDuration } from '@/lib/sessions/duration';
+import type { NameGroup } from '@/lib/sessions/nameGroups';
+import type { Session } from '@/lib/sessions/session';
 
 const PERIOD_OPTIONS: ChipOption<Period>[] = [
   { value: 'this_month', label: 'This month' },

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
-import { playLightHaptic } from '@/components/haptics';
+import { playLightHaptic } from '@/feedback/haptics';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import type { Photo } from '@/lib/photo';
+import type { Photo } from '@/lib/photos/photo';
 import { removeSessionPhoto } from '@/store/photos/photos.thunks';
 
 interface DeletePhotoDialogProps {

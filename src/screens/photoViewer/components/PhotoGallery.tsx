@@ -11,9 +11,9 @@ import {
   type GalleryRefType,
   type Size,
 } from 'react-native-zoom-toolkit';
-import { PhotoImage } from '@/components/PhotoImage';
+import { PhotoImage } from '@/components/photo/PhotoImage';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { PHOTO_KIND_LABELS, type Photo } from '@/lib/photo';
+import { PHOTO_KIND_LABELS, type Photo } from '@/lib/photos/photo';
 import { ViewerButton } from './ViewerButton';
 
 const PHOTO_GAP_POINTS = 16;

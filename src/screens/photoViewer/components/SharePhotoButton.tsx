@@ -2,7 +2,7 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useServices } from '@/hooks/useServices';
-import type { Photo } from '@/lib/photo';
+import type { Photo } from '@/lib/photos/photo';
 import { ViewerButton } from './ViewerButton';
 
 export function SharePhotoButton({ photo }: { photo: Photo }): ReactNode {

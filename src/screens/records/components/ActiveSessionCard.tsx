@@ -4,10 +4,10 @@ import { Pressable, useWindowDimensions, View } from 'react-native';
 import { EndNowAction } from '@/components/session/EndNowAction';
 import { Text } from '@/components/Text';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { findActiveSession, formatElapsedTime } from '@/lib/activeSession';
-import type { RootNavigation } from '@/navigation/routes';
+import { useClockValue } from '@/hooks/useClockValue';
+import { findActiveSession, formatElapsedTime } from '@/lib/sessions/activeSession';
 import { selectSessionsInProgress } from '@/store/sessions/sessions.selectors';
-import { useClockValue } from '../hooks/useClockValue';
+import type { RootNavigation } from '@/types/routes';
 
 /** With less room than this beside it, End now moves under the timer. */
 const MIN_TIMER_WIDTH = 135;

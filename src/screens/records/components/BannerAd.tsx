@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 import { useAdConsent } from '@/hooks/useAdConsent';
+import { BAR_OVERLAP } from '@/hooks/useContentStyle';
 import { useForegroundEffect } from '@/hooks/useForegroundEffect';
 import { useServices } from '@/hooks/useServices';
-import { BAR_OVERLAP } from '@/layouts/useContentStyle';
 import type { AdProvider } from '@/services/adProvider.service';
 
 function isBannerAvailable(adProvider: AdProvider): boolean {

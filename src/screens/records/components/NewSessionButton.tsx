@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
-import { BAR_OVERLAP } from '@/layouts/useContentStyle';
+import { BAR_OVERLAP } from '@/hooks/useContentStyle';
 
 export function NewSessionButton({ onPress }: { onPress: () => void }): ReactNode {
   return (

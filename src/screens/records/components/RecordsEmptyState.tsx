@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ScrollContent } from '@/layouts/ScrollContent';
-import type { TabScreenProps } from '@/navigation/routes';
+import type { TabScreenProps } from '@/types/routes';
 import { NewSessionButtonSpacer } from './NewSessionButton';
 
 interface RecordsEmptyStateProps {

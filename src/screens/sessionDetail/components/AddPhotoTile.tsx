@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import type { PhotoKind } from '@/lib/photo';
+import type { PhotoKind } from '@/lib/photos/photo';
 
 interface AddPhotoTileProps {
   kind: PhotoKind;

@@ -4,8 +4,8 @@ import Leaf from 'lucide-react-native/icons/leaf';
 import type { ReactNode } from 'react';
 import { ButtonRow } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
-import type { NameField, Session } from '@/lib/session';
-import type { RootNavigation } from '@/navigation/routes';
+import type { NameField, Session } from '@/lib/sessions/session';
+import type { RootNavigation } from '@/types/routes';
 
 export function HistoryLinks({ session }: { session: Session }): ReactNode {
   const navigation = useNavigation<RootNavigation>();

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
-import { PhotoImage } from '@/components/PhotoImage';
-import { getComparisonPair, type Photo } from '@/lib/photo';
-import { PhotoComparison } from './PhotoComparison';
-import { PhotoKindBadge } from './PhotoKindBadge';
+import { PhotoComparison } from '@/components/comparison/PhotoComparison';
+import { PhotoKindBadge } from '@/components/comparison/PhotoKindBadge';
+import { PhotoImage } from '@/components/photo/PhotoImage';
+import { getComparisonPair, type Photo } from '@/lib/photos/photo';
 
 interface LeadPhotoProps {
   photos: Photo[];

@@ -2,15 +2,20 @@ import { Card } from 'heroui-native/card';
 import { useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { AddPhotoButtons } from '@/components/photo/AddPhotoButtons';
+import { PhotoImage } from '@/components/photo/PhotoImage';
 import { PhotoSourceSheet } from '@/components/photo/PhotoSource.sheet';
 import { PhotoStrip } from '@/components/photo/PhotoStrip';
-import { PhotoImage } from '@/components/PhotoImage';
 import { Text } from '@/components/Text';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { usePhotoImport } from '@/hooks/usePhotoImport';
-import type { Draft } from '@/lib/draft';
-import { PHOTO_KIND_LABELS, PHOTO_KINDS, PHOTO_LIMIT_MESSAGE, type PhotoKind } from '@/lib/photo';
-import type { Session } from '@/lib/session';
+import {
+  PHOTO_KIND_LABELS,
+  PHOTO_KINDS,
+  PHOTO_LIMIT_MESSAGE,
+  type PhotoKind,
+} from '@/lib/photos/photo';
+import type { Draft } from '@/lib/sessions/draft';
+import type { Session } from '@/lib/sessions/session';
 import { addSessionPhoto } from '@/store/photos/photos.thunks';
 import { AddPhotoTile } from './AddPhotoTile';
 

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import type { Session } from '@/lib/session';
+import type { Session } from '@/lib/sessions/session';
 import { buildSession } from '@test/builders';
 import { readStoredData } from '@test/createTestStore';
 import { renderApp } from '@test/renderApp';

@@ -1,10 +1,11 @@
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import type { ReactNode } from 'react';
+import { ActionBarButton } from '@/components/ActionBarButton';
 import { RemindMeButton } from '@/components/reminder/RemindMeButton';
 import { EndNowAction } from '@/components/session/EndNowAction';
 import { LogAgainButton } from '@/components/session/LogAgainButton';
-import { ActionBar, ActionBarButton } from '@/layouts/ActionBar';
-import type { Session } from '@/lib/session';
+import { ActionBar } from '@/layouts/ActionBar';
+import type { Session } from '@/lib/sessions/session';
 
 export function SessionActions({ session }: { session: Session }): ReactNode {
   return (

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { MethodLabel } from '@/components/method/MethodLabel';
 import { METHOD_STYLES } from '@/components/method/methodStyles';
 import { Text } from '@/components/Text';
-import type { Session } from '@/lib/session';
+import type { Session } from '@/lib/sessions/session';
 
 export function SessionHeading({ session }: { session: Session }): ReactNode {
   return (

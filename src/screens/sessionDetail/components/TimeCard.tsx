@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/Text';
 import { useCalendar } from '@/hooks/useCalendar';
-import { formatSessionDuration } from '@/lib/duration';
-import type { Session } from '@/lib/session';
+import { formatSessionDuration } from '@/lib/sessions/duration';
+import type { Session } from '@/lib/sessions/session';
 
 interface TimeFigureProps {
   label: string;

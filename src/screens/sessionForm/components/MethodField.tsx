@@ -8,8 +8,8 @@ import { METHOD_STYLES } from '@/components/method/methodStyles';
 import { SectionLabel } from '@/components/SectionLabel';
 import { Text } from '@/components/Text';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
-import { METHOD_LABELS, WEEDING_METHODS } from '@/lib/method';
-import type { SessionFields } from '@/lib/session';
+import { METHOD_LABELS, WEEDING_METHODS } from '@/lib/sessions/method';
+import type { SessionFields } from '@/lib/sessions/session';
 
 export function MethodField({ control }: { control: Control<SessionFields> }): ReactNode {
   const { field } = useController({ control, name: 'method' });

@@ -4,8 +4,13 @@ import { ScrollView, View } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { TextField } from '@/components/TextField';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { getNameSuggestions } from '@/lib/nameGroups';
-import { NAME_FIELD_LABELS, NAME_FIELDS, type NameField, type SessionFields } from '@/lib/session';
+import { getNameSuggestions } from '@/lib/sessions/nameGroups';
+import {
+  NAME_FIELD_LABELS,
+  NAME_FIELDS,
+  type NameField,
+  type SessionFields,
+} from '@/lib/sessions/session';
 import { selectNameGroups } from '@/store/sessions/sessions.selectors';
 
 const PLACEHOLDERS: Record<NameField, string> = {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { TextField } from '@/components/TextField';
-import type { SessionFields } from '@/lib/session';
+import type { SessionFields } from '@/lib/sessions/session';
 
 export function NotesField({ control }: { control: Control<SessionFields> }): ReactNode {
   const {

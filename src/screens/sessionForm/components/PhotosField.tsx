@@ -11,7 +11,7 @@ import {
   PHOTO_KINDS,
   PHOTO_LIMIT_MESSAGE,
   type PhotoKind,
-} from '@/lib/photo';
+} from '@/lib/photos/photo';
 import { RemovablePhoto } from './RemovablePhoto';
 import type { FormPhotos } from '../hooks/useFormPhotos';
 

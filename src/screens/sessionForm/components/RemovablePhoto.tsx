@@ -2,8 +2,8 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/Icon';
-import { PhotoImage } from '@/components/PhotoImage';
-import { PHOTO_KIND_LABELS, type Photo } from '@/lib/photo';
+import { PhotoImage } from '@/components/photo/PhotoImage';
+import { PHOTO_KIND_LABELS, type Photo } from '@/lib/photos/photo';
 
 interface RemovablePhotoProps {
   photo: Photo;

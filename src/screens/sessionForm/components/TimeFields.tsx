@@ -8,8 +8,8 @@ import { DateTimeField } from '@/components/DateTimeField';
 import { FieldError } from '@/components/FieldError';
 import { SectionLabel } from '@/components/SectionLabel';
 import { Text } from '@/components/Text';
-import { formatSessionDuration } from '@/lib/duration';
-import { END_TIME_MESSAGE, isValidTimeRange, type SessionFields } from '@/lib/session';
+import { formatSessionDuration } from '@/lib/sessions/duration';
+import { END_TIME_MESSAGE, isValidTimeRange, type SessionFields } from '@/lib/sessions/session';
 
 interface TimeFieldsProps {
   control: Control<SessionFields>;

@@ -2,9 +2,14 @@ import { useRef, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { usePhotoImport, type PhotoImport } from '@/hooks/usePhotoImport';
-import type { Draft } from '@/lib/draft';
-import { applyPhotoChanges, type Photo, type PhotoChanges, type PhotoKind } from '@/lib/photo';
-import type { SessionFields } from '@/lib/session';
+import {
+  applyPhotoChanges,
+  type Photo,
+  type PhotoChanges,
+  type PhotoKind,
+} from '@/lib/photos/photo';
+import type { Draft } from '@/lib/sessions/draft';
+import type { SessionFields } from '@/lib/sessions/session';
 import { deleteUnsavedPhotoFiles } from '@/store/photos/deleteUnsavedPhotoFiles';
 import { clearDraft } from '@/store/photos/draft.thunks';
 import { importPhoto, type AddPhotoStatus } from '@/store/photos/photos.thunks';

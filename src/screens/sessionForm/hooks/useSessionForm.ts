@@ -2,19 +2,19 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useFormState, type Control } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import { playLightHaptic } from '@/components/haptics';
 import { showErrorToast } from '@/components/Toast';
+import { playLightHaptic } from '@/feedback/haptics';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useServices } from '@/hooks/useServices';
-import { floorToMinute } from '@/lib/dateTime';
-import { isLongerThan24Hours } from '@/lib/duration';
-import { DEFAULT_METHOD } from '@/lib/method';
-import { PHOTO_LIMIT_MESSAGE } from '@/lib/photo';
-import { sessionFieldsSchema, type Session, type SessionFields } from '@/lib/session';
-import type { SessionFormParams } from '@/navigation/routes';
+import { PHOTO_LIMIT_MESSAGE } from '@/lib/photos/photo';
+import { isLongerThan24Hours } from '@/lib/sessions/duration';
+import { DEFAULT_METHOD } from '@/lib/sessions/method';
+import { sessionFieldsSchema, type Session, type SessionFields } from '@/lib/sessions/session';
+import { floorToMinute } from '@/lib/time/dateTime';
 import { saveSessionWithPhotos } from '@/store/photos/photos.thunks';
 import { selectSessionById } from '@/store/sessions/sessions.selectors';
+import type { SessionFormParams } from '@/types/routes';
 import { useFormPhotos, type FormPhotos } from './useFormPhotos';
 
 interface SessionForm {

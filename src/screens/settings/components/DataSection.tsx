@@ -6,8 +6,8 @@ import { useAppSelector } from '@/hooks/useAppStore';
 import { useRawDataExport } from '@/hooks/useRawDataExport';
 import { formatCount } from '@/lib/count';
 import { selectUnreadableRecordCount } from '@/store/persistence/unreadableRecords.slice';
+import { ExportCsvRow } from './ExportCsvRow';
 import { BackupRow } from './transfer/BackupRow';
-import { ExportCsvRow } from './transfer/ExportCsvRow';
 import { ImportRow } from './transfer/ImportRow';
 
 export function DataSection(): ReactNode {

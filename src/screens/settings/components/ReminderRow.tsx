@@ -1,14 +1,14 @@
 import Bell from 'lucide-react-native/icons/bell';
 import BellCheck from 'lucide-react-native/icons/bell-check';
 import type { ReactNode } from 'react';
-import { playLightHaptic } from '@/components/haptics';
 import { Row } from '@/components/Row';
 import { SwipeableRow } from '@/components/SwipeableRow';
 import { showErrorToast, showSuccessToast } from '@/components/Toast';
+import { playLightHaptic } from '@/feedback/haptics';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useCalendar } from '@/hooks/useCalendar';
-import { formatFireAt, type Reminder } from '@/lib/reminder';
+import { formatFireAt, type Reminder } from '@/lib/reminders/reminder';
 import { deleteReminder } from '@/store/reminders/reminders.thunks';
 
 interface ReminderRowProps {

@@ -8,7 +8,7 @@ import { RowGroup } from '@/components/RowGroup';
 import { OPEN_SETTINGS_FAILED_MESSAGE } from '@/hooks/useAppSettingsLink';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useServices } from '@/hooks/useServices';
-import { FIRED_RETENTION_DAYS, MAX_UPCOMING_REMINDERS } from '@/lib/reminder';
+import { FIRED_RETENTION_DAYS, MAX_UPCOMING_REMINDERS } from '@/lib/reminders/reminder';
 import { ReminderRow } from './ReminderRow';
 import { useReminderLists } from '../hooks/useReminderLists';
 

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { getErrorMessage } from '@/lib/transferError';
+import { useCancellableTask } from '@/hooks/useCancellableTask';
+import { getErrorMessage } from '@/lib/errors/userFacingError';
 import { createBackup, discardBackup, type BackupFile } from '@/store/transfer/createBackup';
 import { shareBackup } from '@/store/transfer/shareFiles';
-import { useCancellableTask } from './useCancellableTask';
 import { useSheetDismissal, type SheetDismissal } from './useSheetDismissal';
 
 const WRITE_FAILED_MESSAGE = "The file couldn't be written. Check free storage and try again.";

@@ -1,16 +1,17 @@
 import { useState } from 'react';
-import { playLightHaptic } from '@/components/haptics';
+import { playLightHaptic } from '@/feedback/haptics';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useCancellableTask } from '@/hooks/useCancellableTask';
 import { useServices } from '@/hooks/useServices';
 import type { DateOrder } from '@/lib/csv/dateText';
-import { getErrorMessage } from '@/lib/transferError';
+import { getErrorMessage } from '@/lib/errors/userFacingError';
+import { tryDeleteFiles } from '@/store/cachedFiles';
 import {
   applyImport,
   type CompletedImport,
   type InterruptedImport,
 } from '@/store/transfer/applyImport';
-import { tryDeleteFiles } from '@/store/transfer/cachedFiles';
 import { planImport, type ImportPlan } from '@/store/transfer/planImport';
 import {
   parseCsvSource,
@@ -18,7 +19,6 @@ import {
   type AmbiguousCsv,
   type ImportSource,
 } from '@/store/transfer/readImportFile';
-import { useCancellableTask } from './useCancellableTask';
 import { useSheetDismissal, type SheetDismissal } from './useSheetDismissal';
 
 const READ_FAILED_MESSAGE =

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useForegroundEffect } from '@/hooks/useForegroundEffect';
-import { getFiredReminders, getUpcomingReminders, type Reminder } from '@/lib/reminder';
+import { getFiredReminders, getUpcomingReminders, type Reminder } from '@/lib/reminders/reminder';
 import { selectReminders } from '@/store/reminders/reminders.slice';
 
 /** A longer setTimeout delay, about 25 days, overflows and fires at once. */

@@ -11,7 +11,7 @@ import { useCalendar } from '@/hooks/useCalendar';
 import { useColor } from '@/hooks/useColor';
 import { useGrowthProgress } from '@/hooks/useGrowthProgress';
 import { formatCount, formatNumber } from '@/lib/count';
-import type { MonthlyCount } from '@/lib/stats';
+import type { MonthlyCount } from '@/lib/reports/stats';
 
 const MAX_BAR_HEIGHT = 112;
 const MIN_BAR_HEIGHT = 4;

@@ -8,9 +8,9 @@ import { CardHeading } from '@/components/stats/CardHeading';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useCalendar } from '@/hooks/useCalendar';
 import { formatNumber } from '@/lib/count';
-import type { NameField } from '@/lib/session';
-import type { RootNavigation } from '@/navigation/routes';
+import type { NameField } from '@/lib/sessions/session';
 import { selectLastWeededEntries } from '@/store/sessions/sessions.selectors';
+import type { RootNavigation } from '@/types/routes';
 import { LastWeededRow } from './LastWeededRow';
 import { NameFieldChips } from './NameFieldChips';
 

@@ -5,10 +5,10 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { formatDaysAgo, type LastWeededEntry } from '@/lib/lastWeeded';
-import type { NameField } from '@/lib/session';
-import { formatSessionSummary } from '@/lib/sessionSummary';
-import type { RootNavigation } from '@/navigation/routes';
+import { formatDaysAgo, type LastWeededEntry } from '@/lib/schedules/lastWeeded';
+import type { NameField } from '@/lib/sessions/session';
+import { formatSessionSummary } from '@/lib/sessions/sessionSummary';
+import type { RootNavigation } from '@/types/routes';
 
 interface LastWeededRowProps {
   field: NameField;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ChipGroup, type ChipOption } from '@/components/ChipGroup';
-import type { NameField } from '@/lib/session';
+import type { NameField } from '@/lib/sessions/session';
 
 const OPTIONS: ChipOption<NameField>[] = [
   { value: 'plot', label: 'Plots' },

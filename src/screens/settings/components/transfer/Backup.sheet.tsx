@@ -1,15 +1,15 @@
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
+import { TaskProgress } from '@/components/transfer/TaskProgress';
 import { formatCount } from '@/lib/count';
-import { formatFileSize } from '@/lib/fileSize';
+import { formatFileSize } from '@/lib/transfer/fileSize';
 import type { BackupFile } from '@/store/transfer/createBackup';
 import { CountCards } from './CountCards';
-import { Notice } from './Notice';
 import { StepDescription } from './StepDescription';
-import { TaskProgress } from './TaskProgress';
 import type { BackupFlow, BackupStep } from '../../hooks/useBackupFlow';
 
 const TITLES: Record<BackupStep['name'], string> = {

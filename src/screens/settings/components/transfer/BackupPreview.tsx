@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { ProblemList } from '@/components/transfer/ProblemList';
 import { useCalendar } from '@/hooks/useCalendar';
 import type { SkippedPhoto } from '@/lib/backup/mergeSessions';
 import { formatCount } from '@/lib/count';
-import { MAX_PHOTOS_PER_SESSION } from '@/lib/photo';
+import { MAX_PHOTOS_PER_SESSION } from '@/lib/photos/photo';
 import { hasChanges, type ImportPlan } from '@/store/transfer/planImport';
 import type { BackupSource } from '@/store/transfer/readImportFile';
 import { CountCards } from './CountCards';
-import { Notice } from './Notice';
-import { ProblemList } from './ProblemList';
 import { StepDescription } from './StepDescription';
 
 const SKIP_CAUSE_TEXTS: Record<SkippedPhoto['cause'], string> = {

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { ProblemList } from '@/components/transfer/ProblemList';
 import { formatCount } from '@/lib/count';
 import { quoteValue } from '@/lib/csv/errors';
-import { isLongerThan24Hours } from '@/lib/duration';
+import { isLongerThan24Hours } from '@/lib/sessions/duration';
 import type { ImportPlan } from '@/store/transfer/planImport';
 import type { CsvSource } from '@/store/transfer/readImportFile';
 import { CountCards } from './CountCards';
-import { Notice } from './Notice';
-import { ProblemList } from './ProblemList';
 import { StepDescription } from './StepDescription';
 
 interface CsvPreviewProps {

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
+import { TaskProgress } from '@/components/transfer/TaskProgress';
 import { SAVE_FAILED_MESSAGE } from '@/hooks/useAsyncAction';
 import { formatCount, formatNumber } from '@/lib/count';
 import type { InterruptedImport } from '@/store/transfer/applyImport';
@@ -9,8 +11,6 @@ import { BackupPreview } from './BackupPreview';
 import { CsvPreview } from './CsvPreview';
 import { DateOrderQuestion } from './DateOrderQuestion';
 import { ImportSummary } from './ImportSummary';
-import { Notice } from './Notice';
-import { TaskProgress } from './TaskProgress';
 import type { ImportFlow, ImportStep } from '../../hooks/useImportFlow';
 
 const BUSY_STEP_NAMES: ImportStep['name'][] = ['reading', 'extracting', 'committing'];

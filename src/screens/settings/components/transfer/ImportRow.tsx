@@ -2,7 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { ButtonRow } from '@/components/Row';
-import type { TabScreenProps } from '@/navigation/routes';
+import type { TabScreenProps } from '@/types/routes';
 import { ImportSheet } from './Import.sheet';
 import { useImportFlow } from '../../hooks/useImportFlow';
 

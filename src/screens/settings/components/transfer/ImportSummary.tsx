@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
 import { useAppSettingsLink } from '@/hooks/useAppSettingsLink';
 import { formatCount } from '@/lib/count';
-import { MAX_UPCOMING_REMINDERS } from '@/lib/reminder';
+import { MAX_UPCOMING_REMINDERS } from '@/lib/reminders/reminder';
 import type { CompletedImport } from '@/store/transfer/applyImport';
 import type { ReminderSkipCause } from '@/store/transfer/restoreReminders';
-import { Notice } from './Notice';
 
 const SKIP_CAUSE_TEXTS: Record<ReminderSkipCause, string> = {
   permission_denied:

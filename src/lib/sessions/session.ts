@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { idSchema, timestampSchema } from './fieldSchemas';
+import { idSchema, timestampSchema } from '../fieldSchemas';
 import { WEEDING_METHODS } from './method';
-import { MAX_PHOTOS_PER_SESSION, photoSchema } from './photo';
+import { MAX_PHOTOS_PER_SESSION, photoSchema } from '../photos/photo';
 
 const MAX_NAME_LENGTH = 60;
 const MAX_NOTES_LENGTH = 2000;

@@ -5,8 +5,8 @@ import { isFuture } from 'date-fns/isFuture';
 import { setHours } from 'date-fns/setHours';
 import { subDays } from 'date-fns/subDays';
 import { z } from 'zod';
-import type { DateFormatter } from './dateFormatter';
-import { idSchema, timestampSchema } from './fieldSchemas';
+import { idSchema, timestampSchema } from '../fieldSchemas';
+import type { DateFormatter } from '../time/dateFormatter';
 
 const MAX_MESSAGE_LENGTH = 200;
 const SHORTCUT_HOUR = 9;

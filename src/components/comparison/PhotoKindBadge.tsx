@@ -1,8 +1,8 @@
 import { cn } from 'heroui-native/utils';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Text } from '@/components/Text';
-import { PHOTO_KIND_LABELS, type PhotoKind } from '@/lib/photo';
+import { PHOTO_KIND_LABELS, type PhotoKind } from '@/lib/photos/photo';
+import { Text } from '../Text';
 
 /** Sits in a top corner of its parent: left for before, right for after. */
 export function PhotoKindBadge({ kind }: { kind: PhotoKind }): ReactNode {

@@ -3,7 +3,7 @@ import { endOfYear } from 'date-fns/endOfYear';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfYear } from 'date-fns/startOfYear';
 import { subMonths } from 'date-fns/subMonths';
-import type { Session } from './session';
+import type { Session } from '../sessions/session';
 
 export type Period = 'this_month' | 'last_month' | 'this_year' | 'all_time';
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { idSchema, timestampSchema } from './fieldSchemas';
-import { PHOTO_KINDS, photoChangesSchema } from './photo';
+import { idSchema, timestampSchema } from '../fieldSchemas';
 import { sessionFieldsSchema } from './session';
+import { PHOTO_KINDS, photoChangesSchema } from '../photos/photo';
 
 const draftFormSchema = z.object({
   // An unfinished form can hold empty or over-long text, and an endAt before its startAt.

@@ -1,4 +1,4 @@
-import { formatCount } from './count';
+import { formatCount } from '../count';
 import { formatDuration, sumDurationMinutes } from './duration';
 import type { Session } from './session';
 

@@ -3,10 +3,10 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Fragment, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { IconButton } from '@/components/IconButton';
-import { Text } from '@/components/Text';
 import { formatNumber } from '@/lib/count';
-import type { ImportProblem } from '@/lib/importProblem';
+import type { ImportProblem } from '@/lib/transfer/importProblem';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
 
 const PAGE_SIZE = 10;
 

@@ -4,7 +4,7 @@ import { ButtonRow } from '@/components/Row';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useCalendar } from '@/hooks/useCalendar';
-import { waitForTimeout } from '@/lib/wait';
+import { waitForTimeout } from '@/lib/time/wait';
 import { selectSessionCount } from '@/store/sessions/sessions.selectors';
 import { selectSettings } from '@/store/settings/settings.slice';
 import { exportCsv } from '@/store/transfer/shareFiles';

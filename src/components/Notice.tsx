@@ -4,10 +4,10 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon, type Glyph } from '@/components/Icon';
-import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { ColorToken } from '@/hooks/useColor';
+import { Icon, type Glyph } from './Icon';
+import { Text } from './Text';
 
 const TONES = {
   success: { glyph: CircleCheck, color: 'accent', className: 'bg-accent/12' },

@@ -4,9 +4,9 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '@/hooks/useServices';
-import type { Photo } from '@/lib/photo';
-import { Icon } from './Icon';
-import { Text } from './Text';
+import type { Photo } from '@/lib/photos/photo';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
 
 interface PhotoImageProps {
   photo: Photo;

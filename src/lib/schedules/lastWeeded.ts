@@ -1,7 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { formatCount } from './count';
-import type { NameGroup } from './nameGroups';
-import type { Session } from './session';
+import { formatCount } from '../count';
+import type { NameGroup } from '../sessions/nameGroups';
+import type { Session } from '../sessions/session';
 
 export interface LastWeededEntry extends NameGroup {
   dayCount: number | null;

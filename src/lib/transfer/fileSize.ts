@@ -1,4 +1,4 @@
-import { formatNumber } from './count';
+import { formatNumber } from '../count';
 
 // Decimal units, as in the storage settings of iOS and Android.
 const BYTES_IN_KILOBYTE = 1e3;

@@ -1,5 +1,5 @@
 import { BYTES_IN_MEGABYTE, formatFileSize } from './fileSize';
-import { TransferError } from './transferError';
+import { UserFacingError } from '../errors/userFacingError';
 
 export const MAX_SESSIONS_PER_FILE = 100_000;
 /** Applies to a CSV file and to a backup's manifest, which are both parsed in memory. */
@@ -7,7 +7,7 @@ export const MAX_TEXT_FILE_BYTES = 50 * BYTES_IN_MEGABYTE;
 
 export function assertFreeSpace(requiredBytes: number, freeSpaceBytes: number): void {
   if (requiredBytes <= freeSpaceBytes) return;
-  throw new TransferError(
+  throw new UserFacingError(
     `This needs ${formatFileSize(requiredBytes)} of free storage, and your phone has ${formatFileSize(freeSpaceBytes)}. Free up some space and try again.`,
   );
 }

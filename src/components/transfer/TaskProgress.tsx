@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { Button } from '@/components/Button';
-import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useColor } from '@/hooks/useColor';
+import { Button } from '../Button';
+import { Text } from '../Text';
 
 interface TaskProgressProps {
   label: string;

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
-import { Icon } from '@/components/Icon';
-import { PhotoImage } from '@/components/PhotoImage';
-import type { Photo, PhotoKind } from '@/lib/photo';
+import type { Photo, PhotoKind } from '@/lib/photos/photo';
+import { Icon } from '../Icon';
 import { PhotoKindBadge } from './PhotoKindBadge';
-import { useComparisonDivider } from '../hooks/useComparisonDivider';
+import { useComparisonDivider } from './useComparisonDivider';
+import { PhotoImage } from '../photo/PhotoImage';
 
 const STEP_PERCENTAGE = 10;
 /** Keeps the whole handle inside the frame when the divider is at an edge. */

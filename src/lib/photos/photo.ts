@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, timestampSchema } from './fieldSchemas';
+import { idSchema, timestampSchema } from '../fieldSchemas';
 
 export const PHOTO_KINDS = ['before', 'after'] as const;
 export const MAX_PHOTOS_PER_SESSION = 10;

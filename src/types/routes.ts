@@ -4,8 +4,8 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { Draft } from '@/lib/draft';
-import type { NameField, SessionFields } from '@/lib/session';
+import type { Draft } from '@/lib/sessions/draft';
+import type { NameField, SessionFields } from '@/lib/sessions/session';
 
 export type TabParamList = {
   Records: undefined;

@@ -1,4 +1,4 @@
-import { memoizeByIdentity } from './memoize';
+import { memoizeByIdentity } from '../memoize';
 import type { Session } from './session';
 
 /** Lowercase characters that Unicode does not decompose, with what users type for them. */

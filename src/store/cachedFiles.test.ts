@@ -1,8 +1,8 @@
 import type { FakeServices } from '@dev/fakes/createFakeServices';
 import { createSeededServices, createTestStore } from '@test/createTestStore';
 import { encodeText, listCachedFiles, readSource } from '@test/transfer';
-import { createAppStore } from '../createAppStore';
-import { deleteAllData } from '../deleteAllData';
+import { createAppStore } from './createAppStore';
+import { deleteAllData } from './deleteAllData';
 
 async function writeCachedFiles(services: FakeServices) {
   await readSource(services, encodeText('plot,weed_type,start\nBed 3,Dock,2027-06-18'));

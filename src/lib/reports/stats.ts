@@ -1,8 +1,8 @@
 import { addMonths } from 'date-fns/addMonths';
 import { startOfMonth } from 'date-fns/startOfMonth';
-import { sumDurationMinutes } from './duration';
-import { WEEDING_METHODS, type WeedingMethod } from './method';
-import type { Session } from './session';
+import { sumDurationMinutes } from '../sessions/duration';
+import { WEEDING_METHODS, type WeedingMethod } from '../sessions/method';
+import type { Session } from '../sessions/session';
 
 /** Relative to the current month, oldest first. */
 const CHART_MONTH_OFFSETS = [-5, -4, -3, -2, -1, 0];
