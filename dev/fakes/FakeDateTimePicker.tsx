@@ -1,8 +1,6 @@
 import type { DateTimePickerProps } from '@/services/dateTimePicker.types';
-import { format } from 'date-fns/format';
-import { isValid } from 'date-fns/isValid';
-import { parseISO } from 'date-fns/parseISO';
 import type { CSSProperties, ReactNode } from 'react';
+import { formatPickerTexts, parsePickerText } from './pickerText';
 
 const INPUT_STYLE: CSSProperties = {
   boxSizing: 'border-box',
@@ -27,13 +25,9 @@ export function FakeDateTimePicker({
   onValueChange,
   onClose,
 }: DateTimePickerProps): ReactNode {
-  const parts = { date: format(value, 'yyyy-MM-dd'), time: format(value, 'HH:mm') };
-
   function handleChange(text: string): void {
-    const pickedParts = { ...parts, [mode]: text };
-    const pickedValue = parseISO(`${pickedParts.date}T${pickedParts.time}`);
-    // The input's text is empty while a date or time is partly typed.
-    if (text !== '' && isValid(pickedValue)) onValueChange(pickedValue);
+    const pickedValue = parsePickerText(value, mode, text);
+    if (pickedValue) onValueChange(pickedValue);
   }
 
   return (
@@ -41,7 +35,7 @@ export function FakeDateTimePicker({
       autoFocus
       type={mode}
       aria-label={accessibilityLabel}
-      defaultValue={parts[mode]}
+      defaultValue={formatPickerTexts(value)[mode]}
       max={mode === 'date' ? '9999-12-31' : undefined}
       style={INPUT_STYLE}
       onChange={(event) => handleChange(event.target.value)}

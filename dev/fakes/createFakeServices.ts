@@ -1,3 +1,4 @@
+import { createErrorLog } from '@/services/errorLog';
 import type { Services } from '@/services/services';
 import { createFakeAdProvider, type FakeAdProvider } from './fakeAdProvider';
 import { createFakeBackupArchive, type FakeBackupArchive } from './fakeBackupArchive';
@@ -10,6 +11,7 @@ import { createFakePhotoPicker, type FakePhotoPicker } from './fakePhotoPicker';
 import { createFakePhotoStorage, type FakePhotoStorage } from './fakePhotoStorage';
 import { createFakeReminderScheduler, type FakeReminderScheduler } from './fakeReminderScheduler';
 import { createFakeSystemSettings, type FakeSystemSettings } from './fakeSystemSettings';
+import { createFakeTextFile } from './fakeTextFile';
 import { createFakeTrackingConsent, type FakeTrackingConsent } from './fakeTrackingConsent';
 
 export interface FakeServices extends Services {
@@ -29,6 +31,8 @@ export function createFakeServices(disk = new FakeDisk()): FakeServices {
   return {
     disk,
     keyValueStorage: createFakeKeyValueStorage(disk),
+    deletionMarker: createFakeTextFile(disk, 'deletion-marker.txt'),
+    errorLog: createErrorLog(createFakeTextFile(disk, 'error-log.txt')),
     photoPicker: createFakePhotoPicker(disk),
     photoStorage: createFakePhotoStorage(disk),
     reminderScheduler: createFakeReminderScheduler(),

@@ -23,6 +23,11 @@ export function createFakeFileSharing(disk: FakeDisk): FakeFileSharing {
       disk.writeFile(uri, new TextEncoder().encode(text));
       return uri;
     },
+    copyToExportFile: async (sourceUri, fileName) => {
+      const uri = sharing.prepareExportUri(fileName);
+      disk.writeFile(uri, disk.readFile(sourceUri));
+      return uri;
+    },
     shareFile: async (uri, mimeType) => {
       const file = {
         fileName: uri.slice(uri.lastIndexOf('/') + 1),

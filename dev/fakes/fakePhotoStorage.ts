@@ -1,6 +1,6 @@
 import { PHOTO_DIRECTORY_NAME } from '@/lib/photos/photo';
 import type { ImageImportResult, PhotoStorage } from '@/services/photoStorage.service';
-import type { FakeDisk } from './fakeDisk';
+import { CACHE_DIRECTORY_URI, type FakeDisk } from './fakeDisk';
 import { JPEG_SIGNATURE } from './fakePhotoPicker';
 import { waitForDelay } from './waitForDelay';
 
@@ -16,14 +16,15 @@ export function createFakePhotoStorage(disk: FakeDisk): FakePhotoStorage {
     return `${disk.documentsDirectoryUri}/${fileUri}`;
   }
 
-  function storeImage(bytes: Uint8Array<ArrayBuffer>, fileUri: string): ImageImportResult {
-    if (!JPEG_SIGNATURE.every((byte, index) => bytes[index] === byte))
-      return { status: 'unreadable' };
+  function storeImage(imageUri: string, fileUri: string): ImageImportResult {
+    const bytes = disk.files.get(imageUri);
+    if (!bytes || !JPEG_SIGNATURE.every((byte, index) => bytes[index] === byte))
+      return { status: 'unreadable', cause: new Error(`Failed to decode ${imageUri}`) };
     try {
       disk.writeFile(getAbsoluteUri(fileUri), bytes);
       return { status: 'stored', ...FAKE_IMAGE_SIZE };
-    } catch {
-      return { status: 'write_failed' };
+    } catch (cause) {
+      return { status: 'write_failed', cause };
     }
   }
 
@@ -31,9 +32,7 @@ export function createFakePhotoStorage(disk: FakeDisk): FakePhotoStorage {
     processingDelayMs: 0,
     importImage: async (imageUri, fileUri) => {
       await waitForDelay(storage.processingDelayMs);
-      const result = storeImage(disk.readFile(imageUri), fileUri);
-      disk.files.delete(imageUri);
-      return result;
+      return storeImage(imageUri, fileUri);
     },
     importFile: async (sourceUri, fileUri) => {
       disk.writeFile(getAbsoluteUri(fileUri), disk.readFile(sourceUri));
@@ -51,6 +50,7 @@ export function createFakePhotoStorage(disk: FakeDisk): FakePhotoStorage {
       for (const fileUri of fileUris) disk.files.delete(getAbsoluteUri(fileUri));
     },
     deleteAllFiles: () => disk.deleteDirectory(getAbsoluteUri(PHOTO_DIRECTORY_NAME)),
+    deleteCacheFiles: () => disk.deleteDirectory(CACHE_DIRECTORY_URI),
   };
   return storage;
 }

@@ -8,6 +8,8 @@ export interface FileSharing {
   prepareExportUri: (fileName: string) => string;
   /** Writes text to the export directory as UTF-8, and returns the file's absolute URI. */
   writeExportFile: (fileName: string, text: string) => string;
+  /** Copies the file at the absolute sourceUri to the export directory, and returns the copy's URI. */
+  copyToExportFile: (sourceUri: string, fileName: string) => Promise<string>;
   /** Opens the share sheet. Resolves alike whether the user shares or cancels. */
   shareFile: (uri: string, mimeType: string) => Promise<void>;
   /** A receiving app may read a shared file late, so this runs at launch, not after sharing. */
@@ -30,6 +32,11 @@ export function createFileSharing(): FileSharing {
     writeExportFile: (fileName, text) => {
       const file = prepareExportFile(fileName);
       file.write(text);
+      return file.uri;
+    },
+    copyToExportFile: async (sourceUri, fileName) => {
+      const file = prepareExportFile(fileName);
+      await new File(sourceUri).copy(file, { overwrite: true });
       return file.uri;
     },
     // iOS ignores mimeType, and goes by the file extension.

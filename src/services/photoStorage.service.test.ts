@@ -121,10 +121,10 @@ describe('importImage', () => {
       expect(readPhotoFile('a.jpg')).toBe(`JPEG ${expectedWidth}×${expectedHeight}`);
     });
 
-    it('leaves no file in the cache', async () => {
+    it('leaves only the source image in the cache', async () => {
       await importImage(size);
 
-      expect(Paths.cache.list()).toEqual([]);
+      expect(Paths.cache.list().map(({ name }) => name)).toEqual(['a.heic']);
     });
 
     it('releases every native object', async () => {
@@ -141,7 +141,7 @@ describe('importImage', () => {
     ['a move failure', importWithMoveFailure, 'write_failed'],
   ])('with %s', (_description, runImport, expectedStatus) => {
     it(`returns ${expectedStatus}`, async () => {
-      expect(await runImport()).toEqual({ status: expectedStatus });
+      expect(await runImport()).toEqual({ status: expectedStatus, cause: expect.anything() });
     });
 
     it('leaves no file at fileUri', async () => {
@@ -150,10 +150,10 @@ describe('importImage', () => {
       expect(storage.listFileUris()).toEqual([]);
     });
 
-    it('leaves no file in the cache', async () => {
+    it('leaves only the source image in the cache', async () => {
       await runImport();
 
-      expect(Paths.cache.list()).toEqual([]);
+      expect(Paths.cache.list().map(({ name }) => name)).toEqual(['a.heic']);
     });
 
     it('releases every native object', async () => {
@@ -277,15 +277,17 @@ describe('deleteAllFiles', () => {
     expect(Paths.document.list().map(({ name }) => name)).toEqual(['mmkv']);
   });
 
-  it('deletes a picked image that remains in the cache', () => {
-    new File(Paths.cache, 'remaining.jpg').write('image');
-
-    storage.deleteAllFiles();
-
-    expect(Paths.cache.list()).toEqual([]);
-  });
-
   it('ignores a missing photo directory', () => {
     expect(() => storage.deleteAllFiles()).not.toThrow();
+  });
+});
+
+describe('deleteCacheFiles', () => {
+  it('deletes an image that remains in the cache', () => {
+    new File(Paths.cache, 'remaining.jpg').write('image');
+
+    storage.deleteCacheFiles();
+
+    expect(Paths.cache.list()).toEqual([]);
   });
 });

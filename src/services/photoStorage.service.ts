@@ -8,14 +8,14 @@ const JPEG_QUALITY = 0.8;
 
 export type ImageImportResult =
   | { status: 'stored'; width: number; height: number }
-  | { status: 'unreadable' }
-  | { status: 'write_failed' };
+  | { status: 'unreadable'; cause: unknown }
+  | { status: 'write_failed'; cause: unknown };
 
 /** Every fileUri is relative to the documents directory, as in Photo.fileUri. */
 export interface PhotoStorage {
   /**
-   * Resizes the picked image, stores it as a JPEG at fileUri and deletes the picker's copy.
-   * Concurrent calls run one at a time. A failure leaves no file at fileUri. Never rejects.
+   * Resizes the picked image and stores it as a JPEG at fileUri. Concurrent calls run one at a
+   * time. A failed write leaves no file at fileUri.
    */
   importImage: (imageUri: string, fileUri: string) => Promise<ImageImportResult>;
   /** Moves the file at the absolute sourceUri to fileUri without re-encoding it. */
@@ -27,10 +27,11 @@ export interface PhotoStorage {
   /** Returns the size in bytes, or null when the file is missing. */
   getFileSize: (fileUri: string) => number | null;
   listFileUris: () => string[];
-  /** Skips files that are missing or cannot be deleted. Never throws. */
+  /** A missing file is not an error. */
   deleteFiles: (fileUris: readonly string[]) => void;
-  /** Also empties the cache, where a process that ends during an import leaves the picked image. */
   deleteAllFiles: () => void;
+  /** Empties the app's cache, where an ended process can leave a copy of a photo. */
+  deleteCacheFiles: () => void;
 }
 
 function getPhotoDirectory(): Directory {
@@ -41,11 +42,23 @@ function getPhotoFile(fileUri: string): File {
   return new File(Paths.document, fileUri);
 }
 
-function tryDeleteFile(file: File | Directory): void {
-  try {
-    file.delete();
-  } catch {
-    // delete() throws on a missing file, and a file that remains only occupies space.
+/** delete() throws on a missing file. */
+function deleteIfExists(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
+/** The system can protect its own entries, so a failure does not stop the other deletions. */
+function deleteCacheFiles(): void {
+  const errors: unknown[] = [];
+  for (const entry of Paths.cache.list()) {
+    try {
+      entry.delete();
+    } catch (error) {
+      errors.push(error);
+    }
+  }
+  if (errors.length > 0) {
+    throw new Error(`Failed to delete ${errors.length} cache entries`, { cause: errors[0] });
   }
 }
 
@@ -71,8 +84,12 @@ async function renderDownscaledImage(imageUri: string): Promise<ImageRef> {
 }
 
 async function storeImage(imageUri: string, fileUri: string): Promise<ImageImportResult> {
-  const image = await renderDownscaledImage(imageUri).catch(() => null);
-  if (image === null) return { status: 'unreadable' };
+  let image: ImageRef;
+  try {
+    image = await renderDownscaledImage(imageUri);
+  } catch (cause) {
+    return { status: 'unreadable', cause };
+  }
 
   let cachedJpegUri: string | undefined;
   try {
@@ -81,10 +98,10 @@ async function storeImage(imageUri: string, fileUri: string): Promise<ImageImpor
     cachedJpegUri = jpeg.uri;
     await importFile(jpeg.uri, fileUri);
     return { status: 'stored', width: jpeg.width, height: jpeg.height };
-  } catch {
-    if (cachedJpegUri) tryDeleteFile(new File(cachedJpegUri));
-    tryDeleteFile(getPhotoFile(fileUri));
-    return { status: 'write_failed' };
+  } catch (cause) {
+    if (cachedJpegUri) deleteIfExists(new File(cachedJpegUri));
+    deleteIfExists(getPhotoFile(fileUri));
+    return { status: 'write_failed', cause };
   } finally {
     image.release();
   }
@@ -95,11 +112,8 @@ export function createPhotoStorage(): PhotoStorage {
   const decodeMutex = new Mutex();
 
   return {
-    importImage: async (imageUri, fileUri) => {
-      const result = await decodeMutex.runExclusive(() => storeImage(imageUri, fileUri));
-      tryDeleteFile(new File(imageUri));
-      return result;
-    },
+    importImage: (imageUri, fileUri) =>
+      decodeMutex.runExclusive(() => storeImage(imageUri, fileUri)),
     importFile,
     resolveUri: (fileUri) => getPhotoFile(fileUri).uri,
     getImageUri: (fileUri) => {
@@ -116,12 +130,9 @@ export function createPhotoStorage(): PhotoStorage {
       return directory.list().map(({ name }) => `${PHOTO_DIRECTORY_NAME}/${name}`);
     },
     deleteFiles: (fileUris) => {
-      for (const fileUri of fileUris) tryDeleteFile(getPhotoFile(fileUri));
+      for (const fileUri of fileUris) deleteIfExists(getPhotoFile(fileUri));
     },
-    deleteAllFiles: () => {
-      const directory = getPhotoDirectory();
-      if (directory.exists) directory.delete();
-      Paths.cache.list().forEach(tryDeleteFile);
-    },
+    deleteAllFiles: () => deleteIfExists(getPhotoDirectory()),
+    deleteCacheFiles,
   };
 }

@@ -1,16 +1,9 @@
 import type { Services } from '@/services/services';
 
-export function tryDeleteFiles(deleteFiles: () => void): void {
-  try {
-    deleteFiles();
-  } catch {
-    // A cached file that remains only occupies space, and the next launch deletes it.
-  }
-}
-
 /** Deletes earlier exports, and whatever an interrupted backup or import left. Never throws. */
-export function tryDeleteCachedFiles({ fileSharing, filePicker, backupArchive }: Services): void {
-  tryDeleteFiles(fileSharing.deleteExportFiles);
-  tryDeleteFiles(filePicker.deleteCachedFile);
-  tryDeleteFiles(backupArchive.deleteTemporaryFiles);
+export function tryDeleteCachedFiles(services: Services): void {
+  const { errorLog, fileSharing, filePicker, backupArchive } = services;
+  errorLog.tryOperation('deleteExportFiles', fileSharing.deleteExportFiles);
+  errorLog.tryOperation('deleteCachedFile', filePicker.deleteCachedFile);
+  errorLog.tryOperation('deleteTemporaryFiles', backupArchive.deleteTemporaryFiles);
 }

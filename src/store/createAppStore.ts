@@ -3,11 +3,15 @@ import { Mutex } from 'async-mutex';
 import { persistReducer, persistStore, type PersistConfig, type Persistor } from 'redux-persist';
 import type { Services } from '@/services/services';
 import { tryDeleteCachedFiles } from './cachedFiles';
+import { resumeDataDeletion } from './deleteAllData';
 import { loadStoredData } from './persistence/loadStoredData';
 import { createStorageAdapter, type StorageAdapter } from './persistence/storageAdapter';
-import { unreadableRecordsCounted } from './persistence/unreadableRecords.slice';
+import { COLLECTION_NAMES } from './persistence/storageFormat';
 import { rootReducer } from './rootReducer';
 import type { AppStore, Persistence, RootState } from './types';
+import { unreadableRecordsCounted } from './unreadableData/unreadableData.slice';
+
+const MAX_LOGGED_RECORD_COUNT = 5;
 
 // redux-persist reads `deserialize`, but its types lack the option.
 function createPersistConfig(
@@ -16,7 +20,7 @@ function createPersistConfig(
   return {
     key: 'root',
     storage: adapter,
-    whitelist: ['sessions', 'reminders', 'settings'],
+    whitelist: COLLECTION_NAMES,
     serialize: false,
     deserialize: false,
     // After a timeout, redux-persist overwrites the stored data with the initial state.
@@ -36,14 +40,28 @@ function startPersistor(store: AppStore): Promise<Persistor> {
 
 /** Resolves with a store that holds the stored data. A failed load rejects and writes nothing. */
 export async function createAppStore(services: Services): Promise<AppStore> {
+  await resumeDataDeletion(services);
   const loadResult = loadStoredData(services.keyValueStorage);
+  const { invalidRecords, corruptCopyCount } = loadResult;
+  for (const { cause } of invalidRecords.slice(0, MAX_LOGGED_RECORD_COUNT)) {
+    services.errorLog.reportError('loadRecord', cause);
+  }
+
+  const adapter = createStorageAdapter(services.keyValueStorage, loadResult);
+  let flushedState: RootState | undefined;
   const persistence: Persistence = {
-    adapter: createStorageAdapter(services.keyValueStorage, loadResult),
+    adapter,
     commitMutex: new Mutex(),
-    flushWrites: () => persistor.flush(),
+    flushWrites: () => {
+      const state = store.getState();
+      const hasChanges = COLLECTION_NAMES.some((name) => state[name] !== flushedState?.[name]);
+      flushedState = state;
+      // Without a change, flush() repeats the previous result instead of retrying a failed write.
+      return hasChanges ? persistor.flush() : adapter.writeData(state);
+    },
   };
-  const store = configureStore({
-    reducer: persistReducer(createPersistConfig(persistence.adapter), rootReducer),
+  const store: AppStore = configureStore({
+    reducer: persistReducer(createPersistConfig(adapter), rootReducer),
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: { ...services, persistence } },
@@ -53,10 +71,13 @@ export async function createAppStore(services: Services): Promise<AppStore> {
       }),
   });
   const persistor = await startPersistor(store);
-  store.dispatch(unreadableRecordsCounted(loadResult.unreadableKeys.length));
+  store.dispatch(unreadableRecordsCounted(invalidRecords.length + corruptCopyCount));
   tryDeleteCachedFiles(services);
 
-  // Writes the first-launch keys. A full disk must not block launch; the next commit retries.
-  await Promise.allSettled([persistence.flushWrites()]);
+  // Writes schemaVersion and the first-launch keys, because MMKV can lose a file's only key.
+  // A full disk must not block launch; the next commit retries.
+  await persistence.flushWrites().catch((error: unknown) => {
+    services.errorLog.reportError('writeFirstLaunchKeys', error);
+  });
   return store;
 }

@@ -1,36 +1,84 @@
+import { DEFAULT_SETTINGS, settingsSchema, type TrackingStatus } from '@/lib/settings';
 import type { Services } from '@/services/services';
 import { allDataDeleted } from './actions';
-import { withReminderLock } from './reminders/reminders.thunks';
+import { SETTINGS_KEY } from './persistence/storageFormat';
+import { withReminderLock } from './reminders/reminderLock';
 import type { AppThunk } from './types';
 
-/** Files are deleted last, so that a stored record never references a deleted file. */
+/**
+ * The marker file is the stored intent, and holds the tracking answer while storage is empty. It
+ * outlasts only the end of the process: after an error, the user can store new sessions.
+ */
 async function deleteDeviceData(
   services: Services,
-  deleteRecords: () => Promise<void> | void,
+  trackingStatus: TrackingStatus,
+  deleteRecords: () => void,
 ): Promise<void> {
-  await services.reminderScheduler.cancelAllReminders();
-  await deleteRecords();
-  services.photoStorage.deleteAllFiles();
-  services.fileSharing.deleteExportFiles();
-  services.filePicker.deleteCachedFile();
-  services.backupArchive.deleteTemporaryFiles();
+  const { deletionMarker, errorLog, keyValueStorage } = services;
+  // A full disk must not prevent the deletion.
+  errorLog.tryOperation('writeDeletionMarker', () => deletionMarker.writeText(trackingStatus));
+  try {
+    await services.reminderScheduler.cancelAllReminders();
+    // Files are deleted after the records, so that no stored record references a deleted file.
+    deleteRecords();
+    services.photoStorage.deleteAllFiles();
+    services.photoPicker.deleteCachedImages();
+    services.fileSharing.deleteExportFiles();
+    services.filePicker.deleteCachedFile();
+    services.backupArchive.deleteTemporaryFiles();
+    errorLog.clearLog();
+    errorLog.tryOperation('deleteCacheFiles', services.photoStorage.deleteCacheFiles);
+    errorLog.tryOperation('storeTrackingStatus', () =>
+      keyValueStorage.setString(
+        SETTINGS_KEY,
+        JSON.stringify({ ...DEFAULT_SETTINGS, trackingStatus }),
+      ),
+    );
+  } finally {
+    deletionMarker.deleteFile();
+  }
 }
 
 /** Deletes everything except the tracking answer. */
 export function deleteAllData(): AppThunk<Promise<void>> {
-  return withReminderLock((dispatch, _getState, { persistence, ...services }) =>
-    deleteDeviceData(services, () =>
-      persistence.commitMutex.runExclusive(async () => {
-        persistence.adapter.clearStorage();
-        dispatch(allDataDeleted());
+  return withReminderLock((dispatch, getState, { persistence, ...services }) =>
+    persistence.commitMutex.runExclusive(async () => {
+      try {
+        await deleteDeviceData(services, getState().settings.trackingStatus, () => {
+          persistence.adapter.clearStorage();
+          dispatch(allDataDeleted());
+        });
+      } finally {
         // Rewrites the first-launch keys. If that fails, the next commit retries.
-        await Promise.allSettled([persistence.flushWrites()]);
-      }),
-    ),
+        await persistence.flushWrites().catch((error: unknown) => {
+          services.errorLog.reportError('writeFirstLaunchKeys', error);
+        });
+      }
+    }),
   );
 }
 
-/** Deletes everything after a failed load, when no store exists. */
+/** Deletes everything except a readable tracking answer after a failed load, when no store exists. */
 export function deleteUnloadableData(services: Services): Promise<void> {
-  return deleteDeviceData(services, services.keyValueStorage.clearAll);
+  const { errorLog, keyValueStorage } = services;
+  const settings = errorLog.tryOperation('readTrackingStatus', () =>
+    settingsSchema
+      .pick({ trackingStatus: true })
+      .parse(JSON.parse(keyValueStorage.getString(SETTINGS_KEY) ?? '')),
+  );
+  return deleteDeviceData(
+    services,
+    settings?.trackingStatus ?? 'unknown',
+    keyValueStorage.clearAll,
+  );
+}
+
+/** Finishes a deletion that the end of the process interrupted. Call it before loading. */
+export async function resumeDataDeletion(services: Services): Promise<void> {
+  // An incomplete marker means that the process ended before anything was deleted.
+  const { data: trackingStatus } = settingsSchema.shape.trackingStatus.safeParse(
+    services.deletionMarker.readText(),
+  );
+  if (trackingStatus === undefined) return;
+  await deleteDeviceData(services, trackingStatus, services.keyValueStorage.clearAll);
 }

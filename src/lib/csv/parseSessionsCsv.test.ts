@@ -1,5 +1,6 @@
 import { isFileError } from './errors';
 import { parseSessionsCsv } from './parseSessionsCsv';
+import { OPTIONAL_FIELD_DEFAULTS } from '../sessions/session';
 
 const ID = '3f2b8c1e-5a47-4d09-9b6e-7c1d2e3f4a5b';
 const HEADER = 'plot,weed_type,start,notes';
@@ -34,6 +35,7 @@ describe('file layout', () => {
     expect(parseSessionsCsv(text)).toEqual({
       rows: [
         {
+          ...OPTIONAL_FIELD_DEFAULTS,
           id: null,
           plot: 'Bed 3',
           weedType: 'Dock',

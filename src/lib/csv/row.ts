@@ -12,7 +12,7 @@ import {
   WEEDING_METHODS,
   type WeedingMethod,
 } from '../sessions/method';
-import { sessionFieldsSchema, type SessionFields } from '../sessions/session';
+import { storedFieldsSchema, type SessionFields } from '../sessions/session';
 
 const METHODS_BY_KEYWORD = new Map<string, WeedingMethod>([
   ['', DEFAULT_METHOD],
@@ -26,7 +26,7 @@ const TEXT_FIELDS: { name: keyof SessionFields; column: CsvColumn; label: string
   { name: 'notes', column: 'notes', label: 'Notes' },
 ];
 
-const compiledFieldsSchema = z.compile(sessionFieldsSchema);
+const compiledFieldsSchema = z.compile(storedFieldsSchema);
 
 export interface CsvRow extends SessionFields {
   /** null when the row has no UUID. */

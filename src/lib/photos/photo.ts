@@ -1,7 +1,9 @@
 import { z } from 'zod';
+import { UserFacingError } from '../errors/userFacingError';
 import { idSchema, timestampSchema } from '../fieldSchemas';
 
 export const PHOTO_KINDS = ['before', 'after'] as const;
+export const PHOTO_SOURCES = ['camera', 'library'] as const;
 export const MAX_PHOTOS_PER_SESSION = 10;
 export const PHOTO_DIRECTORY_NAME = 'photos';
 
@@ -25,10 +27,14 @@ export const photoChangesSchema = z.object({
 export type Photo = z.infer<typeof photoSchema>;
 export type PhotoKind = Photo['kind'];
 export type PhotoChanges = z.infer<typeof photoChangesSchema>;
-export type PhotoSource = 'camera' | 'library';
+export type PhotoSource = (typeof PHOTO_SOURCES)[number];
 
 export const PHOTO_KIND_LABELS: Record<PhotoKind, string> = { before: 'Before', after: 'After' };
 export const PHOTO_LIMIT_MESSAGE = `A session can have at most ${MAX_PHOTOS_PER_SESSION} photos.`;
+
+export function assertPhotoCount(photoCount: number): void {
+  if (photoCount > MAX_PHOTOS_PER_SESSION) throw new UserFacingError(PHOTO_LIMIT_MESSAGE);
+}
 
 export function getPhotoFileUri(photoId: string): string {
   return `${PHOTO_DIRECTORY_NAME}/${photoId}.jpg`;
@@ -64,4 +70,10 @@ export function applyPhotoChanges(
 
 export function getPhotoFileUris(owners: readonly { photos: Photo[] }[]): Set<string> {
   return new Set(owners.flatMap(({ photos }) => photos.map(({ fileUri }) => fileUri)));
+}
+
+/** Returns the last photo, preferring an after photo, of the first of sessions that has one. */
+export function findLatestPhoto(sessions: readonly { photos: Photo[] }[]): Photo | undefined {
+  const session = sessions.find(({ photos }) => photos.length > 0);
+  return session && sortPhotosByKind(session.photos).at(-1);
 }

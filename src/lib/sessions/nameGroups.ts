@@ -1,3 +1,4 @@
+import { getNameKey, splitWeedTypes } from './names';
 import { normalizeSearchText } from './search';
 import type { NameField, Session } from './session';
 
@@ -12,23 +13,32 @@ export interface NameGroup {
   sessions: [Session, ...Session[]];
 }
 
-/** Names that differ only in case, repeated spaces or apostrophe style have the same key. */
-function getNameKey(name: string): string {
-  return name.normalize('NFC').trim().replace(/\s+/g, ' ').replaceAll('’', "'").toLowerCase();
+type Name = Pick<NameGroup, 'key' | 'name'>;
+
+function parseNames(text: string, field: NameField): Name[] {
+  const weedTypes = field === 'weedType' ? splitWeedTypes(text) : [];
+  // A weedType from format 1 can consist of commas only.
+  const names = weedTypes.length > 0 ? weedTypes : [text];
+  return names.map((name) => ({ key: getNameKey(name), name }));
 }
 
-/** sessions must be newest first; the groups are then most recently used first. */
+/**
+ * sessions must be newest first; the groups are then most recently used first. A session with
+ * several weeds is in the group of each.
+ */
 export function groupSessionsByName(sessions: readonly Session[], field: NameField): NameGroup[] {
-  const keysByName = new Map<string, string>();
+  const namesByText = new Map<string, Name[]>();
   const groupsByKey = new Map<string, NameGroup>();
   for (const session of sessions) {
-    const name = session[field];
-    const key = keysByName.get(name) ?? getNameKey(name);
-    keysByName.set(name, key);
+    const text = session[field];
+    const names = namesByText.get(text) ?? parseNames(text, field);
+    namesByText.set(text, names);
 
-    const group = groupsByKey.get(key);
-    if (group) group.sessions.push(session);
-    else groupsByKey.set(key, { key, name, sessions: [session] });
+    for (const { key, name } of names) {
+      const group = groupsByKey.get(key);
+      if (group) group.sessions.push(session);
+      else groupsByKey.set(key, { key, name, sessions: [session] });
+    }
   }
   return [...groupsByKey.values()];
 }

@@ -36,3 +36,15 @@ describe('createDateFormatter', () => {
     },
   );
 });
+
+describe('a locale with another default calendar', () => {
+  it('formats the Gregorian month', () => {
+    const { formatMonth } = createDateFormatter({
+      locale: 'fa-IR',
+      uses24HourClock: true,
+      today: new Date(),
+    });
+
+    expect(formatMonth('2027-05-31T23:00:00.000Z')).toBe('ژوئن ۲۰۲۷');
+  });
+});

@@ -1,5 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameYear } from 'date-fns/isSameYear';
+import { setDate } from 'date-fns/setDate';
 
 type FormatDate = (date: Date | string) => string;
 
@@ -9,6 +10,8 @@ export interface DateFormatter {
   formatTime: FormatDate;
   /** "18 Jun" */
   formatDate: FormatDate;
+  /** "18 June 2027", with the year in any case */
+  formatFullDate: FormatDate;
   /** "Today" or "Fri 18 Jun" */
   formatDay: FormatDate;
   /** "Today, 09:00" or "18 Jun, 09:00" */
@@ -25,6 +28,8 @@ interface DateFormatterOptions {
   uses24HourClock: boolean | null;
   today: Date;
 }
+
+const MID_MONTH_DAY = 15;
 
 const RELATIVE_DAY_LABELS: Record<number, string> = {
   [-1]: 'Yesterday',
@@ -47,7 +52,11 @@ export function createDateFormatter({
   function createFormat(options: Intl.DateTimeFormatOptions): FormatDate {
     let intlFormat: Intl.DateTimeFormat | undefined;
     return (date) => {
-      intlFormat ??= new Intl.DateTimeFormat(locale, options);
+      intlFormat ??= new Intl.DateTimeFormat(locale, {
+        ...options,
+        // Sessions are grouped by Gregorian month, whatever the locale's default calendar.
+        calendar: 'gregory',
+      });
       return intlFormat.format(new Date(date));
     };
   }
@@ -56,6 +65,12 @@ export function createDateFormatter({
     const formatWithoutYear = createFormat(options);
     const formatWithYear = createFormat({ ...options, year: 'numeric' });
     return (date) => (isSameYear(date, today) ? formatWithoutYear(date) : formatWithYear(date));
+  }
+
+  // Date keeps the launch time zone on Hermes, so its month start can precede Intl's.
+  function createMonthFormat(options: Intl.DateTimeFormatOptions): FormatDate {
+    const formatMonth = createFormat(options);
+    return (date) => formatMonth(setDate(date, MID_MONTH_DAY));
   }
 
   function getRelativeDayLabel(date: Date | string): string | undefined {
@@ -73,10 +88,11 @@ export function createDateFormatter({
   return {
     formatTime,
     formatDate,
+    formatFullDate: createFormat({ day: 'numeric', month: 'long', year: 'numeric' }),
     formatDay: (date) => getRelativeDayLabel(date) ?? formatWeekdayDate(date),
     formatDateTime: (date) =>
       `${getRelativeDayLabel(date) ?? formatDate(date)}, ${formatTime(date)}`,
-    formatMonth: createFormat({ month: 'long', year: 'numeric' }),
-    formatShortMonth: createFormat({ month: 'short' }),
+    formatMonth: createMonthFormat({ month: 'long', year: 'numeric' }),
+    formatShortMonth: createMonthFormat({ month: 'short' }),
   };
 }

@@ -2,7 +2,14 @@ import { createFakeServices } from '@dev/fakes/createFakeServices';
 import { FakeDisk } from '@dev/fakes/fakeDisk';
 import storedValues from '@test/fixtures/storage-v1.json';
 import { createAppStore } from '../createAppStore';
-import { readDraft } from '../photos/draft.thunks';
+
+const DEFAULT_FIELDS = {
+  peopleCount: 1,
+  herbicideProduct: '',
+  herbicideRate: '',
+  treatedArea: '',
+  isUntimed: false,
+};
 
 function loadFixture() {
   return createAppStore(createFakeServices(new FakeDisk(new Map(Object.entries(storedValues)))));
@@ -14,6 +21,7 @@ describe('stored data of schemaVersion 1', () => {
 
     expect(store.getState().sessions).toEqual([
       {
+        ...DEFAULT_FIELDS,
         plot: 'Łąka',
         weedType: 'Dock',
         method: 'manual_pulling',
@@ -26,6 +34,7 @@ describe('stored data of schemaVersion 1', () => {
         updatedAt: '2027-06-19T10:30:20.000Z',
       },
       {
+        ...DEFAULT_FIELDS,
         plot: 'Bed 3',
         weedType: 'Mare’s tail',
         method: 'hoeing',
@@ -71,12 +80,18 @@ describe('stored data of schemaVersion 1', () => {
       trackingStatus: 'denied',
       lastExportAt: '2027-06-02T09:00:00.000Z',
       lastBackupAt: null,
+      dueNotificationTime: '09:00',
+      schedulesPausedUntil: null,
+      backupPromptDismissedAt: null,
     });
   });
 
   it('loads its draft', async () => {
     const store = await loadFixture();
 
-    expect(store.dispatch(readDraft())).toMatchObject({ photoKind: 'after', form: null });
+    expect(store.getState().draft).toMatchObject({
+      form: null,
+      photoImports: [{ status: 'picking', kind: 'after', target: 'session' }],
+    });
   });
 });

@@ -1,9 +1,10 @@
-import { buildReminder, buildSession } from '@test/builders';
+import { WriteError } from '@/lib/errors/userFacingError';
+import { buildPlotSchedule, buildReminder, buildSession } from '@test/builders';
 import { createSeededServices, createTestStore, readStoredData } from '@test/createTestStore';
 import { createAppStore } from '../createAppStore';
 import { commitChange } from './commitChange';
 import { NewerSchemaVersionError } from './loadStoredData';
-import { sessionDeleted, sessionsSaved } from '../sessions/sessions.slice';
+import { sessionsDeleted, sessionsSaved } from '../sessions/sessions.slice';
 import { settingsChanged } from '../settings/settings.slice';
 
 describe('storage keys', () => {
@@ -11,8 +12,9 @@ describe('storage keys', () => {
     const { services } = await createTestStore();
 
     expect(Object.fromEntries(services.disk.values)).toEqual({
-      schemaVersion: '1',
-      settings: '{"trackingStatus":"unknown","lastExportAt":null,"lastBackupAt":null}',
+      schemaVersion: '2',
+      settings:
+        '{"trackingStatus":"unknown","lastExportAt":null,"lastBackupAt":null,"dueNotificationTime":"09:00","schedulesPausedUntil":null,"backupPromptDismissedAt":null}',
       reminders: '[]',
     });
   });
@@ -41,7 +43,7 @@ describe('storage keys', () => {
   it('removes the key of a deleted session', async () => {
     const { services, store } = await createTestStore({ sessions: [buildSession({ id: 'a' })] });
 
-    await store.dispatch(commitChange(() => sessionDeleted('a')));
+    await store.dispatch(commitChange(() => sessionsDeleted(['a'])));
 
     expect(services.disk.values.has('session:a')).toBe(false);
   });
@@ -55,7 +57,7 @@ describe('commitChange', () => {
 
     await expect(
       store.dispatch(commitChange(() => sessionsSaved([buildSession()]))),
-    ).rejects.toThrow('ENOSPC');
+    ).rejects.toThrow(WriteError);
 
     expect(store.getState().sessions).toEqual([storedSession]);
   });
@@ -66,7 +68,7 @@ describe('commitChange', () => {
     services.disk.failWrites(2);
 
     await expect(store.dispatch(commitChange(() => sessionsSaved(sessions)))).rejects.toThrow(
-      'ENOSPC',
+      WriteError,
     );
 
     expect(store.getState().sessions).toHaveLength(2);
@@ -123,11 +125,11 @@ describe('loading', () => {
 
   it('rejects a newer schemaVersion without writing', async () => {
     const services = createSeededServices();
-    services.disk.values.set('schemaVersion', '2');
+    services.disk.values.set('schemaVersion', '3');
 
     await expect(createAppStore(services)).rejects.toThrow(NewerSchemaVersionError);
 
-    expect(Object.fromEntries(services.disk.values)).toEqual({ schemaVersion: '2' });
+    expect(Object.fromEntries(services.disk.values)).toEqual({ schemaVersion: '3' });
   });
 
   it('rejects a read error without writing', async () => {
@@ -158,14 +160,14 @@ describe.each([
 
     expect(store.getState()).toMatchObject({
       sessions: [{ id: 'good' }],
-      unreadableRecordCount: 1,
+      unreadableData: { recordCount: 1 },
     });
   });
 
   it('stays in storage after a commit', async () => {
     const { services, store } = await createStoreWithInvalidRecord();
 
-    await store.dispatch(commitChange(() => sessionDeleted('good')));
+    await store.dispatch(commitChange(() => sessionsDeleted(['good'])));
 
     expect(services.disk.values.get('session:bad')).toBe(storedText);
   });
@@ -196,5 +198,22 @@ describe('a corrupt settings value', () => {
     await store.dispatch(commitChange(() => settingsChanged({ trackingStatus: 'denied' })));
 
     expect(services.disk.values.get('corrupt:settings:1813402800000')).toBe('{corrupt');
+  });
+});
+
+describe.each([
+  ['reminders', buildReminder()],
+  ['plotSchedules', buildPlotSchedule()],
+] as const)('%s with one invalid record', (name, validRecord) => {
+  it('loads the valid record and counts the other', async () => {
+    const services = createSeededServices();
+    services.disk.values.set(name, JSON.stringify([{ id: 1 }, validRecord]));
+
+    const store = await createAppStore(services);
+
+    expect(store.getState()).toMatchObject({
+      [name]: [validRecord],
+      unreadableData: { recordCount: 1 },
+    });
   });
 });

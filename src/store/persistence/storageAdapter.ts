@@ -1,97 +1,116 @@
 import type { Storage } from 'redux-persist';
-import { compareNewestFirst, type Session } from '@/lib/sessions/session';
-import { DEFAULT_SETTINGS } from '@/lib/settings';
+import { runWrite } from '@/lib/errors/userFacingError';
 import type { KeyValueStorage } from '@/services/keyValueStorage.service';
+import type { CollectionWriter, StorageWriter } from './layouts';
 import type { LoadResult } from './loadStoredData';
 import {
+  buildStoredData,
+  COLLECTION_NAMES,
+  COLLECTIONS,
   CORRUPT_KEY_PREFIX,
-  getSessionKey,
-  REMINDERS_KEY,
+  getInitialValue,
   SCHEMA_VERSION,
   SCHEMA_VERSION_KEY,
-  SETTINGS_KEY,
+  type CollectionName,
   type StoredData,
 } from './storageFormat';
 
 export interface StorageAdapter extends Storage {
   /** Returns what storage holds, which differs from the state after a failed write. */
   getStoredData: () => StoredData;
+  writeData: (data: StoredData) => Promise<void>;
+  deleteUnreadableValues: () => void;
   clearStorage: () => void;
 }
 
+type CollectionWriters = { [Name in CollectionName]: CollectionWriter<StoredData[Name]> };
+
+function createCollectionWriters(writer: StorageWriter, data: StoredData): CollectionWriters {
+  function createWriter<Name extends CollectionName>(
+    name: Name,
+  ): CollectionWriter<StoredData[Name]> {
+    return COLLECTIONS[name].layout.createWriter(writer, data[name]);
+  }
+  const entries = COLLECTION_NAMES.map((name) => [name, createWriter(name)]);
+  return Object.fromEntries(entries) as CollectionWriters;
+}
+
+/** Throws a WriteError for a failed write, and copies an unreadable value before it is replaced. */
+function createStorageWriter(storage: KeyValueStorage, unreadableKeys: Set<string>): StorageWriter {
+  function hasKey(key: string): boolean {
+    return storage.getString(key) !== undefined;
+  }
+
+  function copyIfUnreadable(key: string): void {
+    if (!unreadableKeys.has(key)) return;
+    const text = storage.getString(key) ?? '';
+    runWrite(() => storage.setString(`${CORRUPT_KEY_PREFIX}${key}:${Date.now()}`, text));
+    unreadableKeys.delete(key);
+  }
+
+  return {
+    hasKey,
+    writeValue: (key, value) => {
+      const text = JSON.stringify(value);
+      copyIfUnreadable(key);
+      runWrite(() => storage.setString(key, text));
+    },
+    removeKey: (key) => {
+      copyIfUnreadable(key);
+      if (hasKey(key)) runWrite(() => storage.removeKey(key));
+    },
+  };
+}
+
 /**
- * A redux-persist storage engine for `serialize: false`. It stores each session under its own key,
+ * A redux-persist storage engine for `serialize: false`. It stores each collection in its layout,
  * and writes only the values whose reference differs from the last one written.
  */
 export function createStorageAdapter(
   storage: KeyValueStorage,
   loadResult: LoadResult,
 ): StorageAdapter {
-  const unreadableKeys = new Set(loadResult.unreadableKeys);
-  const storedSessionsById = new Map(
-    loadResult.data.sessions.map((session) => [session.id, session]),
-  );
-  let storedReminders = loadResult.data.reminders;
-  let storedSettings = loadResult.data.settings;
+  const unreadableKeys = new Set(loadResult.invalidRecords.map(({ key }) => key));
+  const storageWriter = createStorageWriter(storage, unreadableKeys);
+  let writers = createCollectionWriters(storageWriter, loadResult.data);
 
-  function isMissing(key: string): boolean {
-    return storage.getString(key) === undefined;
+  function writeCollection<Name extends CollectionName>(name: Name, value: StoredData[Name]): void {
+    writers[name].writeChanges(value);
   }
 
-  function writeValue(key: string, value: unknown): void {
-    if (unreadableKeys.has(key)) {
-      storage.setString(`${CORRUPT_KEY_PREFIX}${key}:${Date.now()}`, storage.getString(key) ?? '');
-      unreadableKeys.delete(key);
+  async function writeData(data: StoredData): Promise<void> {
+    // The version precedes every record, so that an older app never strips fields that it lacks.
+    if (storage.getString(SCHEMA_VERSION_KEY) !== String(SCHEMA_VERSION)) {
+      storageWriter.writeValue(SCHEMA_VERSION_KEY, SCHEMA_VERSION);
     }
-    storage.setString(key, JSON.stringify(value));
+    for (const name of COLLECTION_NAMES) writeCollection(name, data[name]);
   }
 
-  function writeSessions(sessions: readonly Session[]): void {
-    for (const session of sessions) {
-      if (storedSessionsById.get(session.id) === session) continue;
-      writeValue(getSessionKey(session.id), session);
-      storedSessionsById.set(session.id, session);
+  function deleteUnreadableValues(): void {
+    for (const key of [...unreadableKeys]) {
+      // A list's key also holds its valid records. Both calls leave a copy, which is removed below.
+      const name = COLLECTION_NAMES.find((collectionName) => collectionName === key);
+      if (name) storageWriter.writeValue(key, writers[name].getStoredValue());
+      else storageWriter.removeKey(key);
     }
-    if (storedSessionsById.size === sessions.length) return;
-
-    const sessionIds = new Set(sessions.map(({ id }) => id));
-    for (const storedId of storedSessionsById.keys()) {
-      if (sessionIds.has(storedId)) continue;
-      storage.removeKey(getSessionKey(storedId));
-      storedSessionsById.delete(storedId);
-    }
-  }
-
-  // Missing keys are written even when unchanged: MMKV overwrites a file with a single key in
-  // place, and loses the value if the process ends during that write.
-  function writeChanges({ sessions, reminders, settings }: StoredData): void {
-    if (isMissing(SCHEMA_VERSION_KEY)) writeValue(SCHEMA_VERSION_KEY, SCHEMA_VERSION);
-    if (settings !== storedSettings || isMissing(SETTINGS_KEY)) writeValue(SETTINGS_KEY, settings);
-    storedSettings = settings;
-    if (reminders !== storedReminders || isMissing(REMINDERS_KEY))
-      writeValue(REMINDERS_KEY, reminders);
-    storedReminders = reminders;
-    writeSessions(sessions);
+    const corruptKeys = storage.getAllKeys().filter((key) => key.startsWith(CORRUPT_KEY_PREFIX));
+    for (const key of corruptKeys) storageWriter.removeKey(key);
   }
 
   function clearStorage(): void {
     storage.clearAll();
     unreadableKeys.clear();
-    storedSessionsById.clear();
-    storedReminders = [];
-    storedSettings = DEFAULT_SETTINGS;
+    writers = createCollectionWriters(storageWriter, buildStoredData(getInitialValue));
   }
 
   return {
     // These are async because redux-persist calls them in a timer, where a throw is uncaught.
     getItem: async () => loadResult.data,
-    setItem: async (_key, data: StoredData) => writeChanges(data),
+    setItem: (_key, data: StoredData) => writeData(data),
     removeItem: async () => clearStorage(),
-    getStoredData: () => ({
-      sessions: [...storedSessionsById.values()].sort(compareNewestFirst),
-      reminders: storedReminders,
-      settings: storedSettings,
-    }),
+    getStoredData: () => buildStoredData((name) => writers[name].getStoredValue()),
+    writeData,
+    deleteUnreadableValues,
     clearStorage,
   };
 }

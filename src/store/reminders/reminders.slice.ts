@@ -1,6 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { expireReminders, type Reminder } from '@/lib/reminders/reminder';
-import { allDataDeleted, writeFailed } from '../actions';
 
 const initialState: Reminder[] = [];
 
@@ -17,11 +16,6 @@ const remindersSlice = createSlice({
     },
     remindersExpired: (reminders, action: PayloadAction<{ nowMs: number }>) =>
       expireReminders(reminders, new Date(action.payload.nowMs)),
-  },
-  extraReducers: (builder) => {
-    builder
-      .addCase(writeFailed, (_reminders, action) => action.payload.reminders)
-      .addCase(allDataDeleted, () => initialState);
   },
   selectors: {
     selectReminders: (reminders) => reminders,

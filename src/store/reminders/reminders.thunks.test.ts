@@ -1,3 +1,4 @@
+import { WriteError } from '@/lib/errors/userFacingError';
 import type { Reminder } from '@/lib/reminders/reminder';
 import { buildReminder } from '@test/builders';
 import { setNow } from '@test/clock';
@@ -87,7 +88,7 @@ describe('addReminder', () => {
     const { services, store, getPendingIds } = await createSyncedStore();
     services.disk.failWrites();
 
-    await expect(store.dispatch(addReminder(FIELDS))).rejects.toThrow('ENOSPC');
+    await expect(store.dispatch(addReminder(FIELDS))).rejects.toThrow(WriteError);
     expect(getPendingIds()).toEqual([]);
   });
 });
@@ -108,7 +109,7 @@ describe('deleteReminder', () => {
     const { services, store, getPendingIds } = await createSyncedStore([reminder]);
     services.disk.failWrites();
 
-    await expect(store.dispatch(deleteReminder('r1'))).rejects.toThrow('ENOSPC');
+    await expect(store.dispatch(deleteReminder('r1'))).rejects.toThrow(WriteError);
     expect(getPendingIds()).toEqual(['n1']);
   });
 

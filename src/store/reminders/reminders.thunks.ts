@@ -1,4 +1,3 @@
-import { Mutex } from 'async-mutex';
 import { isFuture } from 'date-fns/isFuture';
 import {
   getUpcomingReminders,
@@ -10,6 +9,7 @@ import {
   type Reminder,
   type ReminderFields,
 } from '@/lib/reminders/reminder';
+import { withReminderLock } from './reminderLock';
 import { commitChange } from '../persistence/commitChange';
 import type { AppThunk, RootState } from '../types';
 import {
@@ -22,15 +22,6 @@ import {
 type RuleViolation = 'past_time' | 'limit_reached';
 export type AddReminderResult = 'added' | 'permission_denied' | 'scheduling_failed' | RuleViolation;
 type DeleteReminderResult = 'deleted' | 'cancellation_failed';
-
-const reminderMutex = new Mutex();
-
-/** Runs reminder changes one at a time, so that a sync cannot reschedule a deleted reminder. */
-export function withReminderLock<Result>(
-  thunk: AppThunk<Promise<Result>>,
-): AppThunk<Promise<Result>> {
-  return (dispatch) => reminderMutex.runExclusive(() => dispatch(thunk));
-}
 
 function findRuleViolation(state: RootState, fireAt: string): RuleViolation | null {
   if (!isFuture(fireAt)) return 'past_time';

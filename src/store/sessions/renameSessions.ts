@@ -1,5 +1,6 @@
 import { sessionFieldsSchema, type NameField, type Session } from '@/lib/sessions/session';
-import { commitChange } from '../persistence/commitChange';
+import { getNextUpdatedAt } from '@/lib/time/dateTime';
+import { tryCommitChange } from '../persistence/commitChange';
 import type { AppThunk, RootState } from '../types';
 import { selectNameGroup } from './sessions.selectors';
 import { sessionsSaved } from './sessions.slice';
@@ -25,21 +26,19 @@ export function renameSessions(
 
   return async (dispatch, getState) => {
     const sessionCount = selectSessionsToRename(getState()).length;
-    const updatedAt = new Date().toISOString();
+    const now = new Date();
     // A failed write is reported through remainingCount.
-    await Promise.allSettled([
-      dispatch(
-        commitChange((state) =>
-          sessionsSaved(
-            selectSessionsToRename(state).map((session) => ({
-              ...session,
-              [field]: name,
-              updatedAt,
-            })),
-          ),
+    await dispatch(
+      tryCommitChange('renameSessions', (state) =>
+        sessionsSaved(
+          selectSessionsToRename(state).map((session) => ({
+            ...session,
+            [field]: name,
+            updatedAt: getNextUpdatedAt(session.updatedAt, now),
+          })),
         ),
       ),
-    ]);
+    );
     const remainingCount = selectSessionsToRename(getState()).length;
     return { renamedCount: sessionCount - remainingCount, remainingCount };
   };

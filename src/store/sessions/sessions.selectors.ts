@@ -3,7 +3,7 @@ import { computeStats } from '@/lib/reports/stats';
 import { rankByLastWeeded } from '@/lib/schedules/lastWeeded';
 import { findNameGroup, groupSessionsByName, type NameGroup } from '@/lib/sessions/nameGroups';
 import { createSessionSearch } from '@/lib/sessions/search';
-import type { NameField, Session } from '@/lib/sessions/session';
+import { isInProgress, type NameField, type Session } from '@/lib/sessions/session';
 import type { RootState } from '../types';
 
 /** Newest first. */
@@ -46,7 +46,7 @@ export const selectLastWeededEntries = createSelector(
 );
 
 export const selectSessionsInProgress = createSelector([selectSessions], (sessions) =>
-  sessions.filter(({ endAt }) => endAt === null),
+  sessions.filter(isInProgress),
 );
 
 export const selectStats = createSelector(

@@ -1,3 +1,4 @@
+import { WriteError } from '@/lib/errors/userFacingError';
 import { buildSession } from '@test/builders';
 import { createTestStore, readStoredData } from '@test/createTestStore';
 import { createSession, deleteSession, updateSession } from './sessions.thunks';
@@ -81,7 +82,7 @@ describe('deleteSession', () => {
     });
     services.disk.failWrites();
 
-    await expect(store.dispatch(deleteSession('a'))).rejects.toThrow('ENOSPC');
+    await expect(store.dispatch(deleteSession('a'))).rejects.toThrow(WriteError);
 
     expect(services.photoStorage.listFileUris()).toHaveLength(2);
   });
@@ -100,5 +101,16 @@ describe('an update followed at once by a failing deletion', () => {
     ]);
 
     expect(services.photoStorage.listFileUris()).toHaveLength(2);
+  });
+});
+
+describe('updatedAt', () => {
+  it('increases when the clock is earlier than the previous edit', async () => {
+    const session = buildSession({ updatedAt: '2028-06-19T11:00:00.000Z' });
+    const { store } = await createTestStore({ sessions: [session] });
+
+    await store.dispatch(updateSession(session.id, () => ({ notes: 'Mulched' })));
+
+    expect(store.getState().sessions).toMatchObject([{ updatedAt: '2028-06-19T11:00:00.001Z' }]);
   });
 });

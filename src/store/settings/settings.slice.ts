@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { DEFAULT_SETTINGS, type Settings } from '@/lib/settings';
-import { allDataDeleted, writeFailed } from '../actions';
+import { allDataDeleted } from '../actions';
 
 const settingsSlice = createSlice({
   name: 'settings',
@@ -11,9 +11,10 @@ const settingsSlice = createSlice({
     },
   },
   extraReducers: (builder) => {
-    builder
-      .addCase(writeFailed, (_settings, action) => action.payload.settings)
-      .addCase(allDataDeleted, ({ trackingStatus }) => ({ ...DEFAULT_SETTINGS, trackingStatus }));
+    builder.addCase(allDataDeleted, ({ trackingStatus }) => ({
+      ...DEFAULT_SETTINGS,
+      trackingStatus,
+    }));
   },
   selectors: {
     selectSettings: (settings) => settings,

@@ -1,7 +1,6 @@
 import { splitIntoBatches } from '@/lib/batches';
 import type { Session } from '@/lib/sessions/session';
 import { waitForTimeout } from '@/lib/time/wait';
-import { tryDeleteFiles } from '../cachedFiles';
 import type { AppThunk } from '../types';
 import {
   deleteUncommittedPhotoFiles,
@@ -96,7 +95,7 @@ export function applyImport(
   source: ImportSource,
   { signal, onExtractionProgress, onCommitProgress }: ImportOptions,
 ): AppThunk<Promise<ImportResult>> {
-  return async (dispatch, _getState, { backupArchive }) => {
+  return async (dispatch, _getState, { backupArchive, errorLog }) => {
     const plan = dispatch(planImport(source));
     try {
       if (source.kind === 'backup') {
@@ -106,7 +105,7 @@ export function applyImport(
       if (signal.aborted) return { status: 'cancelled' };
       return await dispatch(commitPlan(plan, onCommitProgress));
     } finally {
-      tryDeleteFiles(backupArchive.deleteTemporaryFiles);
+      errorLog.tryOperation('deleteTemporaryFiles', backupArchive.deleteTemporaryFiles);
     }
   };
 }

@@ -6,7 +6,6 @@ import type { Session } from '@/lib/sessions/session';
 import { assertFreeSpace } from '@/lib/transfer/transferLimits';
 import type { ArchiveOptions } from '@/services/backupArchive.service';
 import type { PhotoStorage } from '@/services/photoStorage.service';
-import { tryDeleteFiles } from '../cachedFiles';
 import type { AppThunk } from '../types';
 
 export interface BackupFile {
@@ -40,15 +39,15 @@ function getUtf8Size(text: string): number {
 }
 
 export function discardBackup(archiveUri: string): AppThunk {
-  return (_dispatch, _getState, { backupArchive }) =>
-    tryDeleteFiles(() => backupArchive.deleteArchive(archiveUri));
+  return (_dispatch, _getState, { backupArchive, errorLog }) =>
+    errorLog.tryOperation('deleteArchive', () => backupArchive.deleteArchive(archiveUri));
 }
 
 /** Resolves with null when options.signal aborts. Neither that nor a rejection leaves a file. */
 export function createBackup(options: ArchiveOptions): AppThunk<Promise<BackupFile | null>> {
   const isAborted = (): boolean => options.signal.aborted;
 
-  return async (dispatch, getState, { backupArchive, fileSharing, photoStorage }) => {
+  return async (dispatch, getState, { backupArchive, errorLog, fileSharing, photoStorage }) => {
     if (isAborted()) return null;
     const { sessions, reminders } = getState();
     const now = new Date();
@@ -86,7 +85,7 @@ export function createBackup(options: ArchiveOptions): AppThunk<Promise<BackupFi
       if (isAborted()) return null;
       throw error;
     } finally {
-      tryDeleteFiles(backupArchive.deleteTemporaryFiles);
+      errorLog.tryOperation('deleteTemporaryFiles', backupArchive.deleteTemporaryFiles);
     }
   };
 }

@@ -14,10 +14,8 @@ import type { CsvRow } from '@/lib/csv/row';
 import { UserFacingError } from '@/lib/errors/userFacingError';
 import type { ImportProblem } from '@/lib/transfer/importProblem';
 import { assertFreeSpace } from '@/lib/transfer/transferLimits';
-import type { BackupArchive } from '@/services/backupArchive.service';
 import type { PickedFile } from '@/services/filePicker.service';
 import type { Services } from '@/services/services';
-import { tryDeleteFiles } from '../cachedFiles';
 
 export interface BackupSource extends Manifest {
   kind: 'backup';
@@ -62,7 +60,10 @@ function throwDamagedArchiveError(): never {
   throw new UserFacingError(DAMAGED_ARCHIVE_MESSAGE);
 }
 
-async function readBackup(archiveUri: string, archive: BackupArchive): Promise<BackupSource> {
+async function readBackup(
+  archiveUri: string,
+  { backupArchive: archive, errorLog }: Services,
+): Promise<BackupSource> {
   const entrySizes = await archive.readEntrySizes(archiveUri).catch(throwDamagedArchiveError);
   const manifestSize = getManifestSize(entrySizes);
   assertManifestSize(manifestSize);
@@ -73,7 +74,7 @@ async function readBackup(archiveUri: string, archive: BackupArchive): Promise<B
     const manifest = parseManifest(await archive.readTemporaryFile(MANIFEST_ENTRY_NAME));
     return { kind: 'backup', archiveUri, entrySizes, ...manifest };
   } finally {
-    tryDeleteFiles(archive.deleteTemporaryFiles);
+    errorLog.tryOperation('deleteTemporaryFiles', archive.deleteTemporaryFiles);
   }
 }
 
@@ -83,13 +84,14 @@ async function readBackup(archiveUri: string, archive: BackupArchive): Promise<B
  */
 export async function readImportFile(
   file: PickedFile,
-  { filePicker, backupArchive }: Services,
+  services: Services,
 ): Promise<ImportSource | AmbiguousCsv> {
+  const { filePicker, backupArchive } = services;
   if (!file.isCached) assertFreeSpace(file.sizeBytes, backupArchive.getFreeSpaceBytes());
   const uri = file.isCached ? file.uri : await filePicker.copyToCache(file.uri);
 
   if (hasZipSignature(filePicker.readLeadingBytes(uri, ZIP_SIGNATURE.length)))
-    return readBackup(uri, backupArchive);
+    return readBackup(uri, services);
   assertCsvSize(file.sizeBytes);
   return parseCsvSource(decodeCsv(await filePicker.readBytes(uri)));
 }

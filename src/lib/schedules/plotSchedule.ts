@@ -1,0 +1,16 @@
+import { z } from 'zod';
+import { localDateSchema, timestampSchema } from '../fieldSchemas';
+
+export const MIN_INTERVAL_DAYS = 1;
+export const MAX_INTERVAL_DAYS = 365;
+
+export const plotScheduleSchema = z.object({
+  /** The result of getNameKey for the plot's name. */
+  plotKey: z.string().min(1),
+  intervalDays: z.int().min(MIN_INTERVAL_DAYS).max(MAX_INTERVAL_DAYS).nullable(),
+  snoozedUntil: localDateSchema.nullable(),
+  isArchived: z.boolean(),
+  updatedAt: timestampSchema,
+});
+
+export type PlotSchedule = z.infer<typeof plotScheduleSchema>;
