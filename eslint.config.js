@@ -8,22 +8,23 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
 
 // A layer may import only the layers listed after it.
 const LAYERS = [
-  ['navigation'],
-  ['screens'],
-  ['layouts', 'components', 'hooks'],
-  ['store'],
-  ['services'],
-  ['lib'],
+  'navigation',
+  'screens',
+  'layouts',
+  'components',
+  'hooks',
+  'feedback',
+  'types',
+  'store',
+  'services',
+  'lib',
 ];
 
-const layerZones = LAYERS.flatMap((directories, layerIndex) =>
-  LAYERS.slice(0, layerIndex)
-    .flat()
-    .map((higherDirectory) => ({
-      target: directories.map((directory) => `./src/${directory}`),
-      from: `./src/${higherDirectory}`,
-      except: higherDirectory === 'navigation' ? ['./routes.ts'] : [],
-    })),
+const layerZones = LAYERS.flatMap((directory, layerIndex) =>
+  LAYERS.slice(0, layerIndex).map((higherDirectory) => ({
+    target: `./src/${directory}`,
+    from: `./src/${higherDirectory}`,
+  })),
 );
 
 const screenAreaZones = readdirSync(`${__dirname}/src/screens`).map((area) => ({
@@ -33,6 +34,22 @@ const screenAreaZones = readdirSync(`${__dirname}/src/screens`).map((area) => ({
 }));
 
 const productionZone = { target: ['./src', './index.ts'], from: ['./dev', './test'] };
+
+const ROOT_IMPORTS = ['lucide-react-native', 'heroui-native', 'date-fns'].map((name) => ({
+  name,
+  allowTypeImports: true,
+  message: 'Import by subpath: the root import bundles the whole package.',
+}));
+
+const GUARD_MESSAGE = "Use the app's own component, which has the double-tap guard.";
+const UNGUARDED_CONTROLS = [
+  {
+    name: 'react-native',
+    importNames: ['Pressable', 'TouchableOpacity', 'Button'],
+    message: GUARD_MESSAGE,
+  },
+  { name: 'heroui-native/button', importNames: ['Button'], message: GUARD_MESSAGE },
+];
 
 const HERMES_MESSAGE = 'Hermes does not implement this API.';
 const NETWORK_MESSAGE = 'The app makes no network request.';
@@ -84,14 +101,7 @@ module.exports = defineConfig([
         'error',
         { zones: [...layerZones, ...screenAreaZones, productionZone] },
       ],
-      'no-restricted-imports': [
-        'error',
-        ...['lucide-react-native', 'heroui-native', 'date-fns'].map((name) => ({
-          name,
-          allowTypeImports: true,
-          message: 'Import by subpath: the root import bundles the whole package.',
-        })),
-      ],
+      'no-restricted-imports': ['error', ...ROOT_IMPORTS, ...UNGUARDED_CONTROLS],
       'no-restricted-globals': [
         'error',
         { name: 'crypto', message: HERMES_MESSAGE },
@@ -113,11 +123,20 @@ module.exports = defineConfig([
           message: HERMES_MESSAGE,
         },
         {
+          selector:
+            'CatchClause[param=null], CallExpression[callee.property.name="catch"] > :function[params.length=0], Identifier[name="allSettled"]',
+          message: "Keep the error's cause: rethrow it, or pass it to reportError.",
+        },
+        {
           selector: 'Identifier[name="__DEV__"], Literal[value="web"]',
           message: 'Code for the browser preview belongs in dev/.',
         },
       ],
     },
+  },
+  {
+    files: ['src/components/{Pressable,BaseButton}.tsx'],
+    rules: { 'no-restricted-imports': ['error', ...ROOT_IMPORTS] },
   },
   {
     files: ['{src,dev}/**/*.{ts,tsx}'],

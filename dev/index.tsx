@@ -14,6 +14,7 @@ async function startPreview(): Promise<void> {
     return;
   }
   const services = await createPreviewServices(options.data);
+  window.previewServices = services;
   registerRootComponent(() => <App services={services} />);
 }
 

@@ -1,14 +1,24 @@
 import { readFile } from 'node:fs/promises';
 import type { Locator, Page } from '@playwright/test';
+import type { StoredData } from '@/store/persistence/storageFormat';
+
+const DOUBLE_TAP_DISTANCE_PX = 40;
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 type Name = string | RegExp;
 
 /** Drives the browser preview through roles and labels. */
 export class AppDriver {
+  private previousTap = { x: NaN, y: NaN };
+
   constructor(readonly page: Page) {}
 
-  /** query holds the preview's parameters, such as "data=empty&storage=full". */
-  async openApp(query = '') {
+  /**
+   * query holds the preview's parameters, such as "data=empty&storage=full". data replaces
+   * the sample season; each photo id must start with a sample image's name, such as "chard-after".
+   */
+  async openApp(query = '', data?: Partial<StoredData>) {
+    await this.page.addInitScript((previewData) => Object.assign(window, { previewData }), data);
     await this.page.goto(`/?${query}`);
   }
 
@@ -24,16 +34,27 @@ export class AppDriver {
     return this.page.getByText(text, { exact: true }).filter({ visible: true }).first();
   }
 
+  /** Waits if the app would take the tap for the second half of a double tap. */
+  async tapControl(control: Locator) {
+    await control.hover();
+    const { x, y, width, height } = (await control.boundingBox())!;
+    const position = { x: x + width / 2, y: y + height / 2 };
+    const distance = Math.hypot(position.x - this.previousTap.x, position.y - this.previousTap.y);
+    if (distance < DOUBLE_TAP_DISTANCE_PX) await this.page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+    this.previousTap = position;
+    await control.click();
+  }
+
   async pressButton(name: Name) {
-    await this.getButton(name).click();
+    await this.tapControl(this.getButton(name));
   }
 
   async selectOption(name: Name) {
-    await this.getControl('radio', name).click();
+    await this.tapControl(this.getControl('radio', name));
   }
 
   async openTab(name: 'Records' | 'Stats' | 'Settings') {
-    await this.getControl('tab', name).click();
+    await this.tapControl(this.getControl('tab', name));
   }
 
   async enterText(label: string, text: string) {

@@ -7,7 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DialogBackground } from '@/components/DialogBackground';
-import { ToastHost } from '@/components/Toast';
+import { ToastHost } from '@/components/ToastHost';
 import { ServicesContext } from '@/hooks/useServices';
 import { CrashScreen } from '@/screens/error/Crash.screen';
 import type { Services } from '@/services/services';
@@ -23,7 +23,10 @@ export function App({ services }: { services: Services }): ReactNode {
           <KeyboardProvider>
             <HeroUINativeProvider config={HEROUI_CONFIG}>
               <StatusBar style="auto" />
-              <ErrorBoundary FallbackComponent={CrashScreen}>
+              <ErrorBoundary
+                FallbackComponent={CrashScreen}
+                onError={(error) => services.errorLog.reportError('renderApp', error)}
+              >
                 <DialogBackground>
                   <AppContent />
                 </DialogBackground>

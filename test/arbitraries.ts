@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { WEEDING_METHODS } from '@/lib/sessions/method';
+import { OPTIONAL_FIELD_DEFAULTS } from '@/lib/sessions/session';
 
 export const SEED = 20270618;
 const SYNTAX_FRAGMENTS = ['"', ',', ', "', ';', '|', '\t', ' ', '\ufeff', 'sep=;'];
@@ -42,4 +43,4 @@ export const rowArbitrary = fc
     timeRange: timeRangeArbitrary,
     notes: textArbitrary,
   })
-  .map(({ timeRange, ...fields }) => ({ ...fields, ...timeRange }));
+  .map(({ timeRange, ...fields }) => ({ ...OPTIONAL_FIELD_DEFAULTS, ...fields, ...timeRange }));

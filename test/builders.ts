@@ -1,6 +1,7 @@
 import { getPhotoFileUri, type Photo, type PhotoKind } from '@/lib/photos/photo';
 import type { Reminder } from '@/lib/reminders/reminder';
-import type { Session } from '@/lib/sessions/session';
+import type { PlotSchedule } from '@/lib/schedules/plotSchedule';
+import { OPTIONAL_FIELD_DEFAULTS, type Session } from '@/lib/sessions/session';
 
 const CREATED_AT = '2027-06-18T08:00:00.000Z';
 
@@ -42,6 +43,7 @@ export function buildSession({
     startAt: toTimestamp(startAt),
     endAt: endAt === null ? null : toTimestamp(endAt),
     notes: '',
+    ...OPTIONAL_FIELD_DEFAULTS,
     photos: photoKinds.map((kind) => buildPhoto({ sessionId: id, kind })),
     createdAt: CREATED_AT,
     updatedAt: CREATED_AT,
@@ -59,6 +61,17 @@ export function buildReminder({
     message: 'Check Bed 3 for Bindweed',
     notificationId: crypto.randomUUID(),
     state: 'scheduled',
+    ...overrides,
+  };
+}
+
+export function buildPlotSchedule(overrides: Partial<PlotSchedule> = {}): PlotSchedule {
+  return {
+    plotKey: 'bed 3',
+    intervalDays: 14,
+    snoozedUntil: null,
+    isArchived: false,
+    updatedAt: CREATED_AT,
     ...overrides,
   };
 }

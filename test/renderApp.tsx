@@ -3,6 +3,7 @@ import { AppState, type AppStateStatus } from 'react-native';
 import { App } from '@/App';
 import type { StoredData } from '@/store/persistence/storageFormat';
 import type { FakeServices } from '@dev/fakes/createFakeServices';
+import { TextDateTimePicker } from '@dev/fakes/TextDateTimePicker';
 import { createSeededServices } from './createTestStore';
 
 const appStateListeners = new Set<(status: AppStateStatus) => void>();
@@ -17,6 +18,7 @@ export async function launchApp(services: FakeServices) {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };
   });
+  services.DateTimePicker = TextDateTimePicker;
   render(<App services={services} />);
   await advanceTime(0);
 }

@@ -15,6 +15,16 @@ export function pressButton(name: Name) {
   return pressByRole('button', name);
 }
 
+/** Taps one position twice, 150 ms apart. secondName is the button that is there by then. */
+export async function doubleTapButton(firstName: Name, secondName = firstName) {
+  await advanceTime(1000);
+  for (const name of [firstName, secondName]) {
+    fireEvent.press(screen.getByRole('button', { name }), { nativeEvent: { pageX: 0, pageY: 0 } });
+    await advanceTime(150);
+  }
+  await advanceTime(1000);
+}
+
 export function selectOption(name: Name) {
   return pressByRole('radio', name);
 }
@@ -33,7 +43,7 @@ export async function enterText(label: string, text: string) {
 /** For example, pickDateTime('End time', '10:25') or pickDateTime('Start date', '2027-06-13'). */
 export async function pickDateTime(label: string, text: string) {
   await pressButton(new RegExp(`^${label},`));
-  fireEvent(screen.getByLabelText(`${label} picker`), 'change', { target: { value: text } });
+  fireEvent.changeText(screen.getByLabelText(`${label} picker`), text);
   await advanceTime(0);
 }
 

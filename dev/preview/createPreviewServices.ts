@@ -30,8 +30,10 @@ function configurePhotos(
   if (camera === 'denied') photoPicker.cameraStatus = 'denied';
   if (library === 'denied') photoPicker.libraryStatus = 'denied';
   photoPicker.librarySelectionCount = 2;
+  // The fake storage reports a landscape size for every picked image.
+  const landscapeImages = sampleImages.filter(({ name }) => !name.startsWith('portrait'));
   photoPicker.images =
-    photos === 'unreadable' ? [new Uint8Array()] : sampleImages.map(({ bytes }) => bytes);
+    photos === 'unreadable' ? [new Uint8Array()] : landscapeImages.map(({ bytes }) => bytes);
 
   photoStorage.processingDelayMs =
     photos === 'slow' ? SLOW_PHOTO_PROCESSING_MS : PHOTO_PROCESSING_MS;

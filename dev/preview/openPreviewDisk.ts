@@ -15,7 +15,7 @@ export async function openPreviewDisk(
     await PersistentMap.openDatabase(`tilth-${dataSet}-files`),
   );
   if (dataSet !== 'empty' && disk.values.size === 0) {
-    seedDisk(disk, createSampleData(dataSet, new Date()), (photo) =>
+    seedDisk(disk, window.previewData ?? createSampleData(dataSet, new Date()), (photo) =>
       getSamplePhotoBytes(photo, sampleImages),
     );
   }

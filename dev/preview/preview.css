@@ -56,3 +56,14 @@ body * {
 [data-vaul-detached-wrapper] {
   overflow: clip !important;
 }
+
+/* A phone draws no focus ring around a text input. */
+body input,
+body textarea {
+  outline-width: 0 !important;
+}
+
+/* Gesture Handler blocks scrolling on its views in a browser. On a phone, a vertical drag scrolls. */
+[role='slider'] {
+  touch-action: pan-y !important;
+}

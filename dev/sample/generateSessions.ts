@@ -1,5 +1,5 @@
 import { getPhotoFileUri, PHOTO_KINDS, type Photo } from '@/lib/photos/photo';
-import type { Session, TimeRange } from '@/lib/sessions/session';
+import { OPTIONAL_FIELD_DEFAULTS, type Session, type TimeRange } from '@/lib/sessions/session';
 import { floorToMinute } from '@/lib/time/dateTime';
 import { addMinutes } from 'date-fns/addMinutes';
 import { startOfDay } from 'date-fns/startOfDay';
@@ -54,6 +54,7 @@ export function generateSessions(options: GenerationOptions): Session[] {
     const photos =
       imageName && index < MAX_SESSIONS_WITH_PHOTOS ? generatePhotos(id, imageName, startAt) : [];
     return {
+      ...OPTIONAL_FIELD_DEFAULTS,
       ...fields,
       id,
       startAt,

@@ -6,6 +6,8 @@ import chardAfter from './photos/chard-after.jpg';
 import chardBefore from './photos/chard-before.jpg';
 import lettuceAfter from './photos/lettuce-after.jpg';
 import lettuceBefore from './photos/lettuce-before.jpg';
+import portraitAfter from './photos/portrait-after.jpg';
+import portraitBefore from './photos/portrait-before.jpg';
 
 const ASSETS_BY_NAME = {
   'lettuce-before': lettuceBefore,
@@ -14,6 +16,8 @@ const ASSETS_BY_NAME = {
   'cabbage-after': cabbageAfter,
   'chard-before': chardBefore,
   'chard-after': chardAfter,
+  'portrait-before': portraitBefore,
+  'portrait-after': portraitAfter,
 };
 
 export interface SampleImage {

@@ -1,6 +1,9 @@
 import type { SessionFields } from '@/lib/sessions/session';
 
-export interface SessionTemplate extends Omit<SessionFields, 'startAt' | 'endAt'> {
+export interface SessionTemplate extends Pick<
+  SessionFields,
+  'plot' | 'weedType' | 'method' | 'notes'
+> {
   durationMinutes: number;
   /** Selects a before and after pair in photos/. */
   imageName?: 'lettuce' | 'cabbage' | 'chard';

@@ -1,8 +1,8 @@
-import { Button as HeroButton, type ButtonVariant } from 'heroui-native/button';
+import type { ButtonVariant } from 'heroui-native/button';
 import { cn } from 'heroui-native/utils';
 import type { ReactNode } from 'react';
 import { useColor, type ColorToken } from '@/hooks/useColor';
-import { isCrossControlDoubleTap } from './doubleTap';
+import { BaseButton } from './BaseButton';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
 
@@ -16,6 +16,8 @@ const VARIANTS = {
 
 export interface ButtonProps {
   label: string;
+  /** Replaces label for a screen reader. */
+  accessibilityLabel?: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
   glyph?: Glyph;
@@ -25,6 +27,7 @@ export interface ButtonProps {
 
 export function Button({
   label,
+  accessibilityLabel,
   onPress,
   variant = 'primary',
   glyph,
@@ -35,18 +38,17 @@ export function Button({
   const color = useColor(contentColor);
 
   return (
-    <HeroButton
+    <BaseButton
       variant={heroVariant}
       isDisabled={isDisabled}
-      onPress={(event) => {
-        if (!isCrossControlDoubleTap(label, event)) onPress();
-      }}
+      accessibilityLabel={accessibilityLabel}
+      onPress={onPress}
       className={cn('h-auto min-h-12.5 rounded-full px-5 py-2', className)}
     >
       {glyph && <Icon glyph={glyph} color={contentColor} />}
       <Text variant="label" className="shrink text-center" style={{ color }}>
         {label}
       </Text>
-    </HeroButton>
+    </BaseButton>
   );
 }

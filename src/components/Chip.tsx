@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
-import { Pressable, View, type AccessibilityProps } from 'react-native';
+import { View, type AccessibilityProps } from 'react-native';
 import { tv } from 'tailwind-variants';
+import { Icon, type Glyph } from './Icon';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 const getChipClassNames = tv({
   slots: {
     target: 'min-h-11 justify-center active:opacity-60',
-    pill: 'min-h-9 min-w-11 items-center justify-center rounded-full px-3.5 py-1',
-    text: 'font-semibold text-md',
+    pill: 'min-h-9 min-w-11 flex-row items-center justify-center gap-1 rounded-full px-3.5 py-1',
+    text: 'shrink font-semibold text-md',
   },
   variants: {
     isCompact: { true: { target: 'grow', pill: 'px-1.5', text: 'text-sm' } },
@@ -24,6 +26,7 @@ interface ChipProps extends AccessibilityProps {
   isAccented?: boolean;
   /** Uses smaller text and stretches, so that four chips fill a row. */
   isCompact?: boolean;
+  trailingGlyph?: Glyph;
   className?: string;
 }
 
@@ -33,6 +36,7 @@ export function Chip({
   onPress,
   isAccented = false,
   isCompact,
+  trailingGlyph,
   className,
   ...accessibilityProps
 }: ChipProps): ReactNode {
@@ -41,12 +45,15 @@ export function Chip({
   return (
     <Pressable
       role="button"
-      onPress={() => onPress()}
+      onPress={onPress}
       className={classNames.target({ className })}
       {...accessibilityProps}
     >
       <View className={classNames.pill()}>
         <Text className={classNames.text()}>{label}</Text>
+        {trailingGlyph && (
+          <Icon glyph={trailingGlyph} color={isAccented ? 'accent' : 'foreground'} size={16} />
+        )}
       </View>
     </Pressable>
   );

@@ -1,12 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { Keyboard, Pressable, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useServices } from '@/hooks/useServices';
 import { floorToMinute } from '@/lib/time/dateTime';
 import type { DateTimePickerMode } from '@/services/dateTimePicker.types';
 import { Chip } from './Chip';
 import { Icon } from './Icon';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 interface DateTimeFieldProps {

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { playLightHaptic } from '@/feedback/haptics';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import type { SheetControl } from '@/hooks/useSheetControl';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
@@ -9,30 +10,29 @@ import { TextField } from './TextField';
 const CONFIRMATION_TEXT = 'DELETE';
 
 interface DeleteAllDataSheetProps {
+  control: SheetControl;
   deleteData: () => Promise<void>;
-  onDismissed: (isDeleted: boolean) => void;
+  onDeleted: () => void;
 }
 
 export function DeleteAllDataSheet({
+  control,
   deleteData,
-  onDismissed,
+  onDeleted,
 }: DeleteAllDataSheetProps): ReactNode {
   const [typedText, setTypedText] = useState('');
-  const [isDeleted, setIsDeleted] = useState(false);
   const { startAction: confirmDelete } = useAsyncAction(async () => {
     await deleteData();
     playLightHaptic();
-    setIsDeleted(true);
+    control.close(onDeleted);
   }, "Couldn't delete everything. Try again.");
 
   return (
-    <Sheet
-      title="Delete all data?"
-      shouldDismiss={isDeleted}
-      onDismissed={() => onDismissed(isDeleted)}
-    >
+    <Sheet control={control} title="Delete all data?">
       <Text className="text-muted">
-        {"Every session, photo and reminder will be removed from this phone. This can't be undone."}
+        {
+          "Every session, photo, schedule and reminder will be removed from this phone. This can't be undone."
+        }
       </Text>
       <TextField
         label={`Type ${CONFIRMATION_TEXT} to confirm`}

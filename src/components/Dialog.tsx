@@ -1,9 +1,10 @@
 import { Dialog as HeroDialog } from 'heroui-native/dialog';
-import { use, useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { FadeIn, FadeOut } from 'react-native-reanimated';
+import { guardPress } from '@/feedback/doubleTap';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { SetOpenDialogCountContext } from './DialogBackground';
+import { useOverlay } from '@/hooks/useOverlay';
 
 const FADE_DURATION_MS = 150;
 const MAX_WINDOW_HEIGHT_FRACTION = 0.75;
@@ -25,18 +26,14 @@ interface DialogProps extends PropsWithChildren {
  */
 export function Dialog({ title, description, onClose, children }: DialogProps): ReactNode {
   const { height } = useWindowDimensions();
-  const setOpenDialogCount = use(SetOpenDialogCountContext);
 
   useAnnouncement(title);
-  useEffect(() => {
-    setOpenDialogCount?.((count) => count + 1);
-    return () => setOpenDialogCount?.((count) => count - 1);
-  }, [setOpenDialogCount]);
+  useOverlay('dialog');
 
   return (
     <HeroDialog isOpen onOpenChange={() => onClose()} className="absolute">
-      <HeroDialog.Portal>
-        <HeroDialog.Overlay aria-hidden />
+      <HeroDialog.Portal unstable_accessibilityContainerViewIsModal>
+        <HeroDialog.Overlay aria-hidden isCloseOnPress={false} onPress={guardPress(onClose)} />
         <HeroDialog.Content
           isSwipeable={false}
           animation={CONTENT_ANIMATION}

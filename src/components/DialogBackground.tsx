@@ -1,24 +1,17 @@
-import {
-  createContext,
-  useState,
-  type Dispatch,
-  type PropsWithChildren,
-  type ReactNode,
-  type SetStateAction,
-} from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useOpenOverlays } from '@/hooks/useOverlay';
 
-export const SetOpenDialogCountContext = createContext<Dispatch<SetStateAction<number>> | null>(
-  null,
-);
-
-/** Hides children from screen readers while a Dialog, which renders in a portal, is open. */
+/**
+ * Hides children from screen readers while a Dialog, which renders in a portal, is open. A native
+ * modal needs its own, because iOS presents it outside the root view.
+ */
 export function DialogBackground({ children }: PropsWithChildren): ReactNode {
-  const [openDialogCount, setOpenDialogCount] = useState(0);
+  const hasOpenDialog = useOpenOverlays().some(({ kind }) => kind === 'dialog');
 
   return (
-    <View aria-hidden={openDialogCount > 0} collapsable={false} className="flex-1">
-      <SetOpenDialogCountContext value={setOpenDialogCount}>{children}</SetOpenDialogCountContext>
+    <View aria-hidden={hasOpenDialog} collapsable={false} className="flex-1">
+      {children}
     </View>
   );
 }

@@ -1,23 +1,20 @@
-import { Button as HeroButton } from 'heroui-native/button';
 import type { ReactNode } from 'react';
+import { BaseButton } from './BaseButton';
 import { Icon, type Glyph } from './Icon';
 
 interface IconButtonProps {
   glyph: Glyph;
   accessibilityLabel: string;
   onPress: () => void;
+  isDisabled?: boolean;
+  /** Accepts the second tap of a double tap, as a stepper must. */
+  isRepeatable?: boolean;
 }
 
-export function IconButton({ glyph, accessibilityLabel, onPress }: IconButtonProps): ReactNode {
+export function IconButton({ glyph, ...buttonProps }: IconButtonProps): ReactNode {
   return (
-    <HeroButton
-      isIconOnly
-      variant="tertiary"
-      aria-label={accessibilityLabel}
-      onPress={() => onPress()}
-      className="size-11 rounded-full p-0"
-    >
+    <BaseButton variant="tertiary" className="size-11 rounded-full p-0" {...buttonProps}>
       <Icon glyph={glyph} />
-    </HeroButton>
+    </BaseButton>
   );
 }

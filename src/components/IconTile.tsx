@@ -3,7 +3,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type Glyph } from './Icon';
 
-const TILE_CLASS_NAMES = { accent: 'bg-accent/12', danger: 'bg-danger/12', muted: 'bg-muted/12' };
+const TILE_CLASS_NAMES = {
+  accent: 'bg-accent/12',
+  warning: 'bg-warning/12',
+  danger: 'bg-danger/12',
+  muted: 'bg-muted/12',
+};
 
 export type IconTileColor = keyof typeof TILE_CLASS_NAMES;
 

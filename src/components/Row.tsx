@@ -1,14 +1,18 @@
 import { cn } from 'heroui-native/utils';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon, type Glyph } from './Icon';
 import { IconTile, type IconTileColor } from './IconTile';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 const TONES = {
   default: { tileColor: 'accent', titleClassName: 'text-foreground' },
   accent: { tileColor: 'accent', titleClassName: 'text-accent' },
+  warning: { tileColor: 'warning', titleClassName: 'text-foreground' },
+  error: { tileColor: 'danger', titleClassName: 'text-foreground' },
+  neutral: { tileColor: 'muted', titleClassName: 'text-foreground' },
   danger: { tileColor: 'danger', titleClassName: 'text-danger' },
   muted: { tileColor: 'muted', titleClassName: 'text-muted' },
 } satisfies Record<string, { tileColor: IconTileColor; titleClassName: string }>;
@@ -49,7 +53,7 @@ interface ButtonRowProps extends RowProps {
   isDisabled?: boolean;
 }
 
-/** A pressable Row. The default tone has a chevron; the other tones show the action by colour. */
+/** A pressable Row. The accent and danger tones show the action by colour, not by a chevron. */
 export function ButtonRow({
   onPress,
   isDisabled = false,
@@ -61,10 +65,10 @@ export function ButtonRow({
       role="button"
       disabled={isDisabled}
       className="flex-row items-center active:bg-surface-secondary"
-      onPress={() => onPress()}
+      onPress={onPress}
     >
       <Row tone={isDisabled ? 'muted' : tone} {...rowProps} />
-      {tone === 'default' && !isDisabled && (
+      {tone !== 'accent' && tone !== 'danger' && !isDisabled && (
         <View className="-ml-2 pr-3.5">
           <Icon glyph={ChevronRight} color="muted" />
         </View>

@@ -2,8 +2,10 @@ import { Input } from 'heroui-native/input';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Icon } from './Icon';
+import { Pressable } from './Pressable';
 
 interface SearchFieldProps {
   placeholder: string;
@@ -14,18 +16,20 @@ interface SearchFieldProps {
 export function SearchField({ placeholder, value, onChangeText }: SearchFieldProps): ReactNode {
   return (
     <View className="justify-center">
-      <Input
-        role="searchbox"
-        aria-label={placeholder}
-        placeholder={placeholder}
-        variant="secondary"
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="search"
-        className="min-h-11 rounded-full border-[1.5px] border-transparent px-10 text-[16px] outline-0 focus:border-accent ios:outline-0"
-        value={value}
-        onChangeText={onChangeText}
-      />
+      <DoubleTapGuard>
+        <Input
+          role="searchbox"
+          aria-label={placeholder}
+          placeholder={placeholder}
+          variant="secondary"
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="search"
+          className="min-h-11 rounded-full border-[1.5px] border-transparent px-10 text-[16px] focus:border-accent ios:outline-0"
+          value={value}
+          onChangeText={onChangeText}
+        />
+      </DoubleTapGuard>
       <View className="pointer-events-none absolute left-3.5">
         <Icon glyph={Search} color="muted" size={18} />
       </View>

@@ -1,70 +1,95 @@
 import { BottomSheet, type BottomSheetRef } from 'heroui-native/bottom-sheet';
-import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
+import X from 'lucide-react-native/icons/x';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { ScrollView } from 'react-native';
-import { registerOpenSheet } from './openSheets';
-import { ToastHost } from './Toast';
+import { useIsDoubleTapPossible } from '@/hooks/useIsDoubleTapPossible';
+import { useOverlay } from '@/hooks/useOverlay';
+import type { SheetControl } from '@/hooks/useSheetControl';
+import { IconButton } from './IconButton';
+import { ToastHost } from './ToastHost';
 
 const CORNER_RADIUS = 28;
-const TOAST_TOP_OFFSET = 12;
+const TOAST_GAP = 8;
 
 interface SheetProps extends PropsWithChildren {
+  control: SheetControl;
   title: string;
-  /** Set to true to start the dismissal, for example after a save. */
-  shouldDismiss?: boolean;
   /** When false, the user cannot dismiss the sheet. */
   isDismissible?: boolean;
   /** When true, only the Close button dismisses the sheet, so that an accidental tap loses no text. */
   hasUnsavedText?: boolean;
-  /** Called after the dismissal animation. The parent then unmounts the sheet. */
-  onDismissed: () => void;
 }
 
-/** A native bottom sheet that is presented on mount and sized to its content. */
+/** A native bottom sheet that is sized to its content. Render it while control.isOpen holds. */
 export function Sheet({
+  control,
   title,
-  shouldDismiss = false,
   isDismissible = true,
   hasUnsavedText = false,
-  onDismissed,
   children,
 }: SheetProps): ReactNode {
   const sheetRef = useRef<BottomSheetRef>(null);
   const scrollRef = useRef<ScrollView>(null);
   const [isPresented, setIsPresented] = useState(false);
+  const [headerBottom, setHeaderBottom] = useState(0);
+  const { isClosing } = control;
+  const overlayId = useOverlay('sheet', !isClosing);
+  const isDoubleTapPossible = useIsDoubleTapPossible();
 
-  useEffect(() => registerOpenSheet(), []);
+  // A sheet mounts as closing when close() follows the user's own dismissal.
+  const handleMount = useEffectEvent(() => {
+    if (isClosing) control.handleDismissed();
+  });
+  useEffect(() => handleMount(), []);
   useEffect(() => {
-    if (!shouldDismiss) void sheetRef.current?.present();
-  }, [shouldDismiss]);
+    if (!isClosing) void sheetRef.current?.present();
+  }, [isClosing]);
   // A dismiss() that precedes onWillPresent emits no onDidDismiss.
   useEffect(() => {
-    if (shouldDismiss && isPresented) void sheetRef.current?.dismiss();
-  }, [shouldDismiss, isPresented]);
+    if (isClosing && isPresented) void sheetRef.current?.dismiss();
+  }, [isClosing, isPresented]);
 
   return (
     <BottomSheet
       ref={sheetRef}
       scrollableRef={scrollRef}
       cornerRadius={CORNER_RADIUS}
-      dismissible={isDismissible && !hasUnsavedText}
+      dismissible={isDismissible && !hasUnsavedText && !isDoubleTapPossible}
       // Otherwise Android's back button navigates behind a sheet that is not dismissible.
       onBackPress={() => true}
       onWillPresent={() => setIsPresented(true)}
       onDidDismiss={() => {
         setIsPresented(false);
-        onDismissed();
+        control.handleDismissed();
       }}
     >
       <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
         <BottomSheet.Content className="pt-6">
-          <BottomSheet.Header className="min-h-11 flex-row items-center gap-3">
+          <BottomSheet.Header
+            className="min-h-11 flex-row items-center gap-3"
+            onLayout={({ nativeEvent: { layout } }) => setHeaderBottom(layout.y + layout.height)}
+          >
             <BottomSheet.Title className="flex-1 font-display text-2xl">{title}</BottomSheet.Title>
-            {isDismissible && <BottomSheet.Close aria-label="Close" className="size-11 p-0" />}
+            {isDismissible && (
+              <IconButton
+                glyph={X}
+                accessibilityLabel="Close"
+                isDisabled={isClosing}
+                onPress={control.close}
+              />
+            )}
           </BottomSheet.Header>
           <BottomSheet.Body className="gap-4 pt-3">{children}</BottomSheet.Body>
         </BottomSheet.Content>
       </ScrollView>
-      {!shouldDismiss && <ToastHost topOffset={TOAST_TOP_OFFSET} />}
+      <ToastHost overlayId={overlayId} topOffset={headerBottom + TOAST_GAP} />
     </BottomSheet>
   );
 }

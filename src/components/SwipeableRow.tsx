@@ -1,11 +1,10 @@
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useLayoutEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { Pressable } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { isCrossControlDoubleTap } from './doubleTap';
 import { Icon } from './Icon';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 const DELETE_ACTION = { name: 'delete', label: 'Delete' };
@@ -56,8 +55,7 @@ export function SwipeableRow({
         aria-hidden={!isOpen}
         disabled={!isOpen}
         className="ml-2 min-w-22 items-center justify-center gap-0.5 rounded-3xl bg-danger px-3 active:opacity-80"
-        onPress={(event) => {
-          if (isCrossControlDoubleTap(itemId, event)) return;
+        onPress={() => {
           swipeableRef.current?.close();
           onDelete();
         }}

@@ -2,12 +2,13 @@ import { Input, type InputProps } from 'heroui-native/input';
 import type { ReactNode, Ref } from 'react';
 import { View, type TextInput } from 'react-native';
 import { tv } from 'tailwind-variants';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { FieldError } from './FieldError';
 import { SectionLabel } from './SectionLabel';
 import { Text } from './Text';
 
 const getInputClassName = tv({
-  base: 'border-[1.5px] px-4 text-[16px] outline-0 ios:outline-0 android:[elevation:0]',
+  base: 'border-[1.5px] px-4 text-[16px] ios:outline-0 android:[elevation:0]',
   variants: {
     isInvalid: { true: 'border-danger', false: 'border-transparent focus:border-accent' },
     isMultiline: { true: 'min-h-32 py-3' },
@@ -36,14 +37,16 @@ export function TextField({
       <SectionLabel title={label}>
         {hint !== undefined && <Text variant="caption">{hint}</Text>}
       </SectionLabel>
-      <Input
-        aria-label={label}
-        isInvalid={isInvalid}
-        multiline={multiline}
-        textAlignVertical={multiline ? 'top' : 'center'}
-        className={getInputClassName({ isInvalid, isMultiline: multiline })}
-        {...inputProps}
-      />
+      <DoubleTapGuard>
+        <Input
+          aria-label={label}
+          isInvalid={isInvalid}
+          multiline={multiline}
+          textAlignVertical={multiline ? 'top' : 'center'}
+          className={getInputClassName({ isInvalid, isMultiline: multiline })}
+          {...inputProps}
+        />
+      </DoubleTapGuard>
       <FieldError message={errorMessage} />
     </View>
   );

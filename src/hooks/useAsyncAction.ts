@@ -1,18 +1,17 @@
 import { useRef, useState } from 'react';
-import { showErrorToast } from '@/components/Toast';
-
-export const SAVE_FAILED_MESSAGE = "Couldn't save. Check free storage.";
+import { useErrorHandler } from './useErrorHandler';
 
 interface AsyncAction<Args extends unknown[]> {
   startAction: (...args: Args) => void;
   isPending: boolean;
 }
 
-/** Ignores startAction while a previous call is pending, and shows errorMessage if action rejects. */
+/** Ignores startAction while a previous call is pending, and passes a rejection to useErrorHandler. */
 export function useAsyncAction<Args extends unknown[]>(
   action: (...args: Args) => Promise<void>,
-  errorMessage = SAVE_FAILED_MESSAGE,
+  defaultMessage?: string,
 ): AsyncAction<Args> {
+  const handleError = useErrorHandler('runUserAction', defaultMessage);
   const [isPending, setIsPending] = useState(false);
   // Two taps can arrive before the next render, so the guard cannot read isPending.
   const isPendingRef = useRef(false);
@@ -22,7 +21,7 @@ export function useAsyncAction<Args extends unknown[]>(
     isPendingRef.current = true;
     setIsPending(true);
     action(...args)
-      .catch(() => showErrorToast(errorMessage))
+      .catch(handleError)
       .finally(() => {
         isPendingRef.current = false;
         setIsPending(false);

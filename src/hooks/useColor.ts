@@ -9,6 +9,7 @@ export type ColorToken =
   | 'muted'
   | 'accent'
   | 'accent-foreground'
+  | 'warning'
   | 'danger'
   | 'danger-foreground'
   | 'highlight'

@@ -6,9 +6,11 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
+import { DialogBackground } from '@/components/DialogBackground';
 import { Text } from '@/components/Text';
-import { TOAST_HEADER_OFFSET, ToastHost } from '@/components/Toast';
+import { TOAST_HEADER_OFFSET, ToastHost } from '@/components/ToastHost';
 import { useContentStyle } from '@/hooks/useContentStyle';
+import { useOverlay } from '@/hooks/useOverlay';
 import { ScreenLayout } from './Screen.layout';
 
 /** Leaves room above the keyboard for a field's error or suggestions. */
@@ -32,6 +34,7 @@ export function ModalLayout({
   children,
 }: ModalLayoutProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const overlayId = useOverlay('modal');
   const contentStyle = useContentStyle();
   // An iOS page sheet already starts below the status bar.
   const topInset = Platform.OS === 'ios' ? 0 : insets.top;
@@ -54,7 +57,7 @@ export function ModalLayout({
 
   return (
     <>
-      <View collapsable={false} className="flex-1">
+      <DialogBackground>
         <ScreenLayout header={header} topInset={topInset}>
           <KeyboardAwareScrollView
             ref={scrollRef}
@@ -65,8 +68,8 @@ export function ModalLayout({
             <View className="gap-4 pt-1">{children}</View>
           </KeyboardAwareScrollView>
         </ScreenLayout>
-      </View>
-      <ToastHost topOffset={topInset + TOAST_HEADER_OFFSET} />
+      </DialogBackground>
+      <ToastHost overlayId={overlayId} topOffset={topInset + TOAST_HEADER_OFFSET} />
     </>
   );
 }

@@ -5,8 +5,14 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 
+interface StackHeaderProps extends PropsWithChildren {
+  title?: string;
+  /** Truncates a title that is the user's text. */
+  titleLineCount?: number;
+}
+
 /** The header of a pushed screen. children are its action buttons. */
-export function StackHeader({ title, children }: PropsWithChildren<{ title?: string }>): ReactNode {
+export function StackHeader({ title, titleLineCount, children }: StackHeaderProps): ReactNode {
   const navigation = useNavigation();
 
   return (
@@ -18,7 +24,7 @@ export function StackHeader({ title, children }: PropsWithChildren<{ title?: str
       />
       <View className="flex-1">
         {title !== undefined && (
-          <Text role="heading" variant="subheading">
+          <Text role="heading" variant="subheading" numberOfLines={titleLineCount}>
             {title}
           </Text>
         )}

@@ -10,7 +10,7 @@ import { SessionFormScreen } from '@/screens/sessionForm/SessionForm.screen';
 import { LastWeededScreen } from '@/screens/stats/LastWeeded.screen';
 import type { RootStackParamList } from '@/types/routes';
 import { TabNavigator } from './TabNavigator';
-import { usePhotoRecovery } from './usePhotoRecovery';
+import { useDraftRecovery } from './useDraftRecovery';
 
 const FADE_DURATION_MS = 200;
 
@@ -19,13 +19,12 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 export function RootNavigator(): ReactNode {
   const background = useColor('background');
   const isDark = useColorScheme() === 'dark';
-  const initialState = usePhotoRecovery();
+  const initialState = useDraftRecovery();
 
   return (
     <NavigationContainer
       initialState={initialState}
       theme={{ ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, background } }}
-      documentTitle={{ enabled: false }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />

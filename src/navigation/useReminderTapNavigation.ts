@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { hasOpenSheet } from '@/components/openSheets';
+import { hasOpenOverlay } from '@/feedback/overlayRegistry';
 import { useServices } from '@/hooks/useServices';
 import type { RootNavigation } from '@/types/routes';
 
@@ -10,10 +10,7 @@ export function useReminderTapNavigation(): void {
   const { reminderScheduler } = useServices();
 
   const handleTap = useEffectEvent(() => {
-    const isSessionFormOpen = navigation
-      .getState()
-      .routes.some(({ name }) => name === 'SessionForm');
-    if (isSessionFormOpen || hasOpenSheet()) return;
+    if (hasOpenOverlay()) return;
     navigation.navigate('Tabs', { screen: 'Records' }, { pop: true });
   });
 

@@ -4,7 +4,6 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { Draft } from '@/lib/sessions/draft';
 import type { NameField, SessionFields } from '@/lib/sessions/session';
 
 export type TabParamList = {
@@ -19,12 +18,11 @@ export interface SessionFormParams {
   /** Replaces the default values of a new session. */
   initialFields?: Partial<SessionFields>;
   shouldOpenEndPicker?: boolean;
-  recoveredDraft?: Draft;
 }
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  SessionDetail: { sessionId: string; recoveredDraft?: Draft };
+  SessionDetail: { sessionId: string };
   PhotoViewer: { sessionId: string; photoId: string };
   SessionForm: SessionFormParams;
   LastWeeded: { field: NameField };

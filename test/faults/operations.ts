@@ -1,15 +1,12 @@
 import { addHours } from 'date-fns/addHours';
-import { createAppStore } from '@/store/createAppStore';
-import { deleteUnreferencedPhotoFiles } from '@/store/photos/deleteUnreferencedPhotoFiles';
-import {
-  addSessionPhoto,
-  removeSessionPhoto,
-  saveSessionWithPhotos,
-} from '@/store/photos/photos.thunks';
+import { OPTIONAL_FIELD_DEFAULTS } from '@/lib/sessions/session';
+import { saveForm } from '@/store/draft/form.thunks';
+import { pickPhotos } from '@/store/draft/photoImport.thunks';
 import { addReminder, deleteReminder, syncReminders } from '@/store/reminders/reminders.thunks';
 import { renameSessions } from '@/store/sessions/renameSessions';
 import { selectSessionById } from '@/store/sessions/sessions.selectors';
-import { deleteSession, updateSession } from '@/store/sessions/sessions.thunks';
+import { deleteSession, removeSessionPhoto, updateSession } from '@/store/sessions/sessions.thunks';
+import { launchStore } from '@test/processEnds';
 import type { Model, System } from './model';
 
 const PLOTS = ['Bed 3', 'Bed 30', 'Path'];
@@ -42,10 +39,9 @@ export const OPERATIONS: Record<string, Operation> = {
       startAt: new Date().toISOString(),
       endAt: null,
       notes: '',
+      ...OPTIONAL_FIELD_DEFAULTS,
     } as const;
-    await store.dispatch(
-      saveSessionWithPhotos(id, fields, { addedPhotos: [], removedPhotoIds: [] }),
-    );
+    await store.dispatch(saveForm(id, fields));
     sessions.unshift({ ...fields, id, photoCount: 0 });
   },
 
@@ -60,14 +56,15 @@ export const OPERATIONS: Record<string, Operation> = {
     sessions.splice(sessions.indexOf(session), 1);
   },
 
-  addPhoto: async ({ store, services }, { sessions }, choice) => {
+  addPhoto: async ({ store }, { sessions }, choice) => {
     const session = chooseItem(sessions, choice);
-    const pickResult = await services.photoPicker.takePhoto();
-    if (!session || pickResult.status !== 'picked') return;
-    const status = await store.dispatch(
-      addSessionPhoto(session.id, 'before', pickResult.imageUris[0]!),
+    if (!session) return;
+    const onError = jest.fn();
+    await store.dispatch(
+      pickPhotos({ sessionId: session.id, kind: 'before', target: 'session' }, 'camera', onError),
     );
-    if (status === 'stored') session.photoCount += 1;
+    await jest.advanceTimersByTimeAsync(0);
+    if (onError.mock.calls.length === 0) session.photoCount += 1;
   },
 
   removePhoto: async ({ store }, { sessions }, choice) => {
@@ -109,8 +106,7 @@ export const OPERATIONS: Record<string, Operation> = {
   },
 
   restartApp: async (system) => {
-    system.store = await createAppStore(system.services);
-    system.store.dispatch(deleteUnreferencedPhotoFiles());
+    system.store = (await launchStore(system.services)).store;
     await system.store.dispatch(syncReminders());
   },
 };

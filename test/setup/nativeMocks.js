@@ -32,8 +32,10 @@ jest.mock('uniwind', () => {
 });
 
 jest.mock('expo-localization', () => ({
-  useLocales: () => [{ languageTag: 'en-GB' }],
-  useCalendars: () => [{ uses24hourClock: true }],
+  getLocales: () => [{ languageTag: 'en-GB' }],
+  getCalendars: () => [
+    { uses24hourClock: true, timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone },
+  ],
 }));
 
 // The native module provides the config that the build embedded.

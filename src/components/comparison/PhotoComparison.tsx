@@ -33,7 +33,7 @@ export function PhotoComparison({ before, after }: Record<PhotoKind, Photo>): Re
   });
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={gesture}>
       <View
         accessible
         accessibilityRole="adjustable"

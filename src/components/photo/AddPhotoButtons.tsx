@@ -1,9 +1,10 @@
 import { cn } from 'heroui-native/utils';
 import Camera from 'lucide-react-native/icons/camera';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { PHOTO_KINDS, type PhotoKind } from '@/lib/photos/photo';
 import { Icon } from '../Icon';
+import { Pressable } from '../Pressable';
 import { Text } from '../Text';
 
 interface AddPhotoButtonsProps {

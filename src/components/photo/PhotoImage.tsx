@@ -9,7 +9,7 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 
 interface PhotoImageProps {
-  photo: Photo;
+  photo: Pick<Photo, 'fileUri'>;
   /** Must give the image a size. */
   className: string;
   /** Decodes every pixel, for zooming. By default the image is downscaled to the view's size. */
@@ -24,7 +24,7 @@ export function PhotoImage({
 }: PhotoImageProps): ReactNode {
   const { photoStorage } = useServices();
   // The photo is stored rather than a flag, because a recycled row receives another photo.
-  const [unreadablePhoto, setUnreadablePhoto] = useState<Photo | null>(null);
+  const [unreadablePhoto, setUnreadablePhoto] = useState<typeof photo | null>(null);
   const uri = unreadablePhoto === photo ? null : photoStorage.getImageUri(photo.fileUri);
 
   return (
@@ -49,7 +49,7 @@ export function PhotoImage({
       ) : (
         <Image
           source={{ uri }}
-          recyclingKey={photo.id}
+          recyclingKey={photo.fileUri}
           // A disk cache would keep a copy of the photo after its deletion.
           cachePolicy="memory"
           allowDownscaling={!isFullResolution}

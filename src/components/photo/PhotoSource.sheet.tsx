@@ -3,8 +3,13 @@ import Images from 'lucide-react-native/icons/images';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAppSettingsLink } from '@/hooks/useAppSettingsLink';
-import type { PhotoImport } from '@/hooks/usePhotoImport';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { useErrorHandler } from '@/hooks/useErrorHandler';
+import { useSheetControl } from '@/hooks/useSheetControl';
 import type { PhotoKind, PhotoSource } from '@/lib/photos/photo';
+import type { PhotoRequest } from '@/lib/sessions/draft';
+import { selectTargetPhotos } from '@/store/draft/draft.selectors';
+import { pickPhotos } from '@/store/draft/photoImport.thunks';
 import { Button } from '../Button';
 import { FieldError } from '../FieldError';
 import type { Glyph } from '../Icon';
@@ -35,62 +40,73 @@ function SourceOption({ isDenied, ...rowProps }: SourceOptionProps): ReactNode {
   );
 }
 
-interface PhotoSourceSheetProps {
-  kind: PhotoKind;
-  photoImport: PhotoImport;
-  onClose: () => void;
+interface PhotoSourceSheetProps extends Omit<PhotoRequest, 'kind'> {
+  onPickerWillOpen?: () => void;
+  renderTrigger: (openSheet: (kind: PhotoKind) => void, isPicking: boolean) => ReactNode;
 }
 
-/** Offers Camera and Library. It is hidden while the picker is open, and returns after a denial. */
-export function PhotoSourceSheet({ kind, photoImport, onClose }: PhotoSourceSheetProps): ReactNode {
-  const { remainingCount, pickPhotos, endDraft } = photoImport;
-  const [selectedSource, setSelectedSource] = useState<PhotoSource | null>(null);
+/** Offers Camera and Library. It closes before the picker opens, and returns after a denial. */
+export function PhotoSourceSheet({
+  sessionId,
+  target,
+  onPickerWillOpen,
+  renderTrigger,
+}: PhotoSourceSheetProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const sheet = useSheetControl();
+  const handleError = useErrorHandler('importPhoto');
+  const { photoImports, remainingCount } = useAppSelector((state) =>
+    selectTargetPhotos(state, sessionId, target),
+  );
+  const [kind, setKind] = useState<PhotoKind>('before');
   const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
 
-  async function openPicker(source: PhotoSource): Promise<void> {
-    const { status } = await pickPhotos(kind, source);
-    if (status !== 'denied') {
-      onClose();
-      return;
-    }
-    setDeniedSource(source);
-    setSelectedSource(null);
+  function openSheet(selectedKind: PhotoKind): void {
+    setKind(selectedKind);
+    setDeniedSource(null);
+    sheet.open();
   }
 
-  // On iOS, a picker that is launched during the sheet's dismissal can hang.
-  function handleDismissed(): void {
-    if (selectedSource) {
-      void openPicker(selectedSource);
-      return;
-    }
-    endDraft();
-    onClose();
+  async function openPicker(source: PhotoSource): Promise<void> {
+    onPickerWillOpen?.();
+    const status = await dispatch(pickPhotos({ sessionId, kind, target }, source, handleError));
+    if (status !== 'denied') return;
+    setDeniedSource(source);
+    sheet.open();
+  }
+
+  function selectSource(source: PhotoSource): void {
+    sheet.close(() => void openPicker(source).catch(handleError));
   }
 
   return (
-    <Sheet
-      title={`Add ${kind} photo`}
-      shouldDismiss={selectedSource !== null}
-      onDismissed={handleDismissed}
-    >
-      <View className="gap-2.5">
-        <SourceOption
-          glyph={Camera}
-          title="Camera"
-          description="Take a photo now"
-          isDenied={deniedSource === 'camera'}
-          onPress={() => setSelectedSource('camera')}
-        />
-        <SourceOption
-          glyph={Images}
-          title="Library"
-          description={
-            remainingCount > 1 ? `Choose up to ${remainingCount} photos` : 'Choose 1 photo'
-          }
-          isDenied={deniedSource === 'library'}
-          onPress={() => setSelectedSource('library')}
-        />
-      </View>
-    </Sheet>
+    <View>
+      {renderTrigger(
+        openSheet,
+        sheet.isOpen || photoImports.some(({ status }) => status === 'picking'),
+      )}
+      {sheet.isOpen && (
+        <Sheet control={sheet} title={`Add ${kind} photo`}>
+          <View className="gap-2.5">
+            <SourceOption
+              glyph={Camera}
+              title="Camera"
+              description="Take a photo now"
+              isDenied={deniedSource === 'camera'}
+              onPress={() => selectSource('camera')}
+            />
+            <SourceOption
+              glyph={Images}
+              title="Library"
+              description={
+                remainingCount > 1 ? `Choose up to ${remainingCount} photos` : 'Choose 1 photo'
+              }
+              isDenied={deniedSource === 'library'}
+              onPress={() => selectSource('library')}
+            />
+          </View>
+        </Sheet>
+      )}
+    </View>
   );
 }

@@ -2,24 +2,24 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useColor } from '@/hooks/useColor';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
-import type { PendingPhoto } from '@/hooks/usePendingPhotos';
 import { filterByKind, PHOTO_KIND_LABELS, type Photo, type PhotoKind } from '@/lib/photos/photo';
+import type { PhotoImport } from '@/lib/sessions/draft';
 import { Text } from '../Text';
 
 interface PhotoStripProps {
   kind: PhotoKind;
   photos: Photo[];
-  pendingPhotos: PendingPhoto[];
+  photoImports: PhotoImport[];
   /** position starts at 1 for each kind. */
   renderPhoto: (photo: Photo, position: number) => ReactNode;
   addTile?: ReactNode;
 }
 
-/** Shows the photos and pendingPhotos of one kind. The tiles wrap, to keep addTile visible. */
+/** Shows the photos and photoImports of one kind. The tiles wrap, to keep addTile visible. */
 export function PhotoStrip({
   kind,
   photos,
-  pendingPhotos,
+  photoImports,
   renderPhoto,
   addTile,
 }: PhotoStripProps): ReactNode {
@@ -27,7 +27,7 @@ export function PhotoStrip({
   const isNarrow = useIsNarrowLayout();
   const cellClassName = isNarrow ? 'w-1/3 p-1' : 'w-1/4 p-1';
   const stripPhotos = filterByKind(photos, kind);
-  const placeholders = filterByKind(pendingPhotos, kind);
+  const placeholders = filterByKind(photoImports, kind);
   const photoCount = stripPhotos.length + placeholders.length;
 
   if (photoCount === 0 && !addTile) return null;

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
+import { showSuccessToast } from '@/feedback/toast';
 import { useAppSettingsLink } from '@/hooks/useAppSettingsLink';
 import { useCalendar } from '@/hooks/useCalendar';
+import type { SheetControl } from '@/hooks/useSheetControl';
 import { formatFireAt, MAX_UPCOMING_REMINDERS } from '@/lib/reminders/reminder';
 import { Button } from '../Button';
 import { FieldError } from '../FieldError';
 import { Sheet } from '../Sheet';
-import { showSuccessToast } from '../Toast';
 import { FireAtField } from './FireAtField';
 import { MessageField } from './MessageField';
 import { useReminderForm } from './useReminderForm';
@@ -18,31 +19,22 @@ const PERMISSION_MESSAGE =
 
 interface AddReminderSheetProps {
   initialMessage?: string;
-  onDismissed: () => void;
+  control: SheetControl;
 }
 
 export function AddReminderSheet({
   initialMessage = '',
-  onDismissed,
+  control: sheet,
 }: AddReminderSheetProps): ReactNode {
   const calendar = useCalendar();
   const openAppSettings = useAppSettingsLink();
-  const { control, isSaving, saveResult, getFireAt, submitForm } = useReminderForm(initialMessage);
+  const { control, isSaving, saveResult, submitForm } = useReminderForm(initialMessage, (fireAt) =>
+    sheet.close(() => showSuccessToast(`Reminder set: ${formatFireAt(fireAt, calendar)}`)),
+  );
   const message = useWatch({ control, name: 'message' });
-  const isSaved = saveResult === 'added';
-
-  function handleDismissed(): void {
-    onDismissed();
-    if (isSaved) showSuccessToast(`Reminder set: ${formatFireAt(getFireAt(), calendar)}`);
-  }
 
   return (
-    <Sheet
-      title="Add reminder"
-      hasUnsavedText={message !== initialMessage}
-      shouldDismiss={isSaved}
-      onDismissed={handleDismissed}
-    >
+    <Sheet title="Add reminder" hasUnsavedText={message !== initialMessage} control={sheet}>
       <FireAtField control={control} />
       <MessageField control={control} />
       {saveResult === 'limit_reached' && <FieldError message={LIMIT_MESSAGE} />}

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { playLightHaptic } from '@/feedback/haptics';
+import { showErrorToast } from '@/feedback/toast';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useCalendar } from '@/hooks/useCalendar';
@@ -13,7 +14,6 @@ import {
   type ReminderFields,
 } from '@/lib/reminders/reminder';
 import { addReminder, type AddReminderResult } from '@/store/reminders/reminders.thunks';
-import { showErrorToast } from '../Toast';
 
 const DEFAULT_DELAY_DAYS = 14;
 
@@ -22,15 +22,17 @@ interface ReminderForm {
   isSaving: boolean;
   /** The result of the latest save. */
   saveResult: AddReminderResult | null;
-  getFireAt: () => string;
   submitForm: () => void;
 }
 
-export function useReminderForm(initialMessage: string): ReminderForm {
+export function useReminderForm(
+  initialMessage: string,
+  onSaved: (fireAt: string) => void,
+): ReminderForm {
   const dispatch = useAppDispatch();
   const { today } = useCalendar();
   const [saveResult, setSaveResult] = useState<AddReminderResult | null>(null);
-  const { control, handleSubmit, getValues, setError } = useForm<ReminderFields>({
+  const { control, handleSubmit, setError } = useForm<ReminderFields>({
     resolver: zodResolver(reminderFieldsSchema),
     defaultValues: {
       fireAt: getShortcutFireAt(today, DEFAULT_DELAY_DAYS),
@@ -43,7 +45,10 @@ export function useReminderForm(initialMessage: string): ReminderForm {
     setSaveResult(null);
     const result = await dispatch(addReminder(fields));
     setSaveResult(result);
-    if (result === 'added') playLightHaptic();
+    if (result === 'added') {
+      playLightHaptic();
+      onSaved(fields.fireAt);
+    }
     if (result === 'past_time') setError('fireAt', { message: PAST_TIME_MESSAGE });
     if (result === 'scheduling_failed') showErrorToast("Couldn't set the reminder. Try again.");
   });
@@ -54,7 +59,6 @@ export function useReminderForm(initialMessage: string): ReminderForm {
     control,
     isSaving,
     saveResult,
-    getFireAt: () => getValues('fireAt'),
     submitForm: () => void validateAndSave(),
   };
 }

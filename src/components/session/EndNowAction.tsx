@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { playLightHaptic } from '@/feedback/haptics';
+import { showErrorToast } from '@/feedback/toast';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { isLongerThan24Hours } from '@/lib/sessions/duration';
@@ -13,7 +14,6 @@ import {
 import { updateSession } from '@/store/sessions/sessions.thunks';
 import type { RootNavigation } from '@/types/routes';
 import { Button } from '../Button';
-import { showErrorToast } from '../Toast';
 import { LongSessionDialog } from './LongSessionDialog';
 
 interface EndNowActionProps {

@@ -44,11 +44,13 @@ export function ProblemList({ title, problems }: ProblemListProps): ReactNode {
         {pageCount > 1 && (
           <>
             <IconButton
+              isRepeatable
               glyph={ChevronLeft}
               accessibilityLabel="Previous page"
               onPress={() => changePage(-1)}
             />
             <IconButton
+              isRepeatable
               glyph={ChevronRight}
               accessibilityLabel="Next page"
               onPress={() => changePage(1)}

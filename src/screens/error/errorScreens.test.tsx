@@ -8,7 +8,7 @@ import { enterText, openTab, pressButton } from '@test/userActions';
 describe('load error', () => {
   async function launchWithNewerData() {
     const services = createSeededServices();
-    services.disk.values.set('schemaVersion', '2').set('session:a', '{"newField":1}');
+    services.disk.values.set('schemaVersion', '3').set('session:a', '{"newField":1}');
     await launchApp(services);
     return services;
   }
@@ -23,7 +23,7 @@ describe('load error', () => {
     const services = await launchWithNewerData();
 
     expect(Object.fromEntries(services.disk.values)).toEqual({
-      schemaVersion: '2',
+      schemaVersion: '3',
       'session:a': '{"newField":1}',
     });
   });
@@ -34,7 +34,7 @@ describe('load error', () => {
     await pressButton('Export raw data');
 
     const sharedText = new TextDecoder().decode(services.fileSharing.sharedFiles[0]!.bytes);
-    expect(JSON.parse(sharedText)).toEqual({ schemaVersion: '2', 'session:a': '{"newField":1}' });
+    expect(JSON.parse(sharedText)).toEqual({ schemaVersion: '3', 'session:a': '{"newField":1}' });
   });
 
   it('starts empty after Delete all data', async () => {

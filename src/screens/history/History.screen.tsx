@@ -7,6 +7,7 @@ import { SessionList } from '@/components/session/SessionList';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useLastDefined } from '@/hooks/useLastDefined';
+import { useSheetControl } from '@/hooks/useSheetControl';
 import { ActionBar } from '@/layouts/ActionBar';
 import { ScreenLayout } from '@/layouts/Screen.layout';
 import { ScrollContent } from '@/layouts/ScrollContent';
@@ -24,11 +25,11 @@ export function HistoryScreen({ navigation, route }: RootScreenProps<'History'>)
   const { field, name } = route.params;
   const { today } = useCalendar();
   const [period, setPeriod] = useState<Period>('all_time');
-  const [isRenaming, setIsRenaming] = useState(false);
+  const renameSheet = useSheetControl();
   const storedGroup = useAppSelector((state) => selectNameGroup(state, field, name));
   const lastStoredGroup = useLastDefined(storedGroup);
   // A rename changes the sessions before it changes the name parameter.
-  const group = isRenaming ? lastStoredGroup : storedGroup;
+  const group = renameSheet.isOpen ? lastStoredGroup : storedGroup;
 
   if (!group) {
     return (
@@ -51,7 +52,7 @@ export function HistoryScreen({ navigation, route }: RootScreenProps<'History'>)
           <IconButton
             glyph={Pencil}
             accessibilityLabel={`Rename ${group.name}`}
-            onPress={() => setIsRenaming(true)}
+            onPress={renameSheet.open}
           />
         </StackHeader>
       }
@@ -72,12 +73,12 @@ export function HistoryScreen({ navigation, route }: RootScreenProps<'History'>)
           />
         }
       />
-      {isRenaming && (
+      {renameSheet.isOpen && (
         <RenameSheet
           field={field}
           group={group}
           onRenamed={(newName) => navigation.setParams({ name: newName })}
-          onDismissed={() => setIsRenaming(false)}
+          control={renameSheet}
         />
       )}
     </ScreenLayout>

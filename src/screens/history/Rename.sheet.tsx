@@ -5,8 +5,10 @@ import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { playLightHaptic } from '@/feedback/haptics';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { SAVE_FAILED_MESSAGE, useAsyncAction } from '@/hooks/useAsyncAction';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import type { SheetControl } from '@/hooks/useSheetControl';
 import { formatCount, formatNumber } from '@/lib/count';
+import { SAVE_FAILED_MESSAGE } from '@/lib/errors/userFacingError';
 import { findNameGroup, type NameGroup } from '@/lib/sessions/nameGroups';
 import { NAME_FIELD_LABELS, sessionFieldsSchema, type NameField } from '@/lib/sessions/session';
 import { renameSessions } from '@/store/sessions/renameSessions';
@@ -16,10 +18,10 @@ interface RenameSheetProps {
   field: NameField;
   group: NameGroup;
   onRenamed: (newName: string) => void;
-  onDismissed: () => void;
+  control: SheetControl;
 }
 
-export function RenameSheet({ field, group, onRenamed, onDismissed }: RenameSheetProps): ReactNode {
+export function RenameSheet({ field, group, onRenamed, control }: RenameSheetProps): ReactNode {
   const dispatch = useAppDispatch();
   const groups = useAppSelector((state) => selectNameGroups(state, field));
   const [typedName, setTypedName] = useState(group.name);
@@ -27,7 +29,6 @@ export function RenameSheet({ field, group, onRenamed, onDismissed }: RenameShee
   const [mergeTarget, setMergeTarget] = useState<NameGroup>();
   /** After a partial failure this name exists, but retrying it needs no merge confirmation. */
   const [attemptedName, setAttemptedName] = useState<string>();
-  const [isRenamed, setIsRenamed] = useState(false);
   const sessionCountText = formatCount(group.sessions.length, 'session');
 
   const { startAction: renameGroup, isPending } = useAsyncAction(async (newName: string) => {
@@ -44,7 +45,7 @@ export function RenameSheet({ field, group, onRenamed, onDismissed }: RenameShee
     }
     playLightHaptic();
     onRenamed(newName);
-    setIsRenamed(true);
+    control.close();
   });
 
   function submitName(): void {
@@ -62,8 +63,7 @@ export function RenameSheet({ field, group, onRenamed, onDismissed }: RenameShee
     <Sheet
       title={mergeTarget ? 'Merge the two?' : `Rename ${NAME_FIELD_LABELS[field].toLowerCase()}`}
       hasUnsavedText={typedName !== group.name}
-      shouldDismiss={isRenamed}
-      onDismissed={onDismissed}
+      control={control}
     >
       {mergeTarget ? (
         <>

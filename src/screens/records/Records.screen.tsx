@@ -7,10 +7,10 @@ import { ScreenLayout } from '@/layouts/Screen.layout';
 import { TabTitle } from '@/layouts/TabTitle';
 import { selectSearchResults } from '@/store/sessions/sessions.selectors';
 import type { TabScreenProps } from '@/types/routes';
-import { ActiveSessionCard } from './components/ActiveSessionCard';
 import { BannerAd } from './components/BannerAd';
 import { NewSessionButton, NewSessionButtonSpacer } from './components/NewSessionButton';
 import { RecordsEmptyState } from './components/RecordsEmptyState';
+import { RecordsListHeader } from './components/RecordsListHeader';
 import { useSearchQuery } from './hooks/useSearchQuery';
 import { useSessionCountEffect } from './hooks/useSessionCountEffect';
 
@@ -48,7 +48,7 @@ export function RecordsScreen({ navigation }: TabScreenProps<'Records'>): ReactN
         <SessionList
           ref={listRef}
           sessions={sessions}
-          ListHeaderComponent={query === '' ? ActiveSessionCard : null}
+          ListHeaderComponent={query === '' ? RecordsListHeader : null}
           ListFooterComponent={NewSessionButtonSpacer}
         />
       )}

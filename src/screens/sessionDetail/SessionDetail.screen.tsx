@@ -23,7 +23,7 @@ export function SessionDetailScreen({
   navigation,
   route,
 }: RootScreenProps<'SessionDetail'>): ReactNode {
-  const { sessionId, recoveredDraft } = route.params;
+  const { sessionId } = route.params;
   const storedSession = useAppSelector((state) => selectSessionById(state, sessionId));
   const session = useLastDefined(storedSession);
   const isFocused = useIsFocused();
@@ -65,7 +65,7 @@ export function SessionDetailScreen({
         <LeadPhoto photos={session.photos} onOpenPhoto={openPhoto} />
         <TimeCard session={session} />
         <NotesCard notes={session.notes} />
-        <PhotosCard session={session} recoveredDraft={recoveredDraft} onOpenPhoto={openPhoto} />
+        <PhotosCard session={session} onOpenPhoto={openPhoto} />
         <HistoryLinks session={session} />
       </ScrollContent>
       {isDeleteDialogOpen && (

@@ -18,7 +18,7 @@ export function SessionFormScreen({
 }: RootScreenProps<'SessionForm'>): ReactNode {
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const form = useSessionForm(route.params);
-  const { control, formPhotos, isNew, isSaved, fieldsToConfirm } = form;
+  const { control, isNew, isSaved, fieldsToConfirm } = form;
   const title = isNew ? 'New session' : 'Edit session';
 
   // Closing waits for this render, in which DiscardGuard has stopped blocking it.
@@ -43,12 +43,13 @@ export function SessionFormScreen({
         shouldOpenEndPicker={route.params.shouldOpenEndPicker}
         scrollToOffset={(y) => scrollRef.current?.scrollTo({ y })}
       />
-      <PhotosField formPhotos={formPhotos} isWaitingForPhotos={form.isWaitingForPhotos} />
-      <NotesField control={control} />
-      <DiscardGuard
-        hasUnsavedChanges={form.isDirty && !isSaved}
-        onDiscard={formPhotos.discardChanges}
+      <PhotosField
+        sessionId={form.sessionId}
+        storeDraft={form.storeDraft}
+        isWaitingForPhotos={form.isWaitingForPhotos}
       />
+      <NotesField control={control} />
+      <DiscardGuard hasUnsavedChanges={form.hasUnsavedChanges} onDiscard={form.discardForm} />
       {fieldsToConfirm && (
         <LongSessionDialog timeRange={fieldsToConfirm} onClose={form.cancelConfirmation}>
           <Button label="Save anyway" onPress={() => form.saveFields(fieldsToConfirm)} />

@@ -112,7 +112,7 @@ describe('while images are processed', () => {
   it('replaces the placeholders with the photos', async () => {
     await startProcessing(2);
 
-    await advanceTime(DELAY_MS);
+    await advanceTime(2 * DELAY_MS);
 
     expect(getLabels('progressbar')).toEqual([]);
     expect(getPhotoTileLabels('img')).toEqual(['After photo 1', 'After photo 2']);
@@ -130,7 +130,7 @@ describe('while images are processed', () => {
     const services = await startProcessing(2);
 
     await pressButton('Save');
-    await advanceTime(DELAY_MS);
+    await advanceTime(2 * DELAY_MS);
 
     expect(getStoredPhotos(services)).toMatchObject([{ kind: 'after' }, { kind: 'after' }]);
   });
@@ -237,6 +237,7 @@ describe('Cancel', () => {
     await addPhoto('before');
     services.disk.failWrites();
     await pressButton('Save');
+    services.disk.allowWrites();
 
     await discardForm();
 
@@ -245,6 +246,19 @@ describe('Cancel', () => {
 });
 
 describe('removing a photo', () => {
+  it('is reversed by Undo, with the file intact', async () => {
+    const services = await openNewForm();
+    await addPhoto('before');
+    await pressButton('Remove before photo 1');
+
+    await pressButton('Undo');
+    await pressButton('Save');
+
+    const { records, files } = getPhotoUris(services);
+    expect(records).toHaveLength(1);
+    expect(files).toEqual(records);
+  });
+
   it('counts as an unsaved change', async () => {
     await openEditForm(['before-1']);
     await pressButton('Remove before photo 1');

@@ -1,11 +1,13 @@
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { Text } from '@/components/Text';
+import { UnreadableDataNotice } from '@/components/unreadableData/UnreadableDataNotice';
 import { ScreenLayout } from '@/layouts/Screen.layout';
 import { ScrollContent } from '@/layouts/ScrollContent';
 import { TabTitle } from '@/layouts/TabTitle';
 import { DataSection } from './components/DataSection';
 import { DeleteAllDataSection } from './components/DeleteAllDataSection';
+import { ErrorLogSection } from './components/ErrorLogSection';
 import { PrivacySection } from './components/PrivacySection';
 import { RemindersSection } from './components/RemindersSection';
 
@@ -15,7 +17,9 @@ export function SettingsScreen(): ReactNode {
       <ScrollContent>
         <RemindersSection />
         <DataSection />
+        <UnreadableDataNotice />
         <PrivacySection />
+        <ErrorLogSection />
         <DeleteAllDataSection />
         <Text variant="caption" className="pt-2 text-center">
           Tilth · Version {Constants.expoConfig?.version}

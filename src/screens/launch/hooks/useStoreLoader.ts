@@ -16,7 +16,10 @@ export function useStoreLoader(): { loadState: LoadState; retryLoad: () => void 
     if (loadState.status !== 'loading') return;
     createAppStore(services).then(
       (store) => setLoadState({ status: 'loaded', store }),
-      (error: unknown) => setLoadState({ status: 'failed', error }),
+      (error: unknown) => {
+        services.errorLog.reportError('loadStore', error);
+        setLoadState({ status: 'failed', error });
+      },
     );
   }, [services, loadState.status]);
 

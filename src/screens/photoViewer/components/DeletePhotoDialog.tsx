@@ -5,7 +5,7 @@ import { playLightHaptic } from '@/feedback/haptics';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import type { Photo } from '@/lib/photos/photo';
-import { removeSessionPhoto } from '@/store/photos/photos.thunks';
+import { removeSessionPhoto } from '@/store/sessions/sessions.thunks';
 
 interface DeletePhotoDialogProps {
   photo: Photo;

@@ -1,7 +1,7 @@
 import { cn } from 'heroui-native/utils';
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
 import { Icon, type Glyph } from '@/components/Icon';
+import { Pressable } from '@/components/Pressable';
 
 interface ViewerButtonProps {
   glyph: Glyph;

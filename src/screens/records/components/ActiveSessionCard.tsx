@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { Pressable } from '@/components/Pressable';
 import { EndNowAction } from '@/components/session/EndNowAction';
 import { Text } from '@/components/Text';
 import { useAppSelector } from '@/hooks/useAppStore';
@@ -39,7 +40,7 @@ export function ActiveSessionCard(): ReactNode {
   const openSession = (): void => navigation.navigate('SessionDetail', { sessionId: session.id });
 
   return (
-    <View className="mb-2.5 flex-row flex-wrap items-center gap-2 rounded-3xl bg-highlight px-4.5 py-4">
+    <View className="flex-row flex-wrap items-center gap-2 rounded-3xl bg-highlight px-4.5 py-4">
       <Pressable
         role="button"
         className="shrink grow gap-0.5 active:opacity-70"

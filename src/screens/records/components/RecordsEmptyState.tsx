@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { UnreadableDataNotice } from '@/components/unreadableData/UnreadableDataNotice';
 import { ScrollContent } from '@/layouts/ScrollContent';
 import type { TabScreenProps } from '@/types/routes';
 import { NewSessionButtonSpacer } from './NewSessionButton';
@@ -18,6 +19,7 @@ export function RecordsEmptyState({ query, onClearSearch }: RecordsEmptyStatePro
 
   return (
     <ScrollContent>
+      {query === '' && <UnreadableDataNotice />}
       {query === '' ? (
         <EmptyState title="No sessions yet." description="Tap + to log your first weeding session.">
           <Button

@@ -1,7 +1,7 @@
 import Camera from 'lucide-react-native/icons/camera';
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
 import { Icon } from '@/components/Icon';
+import { Pressable } from '@/components/Pressable';
 import { Text } from '@/components/Text';
 import type { PhotoKind } from '@/lib/photos/photo';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
 import { PhotoComparison } from '@/components/comparison/PhotoComparison';
 import { PhotoKindBadge } from '@/components/comparison/PhotoKindBadge';
 import { PhotoImage } from '@/components/photo/PhotoImage';
+import { Pressable } from '@/components/Pressable';
 import { getComparisonPair, type Photo } from '@/lib/photos/photo';
 
 interface LeadPhotoProps {

@@ -1,51 +1,42 @@
 import { Card } from 'heroui-native/card';
-import { useState, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import type { ReactNode } from 'react';
 import { AddPhotoButtons } from '@/components/photo/AddPhotoButtons';
 import { PhotoImage } from '@/components/photo/PhotoImage';
 import { PhotoSourceSheet } from '@/components/photo/PhotoSource.sheet';
 import { PhotoStrip } from '@/components/photo/PhotoStrip';
+import { Pressable } from '@/components/Pressable';
 import { Text } from '@/components/Text';
-import { useAppDispatch } from '@/hooks/useAppStore';
-import { usePhotoImport } from '@/hooks/usePhotoImport';
+import { useAppSelector } from '@/hooks/useAppStore';
 import {
   PHOTO_KIND_LABELS,
   PHOTO_KINDS,
   PHOTO_LIMIT_MESSAGE,
   type PhotoKind,
 } from '@/lib/photos/photo';
-import type { Draft } from '@/lib/sessions/draft';
 import type { Session } from '@/lib/sessions/session';
-import { addSessionPhoto } from '@/store/photos/photos.thunks';
+import { selectTargetPhotos } from '@/store/draft/draft.selectors';
 import { AddPhotoTile } from './AddPhotoTile';
 
 interface PhotosCardProps {
   session: Session;
-  recoveredDraft: Draft | undefined;
   onOpenPhoto: (photoId: string) => void;
 }
 
 /** The Before and After strips. A photo that is added here is saved at once. */
-export function PhotosCard({ session, recoveredDraft, onOpenPhoto }: PhotosCardProps): ReactNode {
-  const dispatch = useAppDispatch();
-  const [kindToAdd, setKindToAdd] = useState<PhotoKind | null>(null);
-  const photoImport = usePhotoImport({
-    sessionId: session.id,
-    photoCount: session.photos.length,
-    recoveredDraft,
-    addPhoto: (kind, imageUri) => dispatch(addSessionPhoto(session.id, kind, imageUri)),
-  });
-  const isAtLimit = photoImport.remainingCount === 0;
-  const isEmpty = session.photos.length + photoImport.pendingPhotos.length === 0;
-  const isPicking = kindToAdd !== null;
+export function PhotosCard({ session, onOpenPhoto }: PhotosCardProps): ReactNode {
+  const { photoImports, remainingCount } = useAppSelector((state) =>
+    selectTargetPhotos(state, session.id, 'session'),
+  );
+  const isAtLimit = remainingCount === 0;
+  const isEmpty = session.photos.length + photoImports.length === 0;
 
-  function renderStrip(kind: PhotoKind): ReactNode {
+  function renderStrip(kind: PhotoKind, addTile: ReactNode): ReactNode {
     return (
       <PhotoStrip
         key={kind}
         kind={kind}
         photos={session.photos}
-        pendingPhotos={photoImport.pendingPhotos}
+        photoImports={photoImports}
         renderPhoto={(photo, position) => (
           <Pressable
             role="button"
@@ -56,35 +47,35 @@ export function PhotosCard({ session, recoveredDraft, onOpenPhoto }: PhotosCardP
             <PhotoImage photo={photo} className="aspect-square rounded-2xl" />
           </Pressable>
         )}
-        addTile={
-          !isAtLimit && <AddPhotoTile kind={kind} isDisabled={isPicking} onPress={setKindToAdd} />
-        }
+        addTile={!isAtLimit && addTile}
       />
     );
   }
 
   return (
-    <View>
-      <Card className="gap-3">
-        {isEmpty ? (
-          <>
-            <Text variant="caption">Photos</Text>
-            <AddPhotoButtons isDisabled={isPicking} onPress={setKindToAdd} />
-          </>
-        ) : (
-          PHOTO_KINDS.map(renderStrip)
-        )}
-        {isAtLimit && (
-          <Text variant="caption">{`${PHOTO_LIMIT_MESSAGE} Delete one to add another.`}</Text>
-        )}
-      </Card>
-      {kindToAdd && (
-        <PhotoSourceSheet
-          kind={kindToAdd}
-          photoImport={photoImport}
-          onClose={() => setKindToAdd(null)}
-        />
+    <PhotoSourceSheet
+      sessionId={session.id}
+      target="session"
+      renderTrigger={(openSheet, isPicking) => (
+        <Card className="gap-3">
+          {isEmpty ? (
+            <>
+              <Text variant="caption">Photos</Text>
+              <AddPhotoButtons isDisabled={isPicking} onPress={openSheet} />
+            </>
+          ) : (
+            PHOTO_KINDS.map((kind) =>
+              renderStrip(
+                kind,
+                <AddPhotoTile kind={kind} isDisabled={isPicking} onPress={openSheet} />,
+              ),
+            )
+          )}
+          {isAtLimit && (
+            <Text variant="caption">{`${PHOTO_LIMIT_MESSAGE} Delete one to add another.`}</Text>
+          )}
+        </Card>
       )}
-    </View>
+    />
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
@@ -18,6 +18,12 @@ export function DiscardGuard({ hasUnsavedChanges, onDiscard }: DiscardGuardProps
     Keyboard.dismiss();
     setBlockedAction(data.action);
   });
+
+  // Without a change to confirm, the draft can still hold a photo that was added and removed.
+  useEffect(
+    () => (hasUnsavedChanges ? undefined : navigation.addListener('beforeRemove', onDiscard)),
+    [navigation, hasUnsavedChanges, onDiscard],
+  );
 
   function closeDialog(): void {
     setBlockedAction(null);

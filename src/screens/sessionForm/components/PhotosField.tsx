@@ -1,75 +1,91 @@
 import { Surface } from 'heroui-native/surface';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { AddPhotoButtons } from '@/components/photo/AddPhotoButtons';
 import { PhotoSourceSheet } from '@/components/photo/PhotoSource.sheet';
 import { PhotoStrip } from '@/components/photo/PhotoStrip';
 import { SectionLabel } from '@/components/SectionLabel';
 import { Text } from '@/components/Text';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { useUndoToast } from '@/hooks/useUndoToast';
 import {
   MAX_PHOTOS_PER_SESSION,
   PHOTO_KINDS,
   PHOTO_LIMIT_MESSAGE,
-  type PhotoKind,
+  type Photo,
 } from '@/lib/photos/photo';
+import { selectTargetPhotos } from '@/store/draft/draft.selectors';
+import { removeFormPhoto, restoreFormPhoto } from '@/store/draft/form.thunks';
 import { RemovablePhoto } from './RemovablePhoto';
-import type { FormPhotos } from '../hooks/useFormPhotos';
 
 interface PhotosFieldProps {
-  formPhotos: FormPhotos;
+  sessionId: string;
   isWaitingForPhotos: boolean;
+  /** Photo changes are part of the draft, which must exist before each of them. */
+  storeDraft: () => void;
 }
 
-export function PhotosField({ formPhotos, isWaitingForPhotos }: PhotosFieldProps): ReactNode {
-  const { photos, pendingPhotos, remainingCount, removePhoto } = formPhotos;
-  const [kindToAdd, setKindToAdd] = useState<PhotoKind | null>(null);
-  const photoCount = photos.length + pendingPhotos.length;
+export function PhotosField({
+  sessionId,
+  isWaitingForPhotos,
+  storeDraft,
+}: PhotosFieldProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const showUndoToast = useUndoToast();
+  const { photos, photoImports, remainingCount } = useAppSelector((state) =>
+    selectTargetPhotos(state, sessionId, 'form'),
+  );
+  const photoCount = photos.length + photoImports.length;
+
+  function removePhoto({ id }: Photo): void {
+    storeDraft();
+    void dispatch(removeFormPhoto(id));
+    showUndoToast('Photo removed.', () => dispatch(restoreFormPhoto(sessionId, id)));
+  }
 
   return (
-    <View>
-      <View className="gap-2">
-        <SectionLabel title="Photos">
-          <Text variant="caption">{`${photoCount} of ${MAX_PHOTOS_PER_SESSION}`}</Text>
-        </SectionLabel>
-        {photoCount > 0 && (
-          <Surface className="gap-3 rounded-[20px]">
-            {PHOTO_KINDS.map((kind) => (
-              <PhotoStrip
-                key={kind}
-                kind={kind}
-                photos={photos}
-                pendingPhotos={pendingPhotos}
-                renderPhoto={(photo, position) => (
-                  <RemovablePhoto
-                    photo={photo}
-                    position={position}
-                    onRemove={() => removePhoto(photo)}
-                  />
-                )}
-              />
-            ))}
-          </Surface>
-        )}
-        <AddPhotoButtons
-          isDisabled={remainingCount === 0 || kindToAdd !== null || isWaitingForPhotos}
-          onPress={(kind) => {
-            Keyboard.dismiss();
-            setKindToAdd(kind);
-          }}
-        />
-        {remainingCount === 0 && (
-          <Text variant="caption" className="px-1.5">
-            {`${PHOTO_LIMIT_MESSAGE} Remove one to add another.`}
-          </Text>
-        )}
-      </View>
-      {kindToAdd && (
-        <PhotoSourceSheet
-          kind={kindToAdd}
-          photoImport={formPhotos}
-          onClose={() => setKindToAdd(null)}
-        />
+    <PhotoSourceSheet
+      sessionId={sessionId}
+      target="form"
+      onPickerWillOpen={storeDraft}
+      renderTrigger={(openSheet, isPicking) => (
+        <View className="gap-2">
+          <SectionLabel title="Photos">
+            <Text variant="caption">{`${photoCount} of ${MAX_PHOTOS_PER_SESSION}`}</Text>
+          </SectionLabel>
+          {photoCount > 0 && (
+            <Surface className="gap-3 rounded-[20px]">
+              {PHOTO_KINDS.map((kind) => (
+                <PhotoStrip
+                  key={kind}
+                  kind={kind}
+                  photos={photos}
+                  photoImports={photoImports}
+                  renderPhoto={(photo, position) => (
+                    <RemovablePhoto
+                      photo={photo}
+                      position={position}
+                      onRemove={() => removePhoto(photo)}
+                    />
+                  )}
+                />
+              ))}
+            </Surface>
+          )}
+          <AddPhotoButtons
+            isDisabled={remainingCount === 0 || isPicking || isWaitingForPhotos}
+            onPress={(kind) => {
+              Keyboard.dismiss();
+              openSheet(kind);
+            }}
+          />
+          {remainingCount === 0 && (
+            <Text variant="caption" className="px-1.5">
+              {`${PHOTO_LIMIT_MESSAGE} Remove one to add another.`}
+            </Text>
+          )}
+        </View>
       )}
-    </View>
+    />
   );
 }

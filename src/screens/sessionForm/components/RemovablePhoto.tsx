@@ -1,8 +1,9 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { PhotoImage } from '@/components/photo/PhotoImage';
+import { Pressable } from '@/components/Pressable';
 import { PHOTO_KIND_LABELS, type Photo } from '@/lib/photos/photo';
 
 interface RemovablePhotoProps {

@@ -2,31 +2,51 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useFormState, type Control } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import { showErrorToast } from '@/components/Toast';
 import { playLightHaptic } from '@/feedback/haptics';
-import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { showErrorToast } from '@/feedback/toast';
+import { useAppSelector, useAppStore } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useServices } from '@/hooks/useServices';
-import { PHOTO_LIMIT_MESSAGE } from '@/lib/photos/photo';
+import { SAVE_FAILED_MESSAGE } from '@/lib/errors/userFacingError';
+import { draftFieldsSchema } from '@/lib/sessions/draft';
 import { isLongerThan24Hours } from '@/lib/sessions/duration';
 import { DEFAULT_METHOD } from '@/lib/sessions/method';
-import { sessionFieldsSchema, type Session, type SessionFields } from '@/lib/sessions/session';
+import {
+  OPTIONAL_FIELD_DEFAULTS,
+  sessionFieldsSchema,
+  type Session,
+  type SessionFields,
+} from '@/lib/sessions/session';
 import { floorToMinute } from '@/lib/time/dateTime';
-import { saveSessionWithPhotos } from '@/store/photos/photos.thunks';
+import {
+  selectFormDraft,
+  selectFormImports,
+  selectHasPhotoChanges,
+  selectHasPhotoEdits,
+} from '@/store/draft/draft.selectors';
+import { closeForm, saveForm, storeFormDraft } from '@/store/draft/form.thunks';
+import { waitForFormPhotos } from '@/store/draft/waitForFormPhotos';
 import { selectSessionById } from '@/store/sessions/sessions.selectors';
 import type { SessionFormParams } from '@/types/routes';
-import { useFormPhotos, type FormPhotos } from './useFormPhotos';
+import { useFormDraft } from './useFormDraft';
+
+const DISCARD_FAILED_MESSAGE = `${SAVE_FAILED_MESSAGE} Until there is room, the discarded form reopens when Tilth starts.`;
+
+// The form always holds the fields that have a default.
+const resolver = zodResolver(sessionFieldsSchema.required());
 
 interface SessionForm {
   control: Control<SessionFields>;
-  formPhotos: FormPhotos;
+  sessionId: string;
   isNew: boolean;
-  isDirty: boolean;
+  hasUnsavedChanges: boolean;
   isSaving: boolean;
   isWaitingForPhotos: boolean;
   isSaved: boolean;
   /** Valid fields that await the over-24-hours confirmation. */
   fieldsToConfirm: SessionFields | null;
+  storeDraft: () => void;
+  discardForm: () => void;
   submitForm: () => void;
   saveFields: (fields: SessionFields) => void;
   cancelConfirmation: () => void;
@@ -34,46 +54,48 @@ interface SessionForm {
 
 function getDefaultFields(): SessionFields {
   const startAt = floorToMinute(new Date()).toISOString();
-  return { plot: '', weedType: '', method: DEFAULT_METHOD, startAt, endAt: null, notes: '' };
+  return {
+    plot: '',
+    weedType: '',
+    method: DEFAULT_METHOD,
+    startAt,
+    endAt: null,
+    notes: '',
+    ...OPTIONAL_FIELD_DEFAULTS,
+  };
 }
 
 function getInitialFields(params: SessionFormParams, storedSession?: Session): SessionFields {
-  if (params.recoveredDraft?.form) return params.recoveredDraft.form.fields;
-  if (storedSession) return sessionFieldsSchema.parse(storedSession);
-  return { ...getDefaultFields(), ...params.initialFields };
+  if (!storedSession) return { ...getDefaultFields(), ...params.initialFields };
+  return draftFieldsSchema.parse(storedSession);
 }
 
 export function useSessionForm(params: SessionFormParams): SessionForm {
-  const { recoveredDraft } = params;
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const { generateId } = useServices();
   const storedSession = useAppSelector((state) => selectSessionById(state, params.sessionId));
   const [sessionId] = useState(() => params.sessionId ?? generateId());
   const [isNew] = useState(storedSession === undefined);
+  const [recoveredDraft] = useState(() => selectFormDraft(store.getState(), sessionId));
   const [isSaved, setIsSaved] = useState(false);
   const [fieldsToConfirm, setFieldsToConfirm] = useState<SessionFields | null>(null);
 
-  const { control, getValues, handleSubmit } = useForm<SessionFields>({
-    resolver: zodResolver(sessionFieldsSchema),
-    defaultValues: getInitialFields(params, storedSession),
+  const form = useForm<SessionFields>({
+    resolver,
+    defaultValues: recoveredDraft
+      ? { ...recoveredDraft.fields }
+      : getInitialFields(params, storedSession),
   });
+  const { control, getValues, handleSubmit } = form;
   const { isDirty } = useFormState({ control });
-  const formPhotos = useFormPhotos({
-    sessionId,
-    storedPhotos: storedSession?.photos ?? [],
-    recoveredDraft,
-    getFields: getValues,
-  });
+  const hasPhotoChanges = useAppSelector((state) => selectHasPhotoChanges(state, sessionId));
+  const hasUnsavedChanges = (isDirty || hasPhotoChanges || recoveredDraft !== null) && !isSaved;
+  const hasPhotoEdits = useAppSelector((state) => selectHasPhotoEdits(state, sessionId));
+  useFormDraft(sessionId, form, hasUnsavedChanges || hasPhotoEdits);
 
   const { startAction: saveFields, isPending } = useAsyncAction(async (fields: SessionFields) => {
     setFieldsToConfirm(null);
-    const status = await dispatch(
-      saveSessionWithPhotos(sessionId, fields, formPhotos.getChanges()),
-    );
-    if (status === 'limit_reached') {
-      showErrorToast(PHOTO_LIMIT_MESSAGE);
-      return;
-    }
+    await store.dispatch(saveForm(sessionId, fields));
     playLightHaptic();
     setIsSaved(true);
   });
@@ -88,20 +110,28 @@ export function useSessionForm(params: SessionFormParams): SessionForm {
 
   // The fields are read after the wait, so that text typed meanwhile is saved too.
   const { startAction: submitForm, isPending: isSubmitting } = useAsyncAction(async () => {
-    const areAllImported = await formPhotos.waitForImports();
+    const areAllImported = await waitForFormPhotos(store);
     if (areAllImported) await validateAndSave();
   });
-  const isWaitingForPhotos = isSubmitting && formPhotos.pendingPhotos.length > 0;
+  const hasPhotoImports = useAppSelector((state) => selectFormImports(state).length > 0);
+  const isWaitingForPhotos = isSubmitting && hasPhotoImports;
+
+  async function discardForm(): Promise<void> {
+    const isRemoved = await store.dispatch(closeForm());
+    if (!isRemoved && !isSaved) showErrorToast(DISCARD_FAILED_MESSAGE);
+  }
 
   return {
     control,
-    formPhotos,
+    sessionId,
     isNew,
-    isDirty: isDirty || formPhotos.isDirty || recoveredDraft !== undefined,
+    hasUnsavedChanges,
     isSaving: isWaitingForPhotos || isPending || isSaved,
     isWaitingForPhotos,
     isSaved,
     fieldsToConfirm,
+    storeDraft: () => void store.dispatch(storeFormDraft(sessionId, getValues())),
+    discardForm: () => void discardForm(),
     submitForm,
     saveFields,
     cancelConfirmation: () => setFieldsToConfirm(null),

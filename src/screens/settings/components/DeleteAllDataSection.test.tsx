@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { DEFAULT_SETTINGS } from '@/lib/settings';
 import { buildReminder, buildSession } from '@test/builders';
 import { renderApp } from '@test/renderApp';
 import { enterText, openTab, pressButton } from '@test/userActions';
@@ -8,6 +9,7 @@ async function typeConfirmation(text: string) {
     sessions: [buildSession({ photoKinds: ['before'] })],
     reminders: [buildReminder()],
     settings: {
+      ...DEFAULT_SETTINGS,
       trackingStatus: 'denied',
       lastExportAt: '2027-06-02T09:00:00.000Z',
       lastBackupAt: null,

@@ -1,35 +1,27 @@
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { DeleteAllDataSheet } from '@/components/DeleteAllData.sheet';
 import { ButtonRow } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
-import { showSuccessToast } from '@/components/Toast';
+import { showSuccessToast } from '@/feedback/toast';
 import { useAppDispatch } from '@/hooks/useAppStore';
+import { useSheetControl } from '@/hooks/useSheetControl';
 import { deleteAllData } from '@/store/deleteAllData';
 
 export function DeleteAllDataSection(): ReactNode {
   const dispatch = useAppDispatch();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  function handleDismissed(isDeleted: boolean): void {
-    setIsSheetOpen(false);
-    if (isDeleted) showSuccessToast('All data deleted.');
-  }
+  const sheet = useSheetControl();
 
   return (
     <>
       <RowGroup>
-        <ButtonRow
-          glyph={Trash}
-          tone="danger"
-          title="Delete all data"
-          onPress={() => setIsSheetOpen(true)}
-        />
+        <ButtonRow glyph={Trash} tone="danger" title="Delete all data" onPress={sheet.open} />
       </RowGroup>
-      {isSheetOpen && (
+      {sheet.isOpen && (
         <DeleteAllDataSheet
           deleteData={() => dispatch(deleteAllData())}
-          onDismissed={handleDismissed}
+          control={sheet}
+          onDeleted={() => showSuccessToast('All data deleted.')}
         />
       )}
     </>

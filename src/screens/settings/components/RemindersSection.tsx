@@ -1,13 +1,14 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Bell from 'lucide-react-native/icons/bell';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { AddReminderSheet } from '@/components/reminder/AddReminder.sheet';
 import { ButtonRow, Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { OPEN_SETTINGS_FAILED_MESSAGE } from '@/hooks/useAppSettingsLink';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useServices } from '@/hooks/useServices';
+import { useSheetControl } from '@/hooks/useSheetControl';
 import { FIRED_RETENTION_DAYS, MAX_UPCOMING_REMINDERS } from '@/lib/reminders/reminder';
 import { ReminderRow } from './ReminderRow';
 import { useReminderLists } from '../hooks/useReminderLists';
@@ -17,7 +18,7 @@ const LIMIT_MESSAGE = `You can have up to ${MAX_UPCOMING_REMINDERS} reminders. D
 export function RemindersSection(): ReactNode {
   const { systemSettings } = useServices();
   const { upcomingReminders, firedReminders } = useReminderLists();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const sheet = useSheetControl();
   const isAtLimit = upcomingReminders.length >= MAX_UPCOMING_REMINDERS;
   const { startAction: openExactAlarmSettings } = useAsyncAction(
     systemSettings.openExactAlarmSettings,
@@ -44,7 +45,7 @@ export function RemindersSection(): ReactNode {
           title="Add reminder"
           description={isAtLimit ? LIMIT_MESSAGE : undefined}
           isDisabled={isAtLimit}
-          onPress={() => setIsSheetOpen(true)}
+          onPress={sheet.open}
         />
         {systemSettings.hasExactAlarmSetting && (
           <ButtonRow
@@ -62,7 +63,7 @@ export function RemindersSection(): ReactNode {
           ))}
         </RowGroup>
       )}
-      {isSheetOpen && <AddReminderSheet onDismissed={() => setIsSheetOpen(false)} />}
+      {sheet.isOpen && <AddReminderSheet control={sheet} />}
     </>
   );
 }

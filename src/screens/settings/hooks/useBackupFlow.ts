@@ -2,19 +2,20 @@ import { useState } from 'react';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useCancellableTask } from '@/hooks/useCancellableTask';
+import { useSheetControl, type SheetControl } from '@/hooks/useSheetControl';
 import { getErrorMessage } from '@/lib/errors/userFacingError';
 import { createBackup, discardBackup, type BackupFile } from '@/store/transfer/createBackup';
 import { shareBackup } from '@/store/transfer/shareFiles';
-import { useSheetDismissal, type SheetDismissal } from './useSheetDismissal';
 
 const WRITE_FAILED_MESSAGE = "The file couldn't be written. Check free storage and try again.";
 
 export type BackupStep =
   | { name: 'packing'; fraction: number }
-  | { name: 'ready'; file: BackupFile }
+  | { name: 'ready'; file: BackupFile; isShared?: boolean }
   | { name: 'failed'; message: string };
 
-export interface BackupFlow extends SheetDismissal {
+export interface BackupFlow {
+  sheet: SheetControl;
   /** null while the sheet is closed. */
   step: BackupStep | null;
   isCancelled: boolean;
@@ -27,20 +28,21 @@ export function useBackupFlow(): BackupFlow {
   const dispatch = useAppDispatch();
   const { startTask, cancelTask, isCancelled } = useCancellableTask();
   const [step, setStep] = useState<BackupStep | null>(null);
-  const dismissal = useSheetDismissal(() => setStep(null));
+  const sheet = useSheetControl(() => {
+    if (step?.name === 'ready' && !step.isShared) dispatch(discardBackup(step.file.uri));
+    setStep(null);
+  });
   const { startAction: shareFile } = useAsyncAction(
     ({ uri }: BackupFile) => dispatch(shareBackup(uri)),
     "Couldn't share the backup. Try again.",
   );
 
-  function showFile(file: BackupFile): void {
-    setStep({ name: 'ready', file });
-    dismissal.setExitAction(() => dispatch(discardBackup(file.uri)));
-  }
-
   function startBackup(): void {
     startTask({
-      onStart: () => setStep({ name: 'packing', fraction: 0 }),
+      onStart: () => {
+        setStep({ name: 'packing', fraction: 0 });
+        sheet.open();
+      },
       runTask: async (signal) => {
         const file = await dispatch(
           createBackup({
@@ -48,8 +50,8 @@ export function useBackupFlow(): BackupFlow {
             onProgress: (fraction) => setStep({ name: 'packing', fraction }),
           }),
         );
-        if (file) showFile(file);
-        else dismissal.dismissSheet();
+        if (file) setStep({ name: 'ready', file });
+        else sheet.close();
       },
       onError: (error) =>
         setStep({ name: 'failed', message: getErrorMessage(error, WRITE_FAILED_MESSAGE) }),
@@ -57,11 +59,14 @@ export function useBackupFlow(): BackupFlow {
   }
 
   return {
-    ...dismissal,
+    sheet,
     step,
     isCancelled,
     startBackup,
     cancelTask,
-    requestSharing: (file) => dismissal.dismissSheet(() => shareFile(file)),
+    requestSharing: (file) => {
+      setStep({ name: 'ready', file, isShared: true });
+      sheet.close(() => shareFile(file));
+    },
   };
 }

@@ -4,9 +4,9 @@ import { useAppDispatch } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useCancellableTask } from '@/hooks/useCancellableTask';
 import { useServices } from '@/hooks/useServices';
+import { useSheetControl, type SheetControl } from '@/hooks/useSheetControl';
 import type { DateOrder } from '@/lib/csv/dateText';
 import { getErrorMessage } from '@/lib/errors/userFacingError';
-import { tryDeleteFiles } from '@/store/cachedFiles';
 import {
   applyImport,
   type CompletedImport,
@@ -19,7 +19,6 @@ import {
   type AmbiguousCsv,
   type ImportSource,
 } from '@/store/transfer/readImportFile';
-import { useSheetDismissal, type SheetDismissal } from './useSheetDismissal';
 
 const READ_FAILED_MESSAGE =
   "The file couldn't be opened. Check free storage, save the file to your phone and try again.";
@@ -33,7 +32,8 @@ export type ImportStep =
   | { name: 'interrupted'; source: ImportSource; result: InterruptedImport }
   | { name: 'refused'; message: string };
 
-export interface ImportFlow extends SheetDismissal {
+export interface ImportFlow {
+  sheet: SheetControl;
   /** null while the sheet is closed. */
   step: ImportStep | null;
   isCancelled: boolean;
@@ -49,8 +49,8 @@ export function useImportFlow(onViewRecords: () => void): ImportFlow {
   const services = useServices();
   const { startTask, cancelTask, isCancelled } = useCancellableTask();
   const [step, setStep] = useState<ImportStep | null>(null);
-  const dismissal = useSheetDismissal(() => {
-    tryDeleteFiles(services.filePicker.deleteCachedFile);
+  const sheet = useSheetControl(() => {
+    services.errorLog.tryOperation('deleteCachedFile', services.filePicker.deleteCachedFile);
     setStep(null);
   });
 
@@ -60,10 +60,13 @@ export function useImportFlow(onViewRecords: () => void): ImportFlow {
 
   function startReading(readSource: () => Promise<ImportSource | AmbiguousCsv>): void {
     startTask({
-      onStart: () => setStep({ name: 'reading' }),
+      onStart: () => {
+        setStep({ name: 'reading' });
+        sheet.open();
+      },
       runTask: async (signal) => {
         const source = await readSource();
-        if (signal.aborted) dismissal.dismissSheet();
+        if (signal.aborted) sheet.close();
         else if (source.kind === 'ambiguous_csv') setStep({ name: 'date_order', csv: source });
         else setStep({ name: 'preview', source, plan: dispatch(planImport(source)) });
       },
@@ -88,7 +91,7 @@ export function useImportFlow(onViewRecords: () => void): ImportFlow {
             onCommitProgress: (fraction) => setStep({ name: 'committing', source, fraction }),
           }),
         );
-        if (result.status === 'cancelled') dismissal.dismissSheet();
+        if (result.status === 'cancelled') sheet.close();
         else if (result.status === 'interrupted') setStep({ name: 'interrupted', source, result });
         else {
           playLightHaptic();
@@ -100,7 +103,7 @@ export function useImportFlow(onViewRecords: () => void): ImportFlow {
   }
 
   return {
-    ...dismissal,
+    sheet,
     step,
     isCancelled,
     pickFile,
@@ -108,6 +111,6 @@ export function useImportFlow(onViewRecords: () => void): ImportFlow {
       startReading(async () => parseCsvSource(text, dateOrder)),
     confirmImport,
     cancelTask,
-    viewRecords: () => dismissal.dismissSheet(onViewRecords),
+    viewRecords: () => sheet.close(onViewRecords),
   };
 }

@@ -39,12 +39,7 @@ function BackupSummary({ file, onShare }: { file: BackupFile; onShare: () => voi
 
 export function BackupSheet({ step, flow }: { step: BackupStep; flow: BackupFlow }): ReactNode {
   return (
-    <Sheet
-      title={TITLES[step.name]}
-      isDismissible={step.name !== 'packing'}
-      shouldDismiss={flow.shouldDismiss}
-      onDismissed={flow.handleDismissed}
-    >
+    <Sheet title={TITLES[step.name]} isDismissible={step.name !== 'packing'} control={flow.sheet}>
       {step.name === 'packing' && (
         <TaskProgress
           label="Packing"

@@ -3,8 +3,8 @@ import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 import { TaskProgress } from '@/components/transfer/TaskProgress';
-import { SAVE_FAILED_MESSAGE } from '@/hooks/useAsyncAction';
 import { formatCount, formatNumber } from '@/lib/count';
+import { SAVE_FAILED_MESSAGE } from '@/lib/errors/userFacingError';
 import type { InterruptedImport } from '@/store/transfer/applyImport';
 import { hasChanges } from '@/store/transfer/planImport';
 import { BackupPreview } from './BackupPreview';
@@ -66,7 +66,7 @@ interface ImportSheetProps {
 
 function StepContent({ step, flow }: ImportSheetProps): ReactNode {
   const cancelProps = { isCancelled: flow.isCancelled, onCancel: flow.cancelTask };
-  const pickAnotherFile = (): void => flow.dismissSheet(flow.pickFile);
+  const pickAnotherFile = (): void => flow.sheet.close(flow.pickFile);
 
   switch (step.name) {
     case 'reading':
@@ -125,8 +125,7 @@ export function ImportSheet({ step, flow }: ImportSheetProps): ReactNode {
     <Sheet
       title={getTitle(step)}
       isDismissible={!BUSY_STEP_NAMES.includes(step.name)}
-      shouldDismiss={flow.shouldDismiss}
-      onDismissed={flow.handleDismissed}
+      control={flow.sheet}
     >
       <StepContent step={step} flow={flow} />
     </Sheet>

@@ -1,14 +1,18 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
-import { showErrorToast, showSuccessToast, ToastHost } from './Toast';
+import { showErrorToast, showSuccessToast } from '@/feedback/toast';
+import { useOverlay } from '@/hooks/useOverlay';
+import { ToastHost } from './ToastHost';
 
 function Hosts({ isModalOpen }: { isModalOpen: boolean }) {
+  const overlayId = useOverlay('modal', isModalOpen);
+
   return (
     <View>
       <View aria-label="Root">
         <ToastHost />
       </View>
-      <View aria-label="Modal">{isModalOpen && <ToastHost />}</View>
+      <View aria-label="Modal">{isModalOpen && <ToastHost overlayId={overlayId} />}</View>
     </View>
   );
 }
