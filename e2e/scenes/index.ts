@@ -1,7 +1,12 @@
+import { FORM_SCENES } from './formScenes';
+import { HISTORY_SCENES } from './historyScenes';
+import { IMPORT_SCENES } from './importScenes';
 import { PHOTO_SCENES } from './photoScenes';
+import { PLOT_SCENES } from './plotScenes';
 import type { Scene } from './scene';
 import { SESSION_SCENES } from './sessionScenes';
 import { SETTINGS_SCENES } from './settingsScenes';
+import { SHARING_SCENES } from './sharingScenes';
 import { STATS_SCENES } from './statsScenes';
 import { TRANSFER_SCENES } from './transferScenes';
 
@@ -19,5 +24,10 @@ export const SCENES = [
   ...PHOTO_SCENES,
   ...STATS_SCENES,
   ...SETTINGS_SCENES,
+  ...FORM_SCENES,
+  ...HISTORY_SCENES,
+  ...PLOT_SCENES,
+  ...SHARING_SCENES,
+  ...IMPORT_SCENES,
   ...TRANSFER_SCENES,
 ];

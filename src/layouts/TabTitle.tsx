@@ -1,10 +1,15 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
 import { Text } from '@/components/Text';
 
-export function TabTitle({ title }: { title: string }): ReactNode {
+/** children appear at the trailing edge. */
+export function TabTitle({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
   return (
-    <Text role="heading" variant="title" className="px-1.5">
-      {title}
-    </Text>
+    <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
+      <Text role="heading" variant="title" className="px-1.5">
+        {title}
+      </Text>
+      {children}
+    </View>
   );
 }

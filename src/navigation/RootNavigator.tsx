@@ -3,11 +3,16 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { useColor } from '@/hooks/useColor';
+import { BackupScreen } from '@/screens/backup/Backup.screen';
+import { RestoreScreen } from '@/screens/backup/Restore.screen';
 import { HistoryScreen } from '@/screens/history/History.screen';
+import { ImportScreen } from '@/screens/import/Import.screen';
 import { PhotoViewerScreen } from '@/screens/photoViewer/PhotoViewer.screen';
+import { ArchivedPlotsScreen } from '@/screens/plots/ArchivedPlots.screen';
+import { PlotsScreen } from '@/screens/plots/Plots.screen';
+import { ReportScreen } from '@/screens/report/Report.screen';
 import { SessionDetailScreen } from '@/screens/sessionDetail/SessionDetail.screen';
 import { SessionFormScreen } from '@/screens/sessionForm/SessionForm.screen';
-import { LastWeededScreen } from '@/screens/stats/LastWeeded.screen';
 import type { RootStackParamList } from '@/types/routes';
 import { TabNavigator } from './TabNavigator';
 import { useDraftRecovery } from './useDraftRecovery';
@@ -43,7 +48,12 @@ export function RootNavigator(): ReactNode {
             gestureEnabled: false,
           }}
         />
-        <Stack.Screen name="LastWeeded" component={LastWeededScreen} />
+        <Stack.Screen name="Plots" component={PlotsScreen} />
+        <Stack.Screen name="ArchivedPlots" component={ArchivedPlotsScreen} />
+        <Stack.Screen name="Report" component={ReportScreen} />
+        <Stack.Screen name="Import" component={ImportScreen} />
+        <Stack.Screen name="Backup" component={BackupScreen} />
+        <Stack.Screen name="Restore" component={RestoreScreen} />
         <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen
           name="SessionForm"

@@ -4,6 +4,8 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { HistorySubject } from '@/lib/reports/historySubject';
+import type { Period } from '@/lib/reports/period';
 import type { NameField, SessionFields } from '@/lib/sessions/session';
 
 export type TabParamList = {
@@ -20,13 +22,26 @@ export interface SessionFormParams {
   shouldOpenEndPicker?: boolean;
 }
 
+/** A picked file, after it was copied to the cache. */
+interface CachedFileParams {
+  fileUri: string;
+  sizeBytes: number;
+  /** Absent on Android, whose content URI holds only a document id. */
+  fileName?: string;
+}
+
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   SessionDetail: { sessionId: string };
   PhotoViewer: { sessionId: string; photoId: string };
   SessionForm: SessionFormParams;
-  LastWeeded: { field: NameField };
-  History: { field: NameField; name: string };
+  Plots: { field: NameField };
+  ArchivedPlots: undefined;
+  History: HistorySubject & { period?: Period };
+  Report: undefined;
+  Backup: undefined;
+  Restore: CachedFileParams;
+  Import: CachedFileParams;
 };
 
 export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;

@@ -9,6 +9,7 @@ import { selectSearchResults } from '@/store/sessions/sessions.selectors';
 import type { TabScreenProps } from '@/types/routes';
 import { BannerAd } from './components/BannerAd';
 import { NewSessionButton, NewSessionButtonSpacer } from './components/NewSessionButton';
+import { PlotsButton } from './components/PlotsButton';
 import { RecordsEmptyState } from './components/RecordsEmptyState';
 import { RecordsListHeader } from './components/RecordsListHeader';
 import { useSearchQuery } from './hooks/useSearchQuery';
@@ -32,7 +33,9 @@ export function RecordsScreen({ navigation }: TabScreenProps<'Records'>): ReactN
     <ScreenLayout
       header={
         <>
-          <TabTitle title="Records" />
+          <TabTitle title="Records">
+            <PlotsButton />
+          </TabTitle>
           <SearchField
             placeholder="Search plot, weed or notes"
             value={typedText}

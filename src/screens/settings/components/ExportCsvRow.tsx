@@ -5,9 +5,9 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useCalendar } from '@/hooks/useCalendar';
 import { waitForTimeout } from '@/lib/time/wait';
+import { exportCsv } from '@/store/export/exportCsv';
 import { selectSessionCount } from '@/store/sessions/sessions.selectors';
 import { selectSettings } from '@/store/settings/settings.slice';
-import { exportCsv } from '@/store/transfer/shareFiles';
 
 export function ExportCsvRow(): ReactNode {
   const dispatch = useAppDispatch();
@@ -18,7 +18,7 @@ export function ExportCsvRow(): ReactNode {
     // Lets the pending state render before formatting blocks the thread.
     await waitForTimeout(0);
     await dispatch(exportCsv());
-  }, "Couldn't export. Check free storage.");
+  }, "Couldn't export. Try again.");
 
   function getDescription(): string {
     if (!hasSessions) return 'No sessions to export yet';

@@ -39,7 +39,7 @@ export function LastWeededCard(): ReactNode {
           variant="secondary"
           label={`See all ${formatNumber(entries.length)}`}
           className="mx-4 mt-1 mb-3 min-h-11"
-          onPress={() => navigation.navigate('LastWeeded', { field })}
+          onPress={() => navigation.navigate('Plots', { field })}
         />
       )}
     </Card>

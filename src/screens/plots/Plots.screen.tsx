@@ -10,12 +10,12 @@ import { ScreenLayout } from '@/layouts/Screen.layout';
 import { StackHeader } from '@/layouts/StackHeader';
 import type { LastWeededEntry } from '@/lib/schedules/lastWeeded';
 import { searchNameGroups } from '@/lib/sessions/nameGroups';
+import { LastWeededRow } from '@/screens/stats/components/LastWeededRow';
+import { NameFieldChips } from '@/screens/stats/components/NameFieldChips';
 import { selectLastWeededEntries } from '@/store/sessions/sessions.selectors';
 import type { RootScreenProps } from '@/types/routes';
-import { LastWeededRow } from './components/LastWeededRow';
-import { NameFieldChips } from './components/NameFieldChips';
 
-export function LastWeededScreen({ route }: RootScreenProps<'LastWeeded'>): ReactNode {
+export function PlotsScreen({ route }: RootScreenProps<'Plots'>): ReactNode {
   const contentStyle = useContentStyle();
   const { today } = useCalendar();
   const [field, setField] = useState(route.params.field);

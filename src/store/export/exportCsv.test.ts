@@ -1,6 +1,6 @@
 import { buildSession } from '@test/builders';
 import { createTestStore, readStoredData } from '@test/createTestStore';
-import { exportCsv } from './shareFiles';
+import { exportCsv } from './exportCsv';
 
 describe('exportCsv', () => {
   it('stores lastExportAt only', async () => {

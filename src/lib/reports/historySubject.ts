@@ -1,0 +1,6 @@
+import type { NameField } from '../sessions/session';
+
+export interface HistorySubject {
+  field: NameField;
+  name: string;
+}

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+
+/** Opens Plots from the Records header. */
+export function PlotsButton(): ReactNode {
+  return null;
+}
