@@ -52,15 +52,15 @@ export async function createAppStore(services: Services): Promise<AppStore> {
   const persistence: Persistence = {
     adapter,
     commitMutex: new Mutex(),
-    flushWrites: () => {
-      const state = store.getState();
+    flushWrites: (): Promise<unknown> => {
+      const state: RootState = store.getState();
       const hasChanges = COLLECTION_NAMES.some((name) => state[name] !== flushedState?.[name]);
       flushedState = state;
       // Without a change, flush() repeats the previous result instead of retrying a failed write.
       return hasChanges ? persistor.flush() : adapter.writeData(state);
     },
   };
-  const store: AppStore = configureStore({
+  const store = configureStore({
     reducer: persistReducer(createPersistConfig(adapter), rootReducer),
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
