@@ -10,6 +10,15 @@ export const CSV_COLUMNS = [
   'photo_count',
 ] as const;
 
-export type CsvColumn = (typeof CSV_COLUMNS)[number];
+export const DETAILED_CSV_COLUMNS = [
+  ...CSV_COLUMNS,
+  'people',
+  'herbicide_product',
+  'herbicide_rate',
+  'treated_area',
+  'untimed',
+] as const;
+
+export type CsvColumn = (typeof DETAILED_CSV_COLUMNS)[number];
 
 export const REQUIRED_COLUMNS: readonly CsvColumn[] = ['plot', 'weed_type', 'start'];

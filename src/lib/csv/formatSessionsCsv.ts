@@ -1,7 +1,7 @@
 import { formatISO } from 'date-fns/formatISO';
 import Papa from 'papaparse';
 import { splitIntoBatches } from '../batches';
-import { CSV_COLUMNS, type CsvColumn } from './columns';
+import { CSV_COLUMNS, DETAILED_CSV_COLUMNS, type CsvColumn } from './columns';
 import { FORMULA_PATTERN } from './formulaEscaping';
 import { getDurationMinutes } from '../sessions/duration';
 import type { Session } from '../sessions/session';
@@ -15,7 +15,7 @@ function formatTimestamp(timestamp: string): string {
   return formatISO(timestamp).replace('Z', '+00:00');
 }
 
-function formatCells(session: Session): (string | number)[] {
+function formatCells(session: Session, columns: readonly CsvColumn[]): (string | number)[] {
   // A missing value is '', because papaparse leaves null unquoted.
   const cellsByColumn: Record<CsvColumn, string | number> = {
     id: session.id,
@@ -27,8 +27,13 @@ function formatCells(session: Session): (string | number)[] {
     duration_minutes: getDurationMinutes(session) ?? '',
     notes: session.notes,
     photo_count: session.photos.length,
+    people: session.peopleCount,
+    herbicide_product: session.herbicideProduct,
+    herbicide_rate: session.herbicideRate,
+    treated_area: session.treatedArea,
+    untimed: String(session.isUntimed),
   };
-  return CSV_COLUMNS.map((column) => cellsByColumn[column]);
+  return columns.map((column) => cellsByColumn[column]);
 }
 
 /** Ends every row, including the last, with LINE_ENDING. */
@@ -42,11 +47,19 @@ function formatRows(rows: (readonly (string | number)[])[]): string {
 }
 
 /** Returns the whole file. Excel needs the BOM to read it as UTF-8. */
-export function formatSessionsCsv(sessions: readonly Session[]): string {
+function formatCsv(sessions: readonly Session[], columns: readonly CsvColumn[]): string {
   const batchTexts = splitIntoBatches(sessions, ROWS_PER_BATCH).map((batch) =>
-    formatRows(batch.map(formatCells)),
+    formatRows(batch.map((session) => formatCells(session, columns))),
   );
-  return [Papa.BYTE_ORDER_MARK, formatRows([CSV_COLUMNS]), ...batchTexts].join('');
+  return [Papa.BYTE_ORDER_MARK, formatRows([columns]), ...batchTexts].join('');
+}
+
+export function formatSessionsCsv(sessions: readonly Session[]): string {
+  return formatCsv(sessions, CSV_COLUMNS);
+}
+
+export function formatDetailedSessionsCsv(sessions: readonly Session[]): string {
+  return formatCsv(sessions, DETAILED_CSV_COLUMNS);
 }
 
 export function getCsvFileName(now: Date): string {
