@@ -1,5 +1,6 @@
 import type {
   NotificationPermission,
+  NotificationPermissionStatus,
   ReminderScheduler,
 } from '@/services/reminderScheduler.service';
 
@@ -9,7 +10,10 @@ interface FakeNotification {
 }
 
 export interface FakeReminderScheduler extends ReminderScheduler {
-  permission: NotificationPermission;
+  permission: NotificationPermissionStatus;
+  /** The user's answer to the system prompt, which appears while permission is 'undetermined'. */
+  promptAnswer: NotificationPermission;
+  promptCount: number;
   shouldFailScheduling: boolean;
   shouldFailCancellation: boolean;
   /** Keyed by notificationId. */
@@ -32,10 +36,19 @@ export function createFakeReminderScheduler(): FakeReminderScheduler {
 
   const scheduler: FakeReminderScheduler = {
     permission: 'granted',
+    promptAnswer: 'granted',
+    promptCount: 0,
     shouldFailScheduling: false,
     shouldFailCancellation: false,
     pendingNotifications,
-    requestPermission: async () => scheduler.permission,
+    getPermissionStatus: async () => scheduler.permission,
+    requestPermission: async () => {
+      if (scheduler.permission === 'undetermined') {
+        scheduler.promptCount += 1;
+        scheduler.permission = scheduler.promptAnswer;
+      }
+      return scheduler.permission;
+    },
     scheduleReminder: async (fireAt, message) => {
       const notificationId = crypto.randomUUID();
       addNotification(notificationId, { fireAt, message });

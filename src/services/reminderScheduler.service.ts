@@ -14,8 +14,12 @@ const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
 };
 
 export type NotificationPermission = 'granted' | 'denied';
+/** 'undetermined' means that requestPermission would show the system prompt. */
+export type NotificationPermissionStatus = NotificationPermission | 'undetermined';
 
 export interface ReminderScheduler {
+  /** Never prompts. */
+  getPermissionStatus: () => Promise<NotificationPermissionStatus>;
   requestPermission: () => Promise<NotificationPermission>;
   /** Returns the notificationId. */
   scheduleReminder: (fireAt: string, message: string) => Promise<string>;
@@ -60,6 +64,12 @@ export function createReminderScheduler(): ReminderScheduler {
   Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
 
   return {
+    getPermissionStatus: async () => {
+      const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+      if (status === Notifications.PermissionStatus.GRANTED) return 'granted';
+      // Android 13 reports the status denied before the first prompt too.
+      return canAskAgain ? 'undetermined' : 'denied';
+    },
     requestPermission: async () => {
       // Android 13 shows the permission prompt only after a channel exists.
       await createAndroidChannel();
