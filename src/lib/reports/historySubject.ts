@@ -1,6 +1,9 @@
+import { METHOD_LABELS, type WeedingMethod } from '../sessions/method';
 import type { NameField } from '../sessions/session';
 
-export interface HistorySubject {
-  field: NameField;
-  name: string;
+export type HistorySubject =
+  { field: NameField; name: string } | { field: 'method'; name: WeedingMethod };
+
+export function getSubjectLabel({ field, name }: HistorySubject): string {
+  return field === 'method' ? METHOD_LABELS[name] : name;
 }
