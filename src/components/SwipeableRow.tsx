@@ -1,5 +1,12 @@
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useLayoutEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  useLayoutEffect,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -8,6 +15,15 @@ import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 const DELETE_ACTION = { name: 'delete', label: 'Delete' };
+
+type RowRef = RefObject<SwipeableMethods | null>;
+
+let lastOpenedRowRef: RowRef | undefined;
+
+function closePreviousRow(openingRowRef: RowRef): void {
+  if (lastOpenedRowRef !== openingRowRef) lastOpenedRowRef?.current?.close();
+  lastOpenedRowRef = openingRowRef;
+}
 
 interface SwipeableRowProps extends PropsWithChildren {
   itemId: string;
@@ -19,7 +35,7 @@ interface SwipeableRowProps extends PropsWithChildren {
   onDelete: () => void;
 }
 
-/** A row that offers Delete on a left swipe and as an accessibility action. */
+/** A row that offers Delete on a left swipe and as an accessibility action. One is open at a time. */
 export function SwipeableRow({
   itemId,
   accessibilityLabel,
@@ -40,6 +56,11 @@ export function SwipeableRow({
       setIsOpen(false);
     };
   }, [itemId, isOpen]);
+
+  function handleOpen(): void {
+    closePreviousRow(swipeableRef);
+    setIsOpen(true);
+  }
 
   function handlePress(): void {
     // The end of a swipe can also register as a press.
@@ -73,8 +94,8 @@ export function SwipeableRow({
       ref={swipeableRef}
       overshootRight={false}
       renderRightActions={renderDeleteButton}
-      onSwipeableOpenStartDrag={() => setIsOpen(true)}
-      onSwipeableWillOpen={() => setIsOpen(true)}
+      onSwipeableOpenStartDrag={handleOpen}
+      onSwipeableWillOpen={handleOpen}
       onSwipeableClose={() => setIsOpen(false)}
     >
       <Pressable

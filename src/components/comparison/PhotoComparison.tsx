@@ -7,17 +7,23 @@ import type { Photo, PhotoKind } from '@/lib/photos/photo';
 import { Icon } from '../Icon';
 import { PhotoKindBadge } from './PhotoKindBadge';
 import { useComparisonDivider } from './useComparisonDivider';
+import { PhotoFrame } from '../photo/PhotoFrame';
 import { PhotoImage } from '../photo/PhotoImage';
 
 const STEP_PERCENTAGE = 10;
 /** Keeps the whole handle inside the frame when the divider is at an edge. */
 const HANDLE_INSET_POINTS = 28;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }, { name: 'activate' }];
+
+interface PhotoComparisonProps extends Record<PhotoKind, Photo> {
+  /** Receives the photo on the tapped side. Without it, a tap moves the divider. */
+  onPress?: (photo: Photo) => void;
+}
 
 /** Shows before to the left of a movable divider, and after to its right. */
-export function PhotoComparison({ before, after }: Record<PhotoKind, Photo>): ReactNode {
+export function PhotoComparison({ before, after, onPress }: PhotoComparisonProps): ReactNode {
   const { percentage, dividerX, frameWidth, gesture, measureFrame, moveDivider } =
-    useComparisonDivider();
+    useComparisonDivider(onPress && ((kind) => onPress(kind === 'before' ? before : after)));
 
   // The clipping view and its content move in opposite directions, so a drag needs no layout.
   const clipStyle = useAnimatedStyle(() => ({
@@ -46,11 +52,12 @@ export function PhotoComparison({ before, after }: Record<PhotoKind, Photo>): Re
         onAccessibilityAction={({ nativeEvent: { actionName } }) => {
           if (actionName === 'increment') moveDivider(percentage + STEP_PERCENTAGE);
           if (actionName === 'decrement') moveDivider(percentage - STEP_PERCENTAGE);
+          if (actionName === 'activate') onPress?.(before);
         }}
-        className="aspect-5/3 overflow-hidden rounded-3xl"
+        className="grow"
         onLayout={measureFrame}
       >
-        <View className="pointer-events-none flex-1">
+        <PhotoFrame photos={[before, after]}>
           {/* The padding keeps each "Photo unavailable" placeholder in its own half. */}
           <PhotoImage photo={after} className="flex-1 pl-[55%]" />
           <PhotoKindBadge kind="after" />
@@ -68,7 +75,7 @@ export function PhotoComparison({ before, after }: Record<PhotoKind, Photo>): Re
               <Icon glyph={ChevronsLeftRight} color="photo-background" size={22} />
             </View>
           </Animated.View>
-        </View>
+        </PhotoFrame>
       </View>
     </GestureDetector>
   );

@@ -4,13 +4,13 @@ import { View } from 'react-native';
 import { PHOTO_KIND_LABELS, type PhotoKind } from '@/lib/photos/photo';
 import { Text } from '../Text';
 
-/** Sits in a top corner of its parent: left for before, right for after. */
+/** Positioned in a bottom corner of its parent: left for before, right for after. */
 export function PhotoKindBadge({ kind }: { kind: PhotoKind }): ReactNode {
   return (
     <View
       className={cn(
-        'absolute top-3 rounded-full bg-photo-background/60 px-2.5 py-1',
-        kind === 'before' ? 'left-3' : 'right-3',
+        'absolute bottom-4 rounded-full bg-photo-background/60 px-2.5 py-1',
+        kind === 'before' ? 'left-4' : 'right-4',
       )}
     >
       <Text className="font-semibold text-xs text-photo-foreground">{PHOTO_KIND_LABELS[kind]}</Text>

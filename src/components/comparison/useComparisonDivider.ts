@@ -9,6 +9,8 @@ import {
   type DerivedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { isDoubleTapPossible } from '@/feedback/doubleTap';
+import type { PhotoKind } from '@/lib/photos/photo';
 
 const INITIAL_PERCENTAGE = 50;
 const MOVE_DURATION_MS = 150;
@@ -18,7 +20,7 @@ const DRAG_THRESHOLD_POINTS = 8;
 const BACK_GESTURE_INSET_POINTS = 12;
 
 interface ComparisonDivider {
-  /** Where the divider last came to rest, from 0 at the left edge to 100 at the right. */
+  /** The divider's position after the last move, from 0 at the left edge to 100 at the right. */
   percentage: number;
   dividerX: DerivedValue<number>;
   frameWidth: DerivedValue<number>;
@@ -27,7 +29,8 @@ interface ComparisonDivider {
   moveDivider: (percentage: number) => void;
 }
 
-export function useComparisonDivider(): ComparisonDivider {
+/** onTap receives the kind of the tapped photo. Without it, a tap moves the divider. */
+export function useComparisonDivider(onTap?: (kind: PhotoKind) => void): ComparisonDivider {
   const [percentage, setPercentage] = useState(INITIAL_PERCENTAGE);
   const animatedPercentage = useSharedValue(INITIAL_PERCENTAGE);
   const frameWidth = useSharedValue(0);
@@ -37,6 +40,12 @@ export function useComparisonDivider(): ComparisonDivider {
     const nextPercentage = clamp(Math.round(targetPercentage), 0, 100);
     animatedPercentage.set(withTiming(nextPercentage, { duration: MOVE_DURATION_MS }));
     setPercentage(nextPercentage);
+  }
+
+  function handleTap(x: number): void {
+    if (isDoubleTapPossible.getValue()) return;
+    if (onTap) onTap(x < dividerX.get() ? 'before' : 'after');
+    else moveDivider((x / frameWidth.get()) * 100);
   }
 
   const pan = Gesture.Pan()
@@ -53,7 +62,7 @@ export function useComparisonDivider(): ComparisonDivider {
   const tap = Gesture.Tap()
     .maxDistance(DRAG_THRESHOLD_POINTS)
     .runOnJS(true)
-    .onEnd(({ x }) => moveDivider((x / frameWidth.get()) * 100));
+    .onEnd(({ x }) => handleTap(x));
 
   return {
     percentage,

@@ -1,13 +1,16 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, View, type ViewStyle } from 'react-native';
 import { useColor } from '@/hooks/useColor';
-import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { filterByKind, PHOTO_KIND_LABELS, type Photo, type PhotoKind } from '@/lib/photos/photo';
 import type { PhotoImport } from '@/lib/sessions/draft';
 import { Text } from '../Text';
 
+/** Just under 100, so that a rounding error cannot wrap the last column. */
+const ROW_WIDTH_PERCENTAGE = 99.9;
+
 interface PhotoStripProps {
   kind: PhotoKind;
+  columnCount?: number;
   photos: Photo[];
   photoImports: PhotoImport[];
   /** position starts at 1 for each kind. */
@@ -18,32 +21,32 @@ interface PhotoStripProps {
 /** Shows the photos and photoImports of one kind. The tiles wrap, to keep addTile visible. */
 export function PhotoStrip({
   kind,
+  columnCount = 4,
   photos,
   photoImports,
   renderPhoto,
   addTile,
 }: PhotoStripProps): ReactNode {
   const accentColor = useColor('accent');
-  const isNarrow = useIsNarrowLayout();
-  const cellClassName = isNarrow ? 'w-1/3 p-1' : 'w-1/4 p-1';
+  const cellStyle: ViewStyle = { width: `${ROW_WIDTH_PERCENTAGE / columnCount}%` };
   const stripPhotos = filterByKind(photos, kind);
   const placeholders = filterByKind(photoImports, kind);
   const photoCount = stripPhotos.length + placeholders.length;
 
   if (photoCount === 0 && !addTile) return null;
   return (
-    <View className="gap-2">
-      <Text role="heading" variant="caption">
+    <View>
+      <Text role="heading" variant="caption" className="p-1">
         {`${PHOTO_KIND_LABELS[kind]} · ${photoCount}`}
       </Text>
-      <View className="-m-1 flex-row flex-wrap">
+      <View className="flex-row flex-wrap">
         {stripPhotos.map((photo, index) => (
-          <View key={photo.id} className={cellClassName}>
+          <View key={photo.id} className="p-1" style={cellStyle}>
             {renderPhoto(photo, index + 1)}
           </View>
         ))}
         {placeholders.map((_placeholder, index) => (
-          <View key={index} className={cellClassName}>
+          <View key={index} className="p-1" style={cellStyle}>
             <View
               accessible
               role="progressbar"
@@ -54,7 +57,11 @@ export function PhotoStrip({
             </View>
           </View>
         ))}
-        {addTile && <View className={cellClassName}>{addTile}</View>}
+        {addTile && (
+          <View className="p-1" style={cellStyle}>
+            {addTile}
+          </View>
+        )}
       </View>
     </View>
   );

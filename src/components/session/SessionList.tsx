@@ -13,20 +13,27 @@ import type { RootNavigation } from '@/types/routes';
 import { DeleteSessionDialog } from './DeleteSessionDialog';
 import { MonthHeader } from './MonthHeader';
 import { SessionRow } from './SessionRow';
+import type { HiddenField } from './SessionRowContent';
 
 export type SessionListRef = FlashListRef<SessionListItem>;
 
 interface SessionListProps extends Pick<
   FlashListProps<SessionListItem>,
-  'ListHeaderComponent' | 'ListFooterComponent'
+  | 'ListHeaderComponent'
+  | 'ListFooterComponent'
+  | 'onScroll'
+  | 'scrollEventThrottle'
+  | 'contentContainerStyle'
 > {
   /** Newest first. */
   sessions: readonly Session[];
+  /** Rows show their notes in place of this field. */
+  hiddenField?: HiddenField;
   ref?: Ref<SessionListRef>;
 }
 
 /** Session rows under month headers. A tap opens a session, and a swipe offers to delete it. */
-export function SessionList({ sessions, ...listProps }: SessionListProps): ReactNode {
+export function SessionList({ sessions, hiddenField, ...listProps }: SessionListProps): ReactNode {
   const navigation = useNavigation<RootNavigation>();
   const contentStyle = useContentStyle();
   const [sessionToDelete, setSessionToDelete] = useState<Session | null>(null);
@@ -46,7 +53,12 @@ export function SessionList({ sessions, ...listProps }: SessionListProps): React
             {isMonthSection(item) ? (
               <MonthHeader section={item} />
             ) : (
-              <SessionRow session={item} onPress={openSession} onDelete={setSessionToDelete} />
+              <SessionRow
+                session={item}
+                hiddenField={hiddenField}
+                onPress={openSession}
+                onDelete={setSessionToDelete}
+              />
             )}
           </View>
         )}
