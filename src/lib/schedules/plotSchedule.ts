@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { localDateSchema, timestampSchema } from '../fieldSchemas';
+import { getNameKey } from '../sessions/names';
 
 export const MIN_INTERVAL_DAYS = 1;
 export const MAX_INTERVAL_DAYS = 365;
@@ -14,3 +15,15 @@ export const plotScheduleSchema = z.object({
 });
 
 export type PlotSchedule = z.infer<typeof plotScheduleSchema>;
+export type ScheduleChanges = Partial<Omit<PlotSchedule, 'plotKey' | 'updatedAt'>>;
+
+/** Returns the record of a plot that has no interval and no snooze, and is not archived. */
+export function createEmptySchedule(plot: string, now: Date): PlotSchedule {
+  return {
+    plotKey: getNameKey(plot),
+    intervalDays: null,
+    snoozedUntil: null,
+    isArchived: false,
+    updatedAt: now.toISOString(),
+  };
+}

@@ -1,0 +1,57 @@
+import { createSelector } from '@reduxjs/toolkit';
+import {
+  buildPlotEntries,
+  isArchivedPlot,
+  isDueNext,
+  type PlotEntry,
+} from '@/lib/schedules/plotEntries';
+import type { PlotSchedule } from '@/lib/schedules/plotSchedule';
+import { getNameKey } from '@/lib/sessions/names';
+import { selectLastWeededEntries } from '../sessions/sessions.selectors';
+import type { RootState } from '../types';
+import { selectPlotSchedules } from './plotSchedules.slice';
+
+/** A local date, which can be in the past. */
+export function selectSchedulesPausedUntil(state: RootState): string | null {
+  return state.settings.schedulesPausedUntil;
+}
+
+// These selectors are memoized by the identity of today.
+const selectAllPlotEntries = createSelector(
+  [
+    (state: RootState, today: Date) => selectLastWeededEntries(state, 'plot', today),
+    selectPlotSchedules,
+    selectSchedulesPausedUntil,
+    (_state: RootState, today: Date) => today,
+  ],
+  buildPlotEntries,
+);
+
+/** The unarchived plots: those with a due date by that date, then the others longest ago first. */
+export const selectPlotEntries = createSelector([selectAllPlotEntries], (entries) =>
+  entries.filter((entry) => !isArchivedPlot(entry)),
+);
+
+export const selectArchivedPlotEntries = createSelector([selectAllPlotEntries], (entries) =>
+  entries.filter(isArchivedPlot),
+);
+
+/** The plots that are overdue or due within three days, most overdue first. */
+export const selectDueNextPlots = createSelector([selectPlotEntries], (entries) =>
+  entries.filter(isDueNext),
+);
+
+/** Also finds an archived plot. Returns undefined for a plot without sessions. */
+export function selectPlotEntry(
+  state: RootState,
+  plotName: string,
+  today: Date,
+): PlotEntry | undefined {
+  const plotKey = getNameKey(plotName);
+  return selectAllPlotEntries(state, today).find(({ key }) => key === plotKey);
+}
+
+export function selectPlotSchedule(state: RootState, plotName: string): PlotSchedule | undefined {
+  const nameKey = getNameKey(plotName);
+  return selectPlotSchedules(state).find(({ plotKey }) => plotKey === nameKey);
+}
