@@ -7,12 +7,14 @@ import { FakeDisk } from './fakeDisk';
 import { createFakeFilePicker, type FakeFilePicker } from './fakeFilePicker';
 import { createFakeFileSharing, type FakeFileSharing } from './fakeFileSharing';
 import { createFakeKeyValueStorage } from './fakeKeyValueStorage';
+import { createFakePdfRenderer, type FakePdfRenderer } from './fakePdfRenderer';
 import { createFakePhotoPicker, type FakePhotoPicker } from './fakePhotoPicker';
 import { createFakePhotoStorage, type FakePhotoStorage } from './fakePhotoStorage';
 import { createFakeReminderScheduler, type FakeReminderScheduler } from './fakeReminderScheduler';
 import { createFakeSystemSettings, type FakeSystemSettings } from './fakeSystemSettings';
 import { createFakeTextFile } from './fakeTextFile';
 import { createFakeTrackingConsent, type FakeTrackingConsent } from './fakeTrackingConsent';
+import { createFakeViewCapture } from './fakeViewCapture';
 
 export interface FakeServices extends Services {
   disk: FakeDisk;
@@ -24,6 +26,7 @@ export interface FakeServices extends Services {
   fileSharing: FakeFileSharing;
   filePicker: FakeFilePicker;
   backupArchive: FakeBackupArchive;
+  pdfRenderer: FakePdfRenderer;
   systemSettings: FakeSystemSettings;
 }
 
@@ -41,6 +44,8 @@ export function createFakeServices(disk = new FakeDisk()): FakeServices {
     fileSharing: createFakeFileSharing(disk),
     filePicker: createFakeFilePicker(disk),
     backupArchive: createFakeBackupArchive(disk),
+    pdfRenderer: createFakePdfRenderer(disk),
+    viewCapture: createFakeViewCapture(),
     systemSettings: createFakeSystemSettings(),
     DateTimePicker: FakeDateTimePicker,
     generateId: () => crypto.randomUUID(),

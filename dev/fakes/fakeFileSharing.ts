@@ -1,5 +1,6 @@
 import type { FileSharing } from '@/services/fileSharing.service';
 import { CACHE_DIRECTORY_URI, type FakeDisk } from './fakeDisk';
+import { PRINT_DIRECTORY_URI } from './fakePdfRenderer';
 
 const EXPORT_DIRECTORY_URI = `${CACHE_DIRECTORY_URI}/exports`;
 
@@ -15,19 +16,22 @@ export interface FakeFileSharing extends FileSharing {
 }
 
 export function createFakeFileSharing(disk: FakeDisk): FakeFileSharing {
+  function writeFile(fileName: string, bytes: Uint8Array<ArrayBuffer>): string {
+    const uri = sharing.prepareExportUri(fileName);
+    disk.writeFile(uri, bytes);
+    return uri;
+  }
+
   const sharing: FakeFileSharing = {
     sharedFiles: [],
     prepareExportUri: (fileName) => `${EXPORT_DIRECTORY_URI}/${fileName}`,
-    writeExportFile: (fileName, text) => {
-      const uri = sharing.prepareExportUri(fileName);
-      disk.writeFile(uri, new TextEncoder().encode(text));
-      return uri;
-    },
-    copyToExportFile: async (sourceUri, fileName) => {
-      const uri = sharing.prepareExportUri(fileName);
-      disk.writeFile(uri, disk.readFile(sourceUri));
-      return uri;
-    },
+    writeExportFile: (fileName, text) => writeFile(fileName, new TextEncoder().encode(text)),
+    writeBase64ExportFile: (fileName, base64) =>
+      writeFile(
+        fileName,
+        Uint8Array.from(atob(base64), (character) => character.charCodeAt(0)),
+      ),
+    copyToExportFile: async (sourceUri, fileName) => writeFile(fileName, disk.readFile(sourceUri)),
     shareFile: async (uri, mimeType) => {
       const file = {
         fileName: uri.slice(uri.lastIndexOf('/') + 1),
@@ -37,7 +41,10 @@ export function createFakeFileSharing(disk: FakeDisk): FakeFileSharing {
       sharing.sharedFiles.push(file);
       sharing.onShare?.(file);
     },
-    deleteExportFiles: () => disk.deleteDirectory(EXPORT_DIRECTORY_URI),
+    deleteExportFiles: () => {
+      disk.deleteDirectory(EXPORT_DIRECTORY_URI);
+      disk.deleteDirectory(PRINT_DIRECTORY_URI);
+    },
   };
   return sharing;
 }

@@ -11,6 +11,12 @@ export interface FakePhotoStorage extends PhotoStorage {
 /** The size of the sample photos. The fake decodes no image, and reports this size for all. */
 export const FAKE_IMAGE_SIZE = { width: 1200, height: 900 };
 
+export const JPEG_SIGNATURE_BASE64 = btoa(String.fromCharCode(...JPEG_SIGNATURE));
+
+function isJpeg(bytes: Uint8Array): boolean {
+  return JPEG_SIGNATURE.every((byte, index) => bytes[index] === byte);
+}
+
 export function createFakePhotoStorage(disk: FakeDisk): FakePhotoStorage {
   function getAbsoluteUri(fileUri: string): string {
     return `${disk.documentsDirectoryUri}/${fileUri}`;
@@ -18,7 +24,7 @@ export function createFakePhotoStorage(disk: FakeDisk): FakePhotoStorage {
 
   function storeImage(imageUri: string, fileUri: string): ImageImportResult {
     const bytes = disk.files.get(imageUri);
-    if (!bytes || !JPEG_SIGNATURE.every((byte, index) => bytes[index] === byte))
+    if (!bytes || !isJpeg(bytes))
       return { status: 'unreadable', cause: new Error(`Failed to decode ${imageUri}`) };
     try {
       disk.writeFile(getAbsoluteUri(fileUri), bytes);
@@ -37,6 +43,12 @@ export function createFakePhotoStorage(disk: FakeDisk): FakePhotoStorage {
     importFile: async (sourceUri, fileUri) => {
       disk.writeFile(getAbsoluteUri(fileUri), disk.readFile(sourceUri));
       disk.files.delete(sourceUri);
+    },
+    encodePhoto: async (fileUri) => {
+      await waitForDelay(storage.processingDelayMs);
+      const bytes = disk.readFile(getAbsoluteUri(fileUri));
+      if (!isJpeg(bytes)) throw new Error(`Failed to decode ${fileUri}`);
+      return JPEG_SIGNATURE_BASE64;
     },
     resolveUri: getAbsoluteUri,
     getImageUri: (fileUri) =>

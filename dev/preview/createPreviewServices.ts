@@ -4,7 +4,7 @@ import {
   SCHEMA_VERSION_KEY,
   SETTINGS_KEY,
 } from '@/store/persistence/storageFormat';
-import { downloadFile } from './downloadFile';
+import { configureSharing } from './configureSharing';
 import { startNotificationDelivery } from './notificationBanner';
 import { openFileChooser } from './openFileChooser';
 import { openPreviewDisk } from './openPreviewDisk';
@@ -58,7 +58,7 @@ export async function createPreviewServices(options: PreviewOptions): Promise<Fa
 
   const services = createFakeServices(disk);
   configurePhotos(services, options, sampleImages);
-  services.fileSharing.onShare = downloadFile;
+  configureSharing(services, options);
   services.filePicker.selectFile = openFileChooser;
   if (options.archive === 'slow') services.backupArchive.entryDelayMs = SLOW_ARCHIVE_ENTRY_MS;
   services.adProvider.behavior = options.ads;

@@ -67,3 +67,20 @@ body textarea {
 [role='slider'] {
   touch-action: pan-y !important;
 }
+
+/* The off-screen clone that captureElement draws. */
+body > .preview-capture {
+  position: fixed;
+  top: 100vh;
+  left: 0;
+}
+
+.preview-capture,
+.preview-capture > div {
+  max-width: none;
+}
+
+/* html2canvas measures a font's baseline with an image, which Tailwind's reset makes a block. */
+body > div > span + img {
+  display: inline;
+}

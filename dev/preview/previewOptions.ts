@@ -12,6 +12,7 @@ export const previewOptionsSchema = z.object({
   library: accessSchema,
   photos: z.enum(['ok', 'missing', 'unreadable', 'slow', 'crash']).default('ok'),
   archive: z.enum(['ok', 'slow']).default('ok'),
+  sharing: z.enum(['ok', 'slow', 'error']).default('ok'),
   ads: z.enum(FAKE_AD_BEHAVIORS).default('none'),
   tracking: settingsSchema.shape.trackingStatus.default('denied'),
   notifications: z.enum(['granted', 'denied', 'error']).default('granted'),

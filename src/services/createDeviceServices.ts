@@ -6,6 +6,7 @@ import { createErrorLog } from './errorLog';
 import { createFilePicker } from './filePicker.service';
 import { createFileSharing } from './fileSharing.service';
 import { createKeyValueStorage } from './keyValueStorage.service';
+import { createPdfRenderer } from './pdfRenderer.service';
 import { createPhotoPicker } from './photoPicker.service';
 import { createPhotoStorage } from './photoStorage.service';
 import { createReminderScheduler } from './reminderScheduler.service';
@@ -13,6 +14,7 @@ import type { Services } from './services';
 import { createSystemSettings } from './systemSettings.service';
 import { createTextFile } from './textFile.service';
 import { createTrackingConsent } from './trackingConsent.service';
+import { createViewCapture } from './viewCapture.service';
 
 export function createDeviceServices(): Services {
   return {
@@ -27,6 +29,8 @@ export function createDeviceServices(): Services {
     fileSharing: createFileSharing(),
     filePicker: createFilePicker(),
     backupArchive: createBackupArchive(),
+    pdfRenderer: createPdfRenderer(),
+    viewCapture: createViewCapture(),
     systemSettings: createSystemSettings(),
     DateTimePicker,
     generateId: randomUUID,

@@ -49,6 +49,26 @@ describe('writeExportFile', () => {
   });
 });
 
+describe('writeBase64ExportFile', () => {
+  it('writes the decoded bytes to the export directory', () => {
+    sharing.writeBase64ExportFile('a.jpg', '/9j/');
+
+    expect([...new File(Paths.cache, 'exports', 'a.jpg').bytesSync()]).toEqual([0xff, 0xd8, 0xff]);
+  });
+});
+
+describe('copyToExportFile', () => {
+  it('replaces an earlier export with the same fileName', async () => {
+    const sourceFile = new File(Paths.cache, 'source.pdf');
+    sourceFile.write('next');
+    sharing.writeExportFile('a.pdf', 'previous');
+
+    const uri = await sharing.copyToExportFile(sourceFile.uri, 'a.pdf');
+
+    expect(new File(uri).textSync()).toBe('next');
+  });
+});
+
 describe('shareFile', () => {
   it('opens the share sheet with the URI and the MIME type', async () => {
     await sharing.shareFile('file:///a.csv', 'text/csv');
@@ -64,13 +84,21 @@ describe('shareFile', () => {
 });
 
 describe('deleteExportFiles', () => {
-  it('deletes only the export directory', () => {
+  it('deletes the export directory and keeps unrelated cache files', () => {
     sharing.writeExportFile('a.csv', 'id');
     new File(Paths.cache, 'picked.jpg').write('JPEG');
 
     sharing.deleteExportFiles();
 
     expect(Paths.cache.list().map(({ name }) => name)).toEqual(['picked.jpg']);
+  });
+
+  it('deletes the output directory of expo-print', () => {
+    new Directory(Paths.cache, 'Print').create();
+
+    sharing.deleteExportFiles();
+
+    expect(Paths.cache.list()).toEqual([]);
   });
 
   it('ignores a missing export directory', () => {

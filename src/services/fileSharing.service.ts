@@ -2,12 +2,16 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 const EXPORT_DIRECTORY_NAME = 'exports';
+/** expo-print writes here. A render that fails or is interrupted leaves its file. */
+const PRINT_DIRECTORY_NAME = 'Print';
 
 export interface FileSharing {
   /** Creates the export directory if necessary, and returns the absolute URI of fileName in it. */
   prepareExportUri: (fileName: string) => string;
   /** Writes text to the export directory as UTF-8, and returns the file's absolute URI. */
   writeExportFile: (fileName: string, text: string) => string;
+  /** Writes the decoded bytes to the export directory, and returns the file's absolute URI. */
+  writeBase64ExportFile: (fileName: string, base64: string) => string;
   /** Copies the file at the absolute sourceUri to the export directory, and returns the copy's URI. */
   copyToExportFile: (sourceUri: string, fileName: string) => Promise<string>;
   /** Opens the share sheet. Resolves alike whether the user shares or cancels. */
@@ -16,12 +20,8 @@ export interface FileSharing {
   deleteExportFiles: () => void;
 }
 
-function getExportDirectory(): Directory {
-  return new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
-}
-
 function prepareExportFile(fileName: string): File {
-  const directory = getExportDirectory();
+  const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
   directory.create({ idempotent: true });
   return new File(directory, fileName);
 }
@@ -34,6 +34,11 @@ export function createFileSharing(): FileSharing {
       file.write(text);
       return file.uri;
     },
+    writeBase64ExportFile: (fileName, base64) => {
+      const file = prepareExportFile(fileName);
+      file.write(base64, { encoding: 'base64' });
+      return file.uri;
+    },
     copyToExportFile: async (sourceUri, fileName) => {
       const file = prepareExportFile(fileName);
       await new File(sourceUri).copy(file, { overwrite: true });
@@ -42,8 +47,10 @@ export function createFileSharing(): FileSharing {
     // iOS ignores mimeType, and goes by the file extension.
     shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }),
     deleteExportFiles: () => {
-      const directory = getExportDirectory();
-      if (directory.exists) directory.delete();
+      for (const directoryName of [EXPORT_DIRECTORY_NAME, PRINT_DIRECTORY_NAME]) {
+        const directory = new Directory(Paths.cache, directoryName);
+        if (directory.exists) directory.delete();
+      }
     },
   };
 }

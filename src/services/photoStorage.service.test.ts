@@ -25,11 +25,11 @@ function createSharedObject<T extends object>(members: T) {
 function createImageRef(size: ImageSize) {
   return createSharedObject({
     ...size,
-    saveAsync: async (options: unknown) => {
+    saveAsync: async (options: { base64?: boolean }) => {
       onSave(options);
       const file = new File(Paths.cache, 'encoded.jpg');
       file.write(`JPEG ${size.width}×${size.height}`);
-      return { uri: file.uri, ...size };
+      return { uri: file.uri, ...size, base64: options.base64 ? file.textSync() : null };
     },
   });
 }
@@ -289,5 +289,40 @@ describe('deleteCacheFiles', () => {
     storage.deleteCacheFiles();
 
     expect(Paths.cache.list()).toEqual([]);
+  });
+});
+
+describe('encodePhoto', () => {
+  function encodePhoto(text = JSON.stringify(LANDSCAPE_SIZE)) {
+    writePhotoFile('a.jpg', text);
+    return storage.encodePhoto('photos/a.jpg', { maxEdgePx: 720, quality: 0.6 });
+  }
+
+  it('downscales to maxEdgePx', async () => {
+    expect(await encodePhoto()).toBe('JPEG 720×540');
+  });
+
+  it('encodes a base64 JPEG at the given quality', async () => {
+    await encodePhoto();
+
+    expect(onSave).toHaveBeenLastCalledWith({ format: 'jpeg', compress: 0.6, base64: true });
+  });
+
+  it('leaves no file in the cache', async () => {
+    await encodePhoto();
+
+    expect(Paths.cache.list()).toEqual([]);
+  });
+
+  it('releases every native object when encoding fails', async () => {
+    onSave.mockImplementationOnce(throwNativeError);
+
+    await expect(encodePhoto()).rejects.toThrow('Native failure');
+
+    expect(unreleasedObjects.size).toBe(0);
+  });
+
+  it('rejects an unreadable file', async () => {
+    await expect(encodePhoto('corrupt')).rejects.toThrow(SyntaxError);
   });
 });

@@ -11,6 +11,12 @@ export type ImageImportResult =
   | { status: 'unreadable'; cause: unknown }
   | { status: 'write_failed'; cause: unknown };
 
+export interface JpegOptions {
+  maxEdgePx: number;
+  /** From 0 to 1. */
+  quality: number;
+}
+
 /** Every fileUri is relative to the documents directory, as in Photo.fileUri. */
 export interface PhotoStorage {
   /**
@@ -20,6 +26,8 @@ export interface PhotoStorage {
   importImage: (imageUri: string, fileUri: string) => Promise<ImageImportResult>;
   /** Moves the file at the absolute sourceUri to fileUri without re-encoding it. */
   importFile: (sourceUri: string, fileUri: string) => Promise<void>;
+  /** Returns a downscaled copy as a base64 JPEG. Rejects when the file is missing or unreadable. */
+  encodePhoto: (fileUri: string, options: JpegOptions) => Promise<string>;
   /** Returns the absolute URI, for sharing and archiving. */
   resolveUri: (fileUri: string) => string;
   /** Returns the URI that an image view loads, or null when the file is missing. */
@@ -68,12 +76,12 @@ async function importFile(sourceUri: string, fileUri: string): Promise<void> {
 }
 
 /** The caller must release the returned image. */
-async function renderDownscaledImage(imageUri: string): Promise<ImageRef> {
+async function renderDownscaledImage(imageUri: string, maxEdgePx?: number): Promise<ImageRef> {
   const context = ImageManipulator.manipulate(imageUri);
   try {
     // Rendering applies the EXIF orientation. The size that the picker reports can be 0.
     const uprightImage = await context.renderAsync();
-    const downscaledSize = getDownscaledSize(uprightImage);
+    const downscaledSize = getDownscaledSize(uprightImage, maxEdgePx);
     if (downscaledSize === null) return uprightImage;
 
     uprightImage.release();
@@ -107,6 +115,23 @@ async function storeImage(imageUri: string, fileUri: string): Promise<ImageImpor
   }
 }
 
+async function encodePhoto(fileUri: string, { maxEdgePx, quality }: JpegOptions): Promise<string> {
+  const image = await renderDownscaledImage(getPhotoFile(fileUri).uri, maxEdgePx);
+  try {
+    const jpeg = await image.saveAsync({
+      format: SaveFormat.JPEG,
+      compress: quality,
+      base64: true,
+    });
+    // saveAsync also writes a file to the cache.
+    deleteIfExists(new File(jpeg.uri));
+    if (!jpeg.base64) throw new Error('saveAsync returned no base64');
+    return jpeg.base64;
+  } finally {
+    image.release();
+  }
+}
+
 export function createPhotoStorage(): PhotoStorage {
   // Images decode at full size: about 200 MB each for a 50-megapixel photo.
   const decodeMutex = new Mutex();
@@ -115,6 +140,8 @@ export function createPhotoStorage(): PhotoStorage {
     importImage: (imageUri, fileUri) =>
       decodeMutex.runExclusive(() => storeImage(imageUri, fileUri)),
     importFile,
+    encodePhoto: (fileUri, options) =>
+      decodeMutex.runExclusive(() => encodePhoto(fileUri, options)),
     resolveUri: (fileUri) => getPhotoFile(fileUri).uri,
     getImageUri: (fileUri) => {
       const file = getPhotoFile(fileUri);

@@ -1,0 +1,11 @@
+import { getPaperSize } from './paperSize';
+
+describe('getPaperSize', () => {
+  it.each(['US', 'CA', 'MX', 'PH'])('returns Letter for regionCode %s', (regionCode) => {
+    expect(getPaperSize(regionCode)).toEqual({ name: 'Letter', width: 612, height: 792 });
+  });
+
+  it.each(['GB', 'JP', 'NZ', null])('returns A4 for regionCode %s', (regionCode) => {
+    expect(getPaperSize(regionCode)).toEqual({ name: 'A4', width: 595, height: 842 });
+  });
+});
