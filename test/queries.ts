@@ -7,5 +7,5 @@ export function getLabels(role: string, name?: RegExp): string[] {
 }
 
 export function getSessionRowLabels() {
-  return getLabels('button', /, \d\d:\d\d, (In progress|.*(h|min))$/);
+  return getLabels('button', /, \d\d:\d\d, (In progress|Not timed|.*(h|min))$/);
 }

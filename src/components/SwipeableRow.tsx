@@ -28,6 +28,7 @@ function closePreviousRow(openingRowRef: RowRef): void {
 interface SwipeableRowProps extends PropsWithChildren {
   itemId: string;
   accessibilityLabel: string;
+  accessibilityHint?: string;
   /** Must include an opaque background, which covers the Delete button during the swipe. */
   className: string;
   /** Without onPress, a tap reveals the Delete button. */
@@ -39,6 +40,7 @@ interface SwipeableRowProps extends PropsWithChildren {
 export function SwipeableRow({
   itemId,
   accessibilityLabel,
+  accessibilityHint,
   className,
   onPress,
   onDelete,
@@ -101,6 +103,7 @@ export function SwipeableRow({
       <Pressable
         role="button"
         aria-label={accessibilityLabel}
+        accessibilityHint={accessibilityHint}
         accessibilityActions={[DELETE_ACTION]}
         onAccessibilityAction={({ nativeEvent }) => {
           if (nativeEvent.actionName === DELETE_ACTION.name) onDelete();

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useState, type ReactNode, type Ref } from 'react';
+import { useDeferredValue, useState, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import { useContentStyle } from '@/hooks/useContentStyle';
 import type { Session } from '@/lib/sessions/session';
@@ -29,14 +29,23 @@ interface SessionListProps extends Pick<
   sessions: readonly Session[];
   /** Rows show their notes in place of this field. */
   hiddenField?: HiddenField;
+  /** A row that matches it in the notes or the herbicide product shows that excerpt. */
+  searchQuery?: string;
   ref?: Ref<SessionListRef>;
 }
 
 /** Session rows under month headers. A tap opens a session, and a swipe offers to delete it. */
-export function SessionList({ sessions, hiddenField, ...listProps }: SessionListProps): ReactNode {
+export function SessionList({
+  sessions,
+  hiddenField,
+  searchQuery = '',
+  ...listProps
+}: SessionListProps): ReactNode {
   const navigation = useNavigation<RootNavigation>();
   const contentStyle = useContentStyle();
   const [sessionToDelete, setSessionToDelete] = useState<Session | null>(null);
+  // A failed deletion is rolled back before the deferred render, so the scroll position is kept.
+  const deferredSessions = useDeferredValue(sessions);
 
   function openSession({ id }: Session): void {
     navigation.navigate('SessionDetail', { sessionId: id });
@@ -45,7 +54,7 @@ export function SessionList({ sessions, hiddenField, ...listProps }: SessionList
   return (
     <>
       <FlashList
-        data={buildSessionListItems(sessions)}
+        data={buildSessionListItems(deferredSessions)}
         keyExtractor={(item) => (isMonthSection(item) ? item.monthStartAt : item.id)}
         getItemType={(item) => (isMonthSection(item) ? 'month' : 'session')}
         renderItem={({ item }) => (
@@ -56,6 +65,7 @@ export function SessionList({ sessions, hiddenField, ...listProps }: SessionList
               <SessionRow
                 session={item}
                 hiddenField={hiddenField}
+                searchQuery={searchQuery}
                 onPress={openSession}
                 onDelete={setSessionToDelete}
               />

@@ -2,14 +2,16 @@ import type { ReactNode } from 'react';
 import { useCalendar } from '@/hooks/useCalendar';
 import { formatSessionDuration } from '@/lib/sessions/duration';
 import { METHOD_LABELS } from '@/lib/sessions/method';
+import { findSearchExcerpt } from '@/lib/sessions/searchExcerpt';
 import type { Session } from '@/lib/sessions/session';
 import { SwipeableRow } from '../SwipeableRow';
-import { Text } from '../Text';
 import { SessionRowContent, type HiddenField } from './SessionRowContent';
+import { SessionRowNotes } from './SessionRowNotes';
 
 interface SessionRowProps {
   session: Session;
   hiddenField: HiddenField | undefined;
+  searchQuery: string;
   onPress: (session: Session) => void;
   onDelete: (session: Session) => void;
 }
@@ -17,12 +19,16 @@ interface SessionRowProps {
 export function SessionRow({
   session,
   hiddenField,
+  searchQuery,
   onPress,
   onDelete,
 }: SessionRowProps): ReactNode {
   const { formatDateTime } = useCalendar();
   const { id, plot, weedType, method, startAt } = session;
-  const notes = hiddenField ? session.notes.trim() : '';
+  const notesSegments = hiddenField
+    ? [{ text: session.notes.trim(), isMatch: false }]
+    : findSearchExcerpt(session, searchQuery);
+  const notesText = notesSegments.map(({ text }) => text).join('');
   const labelParts = [
     plot,
     weedType,
@@ -35,6 +41,7 @@ export function SessionRow({
     <SwipeableRow
       itemId={id}
       accessibilityLabel={labelParts.join(', ')}
+      accessibilityHint={notesText}
       className="rounded-3xl bg-surface active:bg-surface-secondary"
       onPress={() => onPress(session)}
       onDelete={() => onDelete(session)}
@@ -42,13 +49,7 @@ export function SessionRow({
       <SessionRowContent
         session={session}
         hiddenField={hiddenField}
-        notesElement={
-          notes !== '' && (
-            <Text variant="caption" numberOfLines={2}>
-              {notes}
-            </Text>
-          )
-        }
+        notesElement={notesText !== '' && <SessionRowNotes segments={notesSegments} />}
         className="bg-transparent"
       />
     </SwipeableRow>

@@ -8,6 +8,7 @@ import { TabTitle } from '@/layouts/TabTitle';
 import { selectSearchResults } from '@/store/sessions/sessions.selectors';
 import type { TabScreenProps } from '@/types/routes';
 import { BannerAd } from './components/BannerAd';
+import { MethodHistoryLink } from './components/MethodHistoryLink';
 import { NewSessionButton, NewSessionButtonSpacer } from './components/NewSessionButton';
 import { PlotsButton } from './components/PlotsButton';
 import { RecordsEmptyState } from './components/RecordsEmptyState';
@@ -51,7 +52,10 @@ export function RecordsScreen({ navigation }: TabScreenProps<'Records'>): ReactN
         <SessionList
           ref={listRef}
           sessions={sessions}
-          ListHeaderComponent={query === '' ? RecordsListHeader : null}
+          searchQuery={query}
+          ListHeaderComponent={
+            query === '' ? <RecordsListHeader /> : <MethodHistoryLink query={query} />
+          }
           ListFooterComponent={NewSessionButtonSpacer}
         />
       )}

@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { UnreadableDataNotice } from '@/components/unreadableData/UnreadableDataNotice';
 import { ScrollContent } from '@/layouts/ScrollContent';
 import type { TabScreenProps } from '@/types/routes';
+import { MethodHistoryLink } from './MethodHistoryLink';
 import { NewSessionButtonSpacer } from './NewSessionButton';
 
 interface RecordsEmptyStateProps {
@@ -19,7 +20,7 @@ export function RecordsEmptyState({ query, onClearSearch }: RecordsEmptyStatePro
 
   return (
     <ScrollContent>
-      {query === '' && <UnreadableDataNotice />}
+      {query === '' ? <UnreadableDataNotice /> : <MethodHistoryLink query={query} />}
       {query === '' ? (
         <EmptyState title="No sessions yet." description="Tap + to log your first weeding session.">
           <Button
