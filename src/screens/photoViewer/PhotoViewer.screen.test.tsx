@@ -72,14 +72,14 @@ describe('browsing', () => {
 });
 
 describe('Share', () => {
-  it('shares the current photo as a JPEG', async () => {
+  it('shares the current photo as a JPEG with a readable name', async () => {
     const services = await openViewer('Before photo 1');
     await pressButton('Next photo');
 
     await pressButton('Share photo');
 
     expect(services.fileSharing.sharedFiles).toMatchObject([
-      { fileName: 'after-1.jpg', mimeType: 'image/jpeg' },
+      { fileName: 'bed-3-2027-06-18-after.jpg', mimeType: 'image/jpeg' },
     ]);
   });
 

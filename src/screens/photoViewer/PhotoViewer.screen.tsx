@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '@/components/Text';
 import { useAppSelector } from '@/hooks/useAppStore';
+import { useCalendar } from '@/hooks/useCalendar';
 import { PHOTO_KIND_LABELS, sortPhotosByKind, type Photo } from '@/lib/photos/photo';
 import { selectSessionById } from '@/store/sessions/sessions.selectors';
 import type { RootScreenProps } from '@/types/routes';
@@ -20,8 +21,9 @@ export function PhotoViewerScreen({
 }: RootScreenProps<'PhotoViewer'>): ReactNode {
   const { sessionId, photoId } = route.params;
   const insets = useSafeAreaInsets();
+  const { formatFullDate } = useCalendar();
   const session = useAppSelector((state) => selectSessionById(state, sessionId));
-  // The store drops a photo before the write, so following it would turn the page on a failure.
+  // A copy: the store removes a photo before the write, and a failed write must keep the index.
   const [photos, setPhotos] = useState(() => sortPhotosByKind(session?.photos ?? []));
   const [index, setIndex] = useState(() => photos.findIndex(({ id }) => id === photoId));
   const [photoToDelete, setPhotoToDelete] = useState<Photo | null>(null);
@@ -37,7 +39,7 @@ export function PhotoViewerScreen({
     setIndex(Math.min(index, remainingPhotos.length - 1));
   }
 
-  if (!photo) return null;
+  if (!session || !photo) return null;
   return (
     <View
       className="flex-1 bg-photo-background"
@@ -54,7 +56,7 @@ export function PhotoViewerScreen({
             {`${index + 1} of ${photos.length}`}
           </Text>
         </View>
-        <SharePhotoButton photo={photo} />
+        <SharePhotoButton photo={photo} session={session} />
         <ViewerButton
           glyph={Trash}
           accessibilityLabel="Delete photo"
@@ -66,6 +68,16 @@ export function PhotoViewerScreen({
         key={photos.length}
         photos={photos}
         currentPhoto={photo}
+        caption={
+          <View accessible className="px-6 pt-3">
+            <Text variant="label" numberOfLines={2} className="text-center text-photo-foreground">
+              {session.plot}
+            </Text>
+            <Text variant="caption" className="text-center text-photo-foreground/70">
+              {formatFullDate(session.startAt)}
+            </Text>
+          </View>
+        }
         onIndexChange={setIndex}
       />
       {photoToDelete && (

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
+import { PhotoImage } from '@/components/photo/PhotoImage';
 import { playLightHaptic } from '@/feedback/haptics';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
@@ -32,6 +34,9 @@ export function DeletePhotoDialog({
       description={`This ${photo.kind} photo will be deleted from the session. This can't be undone.`}
       onClose={onClose}
     >
+      <View accessible role="img" aria-label="Photo to delete" className="-mt-2 mb-3">
+        <PhotoImage photo={photo} className="h-44 rounded-2xl" />
+      </View>
       <Button variant="danger" label="Delete" onPress={confirmDelete} />
       <Button variant="secondary" label="Cancel" onPress={onClose} />
     </Dialog>

@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useRef, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import {
   fitContainer,
   Gallery,
@@ -14,9 +14,9 @@ import {
 import { PhotoImage } from '@/components/photo/PhotoImage';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { PHOTO_KIND_LABELS, type Photo } from '@/lib/photos/photo';
+import { getSlideTransitionProps } from '../slideTransition';
 import { ViewerButton } from './ViewerButton';
 
-const PHOTO_GAP_POINTS = 16;
 const MOUNTED_PHOTO_COUNT = 3;
 const MAX_SCALE = 4;
 const BUTTON_ZOOM_SCALE = 2.5;
@@ -40,6 +40,8 @@ function FittedPhoto({ photo, frameSize, scale = 1 }: FittedPhotoProps): ReactNo
 interface PhotoGalleryProps {
   photos: Photo[];
   currentPhoto: Photo;
+  /** Appears between the photo and the buttons. */
+  caption: ReactNode;
   onIndexChange: (index: number) => void;
 }
 
@@ -47,10 +49,12 @@ interface PhotoGalleryProps {
 export function PhotoGallery({
   photos,
   currentPhoto,
+  caption,
   onIndexChange,
 }: PhotoGalleryProps): ReactNode {
   const galleryRef = useRef<GalleryRefType>(null);
-  const [frameSize, setFrameSize] = useState({ width: 0, height: 0 });
+  const { width: windowWidth } = useWindowDimensions();
+  const [frameSize, setFrameSize] = useState({ width: windowWidth, height: 0 });
   const [zoomSource, setZoomSource] = useState<'gesture' | 'button' | null>(null);
   const index = photos.indexOf(currentPhoto);
   const photoLabel = `${PHOTO_KIND_LABELS[currentPhoto.kind]} photo, ${index + 1} of ${photos.length}`;
@@ -81,7 +85,6 @@ export function PhotoGallery({
           ref={galleryRef}
           data={photos}
           initialIndex={index}
-          gap={PHOTO_GAP_POINTS}
           windowSize={MOUNTED_PHOTO_COUNT}
           maxScale={MAX_SCALE}
           tapOnEdgeToItem={false}
@@ -90,6 +93,7 @@ export function PhotoGallery({
           onIndexChange={onIndexChange}
           onZoomBegin={() => setZoomSource('gesture')}
           onZoomEnd={() => setZoomSource(null)}
+          {...getSlideTransitionProps(frameSize.width)}
         />
         {/* Gallery has no method that zooms in, so the button covers it with an enlarged copy. */}
         {zoomSource === 'button' && (
@@ -100,8 +104,10 @@ export function PhotoGallery({
           </View>
         )}
       </View>
+      {caption}
       <View className="flex-row justify-center gap-6 p-4">
         <ViewerButton
+          isRepeatable
           glyph={ChevronLeft}
           accessibilityLabel="Previous photo"
           isDisabled={index === 0}
@@ -113,6 +119,7 @@ export function PhotoGallery({
           onPress={toggleZoom}
         />
         <ViewerButton
+          isRepeatable
           glyph={ChevronRight}
           accessibilityLabel="Next photo"
           isDisabled={index === photos.length - 1}

@@ -7,6 +7,7 @@ interface ViewerButtonProps {
   glyph: Glyph;
   accessibilityLabel: string;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
   onPress: () => void;
 }
 
@@ -15,6 +16,7 @@ export function ViewerButton({
   glyph,
   accessibilityLabel,
   isDisabled = false,
+  isRepeatable,
   onPress,
 }: ViewerButtonProps): ReactNode {
   return (
@@ -26,7 +28,8 @@ export function ViewerButton({
         'size-12 items-center justify-center rounded-full bg-photo-foreground/15 active:bg-photo-foreground/30',
         isDisabled && 'opacity-40',
       )}
-      onPress={() => onPress()}
+      isRepeatable={isRepeatable}
+      onPress={onPress}
     >
       <Icon glyph={glyph} color="photo-foreground" size={22} />
     </Pressable>
