@@ -2,21 +2,24 @@ import { useIsFocused } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 import { IconButton } from '@/components/IconButton';
+import { ScheduleSuggestion } from '@/components/schedule/ScheduleSuggestion';
 import { DeleteSessionDialog } from '@/components/session/DeleteSessionDialog';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useLastDefined } from '@/hooks/useLastDefined';
-import { ScreenLayout } from '@/layouts/Screen.layout';
-import { ScrollContent } from '@/layouts/ScrollContent';
-import { StackHeader } from '@/layouts/StackHeader';
+import { CoverLayout } from '@/layouts/Cover.layout';
+import type { Photo } from '@/lib/photos/photo';
 import { selectSessionById } from '@/store/sessions/sessions.selectors';
 import type { RootScreenProps } from '@/types/routes';
+import { HerbicideCard } from './components/HerbicideCard';
 import { HistoryLinks } from './components/HistoryLinks';
-import { LeadPhoto } from './components/LeadPhoto';
 import { NotesCard } from './components/NotesCard';
 import { PhotosCard } from './components/PhotosCard';
 import { SessionActions } from './components/SessionActions';
+import { SessionCover } from './components/SessionCover';
 import { SessionHeading } from './components/SessionHeading';
+import { ShareComparisonButton } from './components/ShareComparisonButton';
 import { TimeCard } from './components/TimeCard';
 
 export function SessionDetailScreen({
@@ -37,37 +40,50 @@ export function SessionDetailScreen({
     if (isFocused) closeIfDeleted();
   }, [isFocused]);
 
-  function openPhoto(photoId: string): void {
-    navigation.navigate('PhotoViewer', { sessionId, photoId });
+  function openPhoto(photo: Photo): void {
+    navigation.navigate('PhotoViewer', { sessionId, photoId: photo.id });
   }
 
   if (!session) return null;
   return (
-    <ScreenLayout
-      header={
-        <StackHeader>
-          <IconButton
-            glyph={Pencil}
-            accessibilityLabel="Edit"
-            onPress={() => navigation.navigate('SessionForm', { sessionId })}
-          />
-          <IconButton
-            glyph={Trash}
-            accessibilityLabel="Delete session"
-            onPress={() => setIsDeleteDialogOpen(true)}
-          />
-        </StackHeader>
-      }
-      footer={<SessionActions session={session} />}
-    >
-      <ScrollContent>
-        <SessionHeading session={session} />
-        <LeadPhoto photos={session.photos} onOpenPhoto={openPhoto} />
-        <TimeCard session={session} />
-        <NotesCard notes={session.notes} />
-        <PhotosCard session={session} onOpenPhoto={openPhoto} />
-        <HistoryLinks session={session} />
-      </ScrollContent>
+    <>
+      <CoverLayout
+        title={session.plot}
+        cover={<SessionCover session={session} onOpenPhoto={openPhoto} />}
+        isPhotoCover={session.photos.length > 0}
+        headerActions={
+          <>
+            <ShareComparisonButton session={session} />
+            <IconButton
+              glyph={Pencil}
+              accessibilityLabel="Edit"
+              onPress={() => navigation.navigate('SessionForm', { sessionId })}
+            />
+            <IconButton
+              glyph={Trash}
+              accessibilityLabel="Delete session"
+              onPress={() => setIsDeleteDialogOpen(true)}
+            />
+          </>
+        }
+        footer={<SessionActions session={session} />}
+        renderContent={({ coverElement, scrollProps }) => (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="gap-2.5"
+            {...scrollProps}
+          >
+            {coverElement}
+            <SessionHeading session={session} />
+            <TimeCard session={session} />
+            <HerbicideCard session={session} />
+            <PhotosCard session={session} onOpenPhoto={openPhoto} />
+            <NotesCard notes={session.notes} />
+            <ScheduleSuggestion plot={session.plot} />
+            <HistoryLinks session={session} />
+          </ScrollView>
+        )}
+      />
       {isDeleteDialogOpen && (
         <DeleteSessionDialog
           session={session}
@@ -75,6 +91,6 @@ export function SessionDetailScreen({
           onDeleted={() => navigation.goBack()}
         />
       )}
-    </ScreenLayout>
+    </>
   );
 }

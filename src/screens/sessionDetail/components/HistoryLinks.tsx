@@ -4,14 +4,15 @@ import Leaf from 'lucide-react-native/icons/leaf';
 import type { ReactNode } from 'react';
 import { ButtonRow } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
+import { splitWeedTypes } from '@/lib/sessions/names';
 import type { NameField, Session } from '@/lib/sessions/session';
 import type { RootNavigation } from '@/types/routes';
 
 export function HistoryLinks({ session }: { session: Session }): ReactNode {
   const navigation = useNavigation<RootNavigation>();
 
-  function openHistory(field: NameField): void {
-    navigation.navigate('History', { field, name: session[field] });
+  function openHistory(field: NameField, name: string): void {
+    navigation.navigate('History', { field, name });
   }
 
   return (
@@ -20,14 +21,17 @@ export function HistoryLinks({ session }: { session: Session }): ReactNode {
         glyph={Fence}
         title="Plot history"
         description={session.plot}
-        onPress={() => openHistory('plot')}
+        onPress={() => openHistory('plot', session.plot)}
       />
-      <ButtonRow
-        glyph={Leaf}
-        title="Weed history"
-        description={session.weedType}
-        onPress={() => openHistory('weedType')}
-      />
+      {splitWeedTypes(session.weedType).map((weedType) => (
+        <ButtonRow
+          key={weedType}
+          glyph={Leaf}
+          title="Weed history"
+          description={weedType}
+          onPress={() => openHistory('weedType', weedType)}
+        />
+      ))}
     </RowGroup>
   );
 }

@@ -3,23 +3,18 @@ import type { ReactNode } from 'react';
 import { AddPhotoButtons } from '@/components/photo/AddPhotoButtons';
 import { PhotoImage } from '@/components/photo/PhotoImage';
 import { PhotoSourceSheet } from '@/components/photo/PhotoSource.sheet';
-import { PhotoStrip } from '@/components/photo/PhotoStrip';
+import { PhotoStrips } from '@/components/photo/PhotoStrips';
 import { Pressable } from '@/components/Pressable';
 import { Text } from '@/components/Text';
 import { useAppSelector } from '@/hooks/useAppStore';
-import {
-  PHOTO_KIND_LABELS,
-  PHOTO_KINDS,
-  PHOTO_LIMIT_MESSAGE,
-  type PhotoKind,
-} from '@/lib/photos/photo';
+import { PHOTO_KIND_LABELS, PHOTO_LIMIT_MESSAGE, type Photo } from '@/lib/photos/photo';
 import type { Session } from '@/lib/sessions/session';
 import { selectTargetPhotos } from '@/store/draft/draft.selectors';
 import { AddPhotoTile } from './AddPhotoTile';
 
 interface PhotosCardProps {
   session: Session;
-  onOpenPhoto: (photoId: string) => void;
+  onOpenPhoto: (photo: Photo) => void;
 }
 
 /** The Before and After strips. A photo that is added here is saved at once. */
@@ -30,25 +25,16 @@ export function PhotosCard({ session, onOpenPhoto }: PhotosCardProps): ReactNode
   const isAtLimit = remainingCount === 0;
   const isEmpty = session.photos.length + photoImports.length === 0;
 
-  function renderStrip(kind: PhotoKind, addTile: ReactNode): ReactNode {
+  function renderPhoto(photo: Photo, position: number): ReactNode {
     return (
-      <PhotoStrip
-        key={kind}
-        kind={kind}
-        photos={session.photos}
-        photoImports={photoImports}
-        renderPhoto={(photo, position) => (
-          <Pressable
-            role="button"
-            aria-label={`${PHOTO_KIND_LABELS[kind]} photo ${position}`}
-            className="active:opacity-60"
-            onPress={() => onOpenPhoto(photo.id)}
-          >
-            <PhotoImage photo={photo} className="aspect-square rounded-2xl" />
-          </Pressable>
-        )}
-        addTile={!isAtLimit && addTile}
-      />
+      <Pressable
+        role="button"
+        aria-label={`${PHOTO_KIND_LABELS[photo.kind]} photo ${position}`}
+        className="active:opacity-60"
+        onPress={() => onOpenPhoto(photo)}
+      >
+        <PhotoImage photo={photo} className="aspect-square rounded-2xl" />
+      </Pressable>
     );
   }
 
@@ -64,12 +50,18 @@ export function PhotosCard({ session, onOpenPhoto }: PhotosCardProps): ReactNode
               <AddPhotoButtons isDisabled={isPicking} onPress={openSheet} />
             </>
           ) : (
-            PHOTO_KINDS.map((kind) =>
-              renderStrip(
-                kind,
-                <AddPhotoTile kind={kind} isDisabled={isPicking} onPress={openSheet} />,
-              ),
-            )
+            <PhotoStrips
+              photos={session.photos}
+              photoImports={photoImports}
+              renderPhoto={renderPhoto}
+              renderAddTile={
+                isAtLimit
+                  ? undefined
+                  : (kind) => (
+                      <AddPhotoTile kind={kind} isDisabled={isPicking} onPress={openSheet} />
+                    )
+              }
+            />
           )}
           {isAtLimit && (
             <Text variant="caption">{`${PHOTO_LIMIT_MESSAGE} Delete one to add another.`}</Text>

@@ -5,12 +5,12 @@ import { RemindMeButton } from '@/components/reminder/RemindMeButton';
 import { EndNowAction } from '@/components/session/EndNowAction';
 import { LogAgainButton } from '@/components/session/LogAgainButton';
 import { ActionBar } from '@/layouts/ActionBar';
-import type { Session } from '@/lib/sessions/session';
+import { isInProgress, type Session } from '@/lib/sessions/session';
 
 export function SessionActions({ session }: { session: Session }): ReactNode {
   return (
     <ActionBar>
-      {session.endAt === null ? (
+      {isInProgress(session) ? (
         <EndNowAction
           session={session}
           renderTrigger={(onPress) => (

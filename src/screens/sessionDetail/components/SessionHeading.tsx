@@ -7,7 +7,7 @@ import type { Session } from '@/lib/sessions/session';
 
 export function SessionHeading({ session }: { session: Session }): ReactNode {
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-2 px-1.5">
+    <View className="flex-row flex-wrap items-center justify-between gap-2 px-1.5 pt-1">
       <View className="shrink">
         <Text role="heading" variant="title">
           {session.plot}

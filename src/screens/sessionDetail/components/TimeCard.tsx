@@ -1,43 +1,85 @@
 import { Card } from 'heroui-native/card';
-import type { ReactNode } from 'react';
+import { Separator } from 'heroui-native/separator';
+import Users from 'lucide-react-native/icons/users';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
+import { IconTile } from '@/components/IconTile';
+import { ElapsedTime } from '@/components/session/ElapsedTime';
 import { Text } from '@/components/Text';
 import { useCalendar } from '@/hooks/useCalendar';
-import { formatSessionDuration } from '@/lib/sessions/duration';
-import type { Session } from '@/lib/sessions/session';
+import { formatDuration, formatSessionDuration, getPersonMinutes } from '@/lib/sessions/duration';
+import { isInProgress, type Session } from '@/lib/sessions/session';
 
-interface TimeFigureProps {
-  label: string;
-  value: string;
-  valueClassName?: string;
-}
-
-function TimeFigure({ label, value, valueClassName }: TimeFigureProps): ReactNode {
+function Figure({ label, children }: PropsWithChildren<{ label: string }>): ReactNode {
   return (
     <View accessible className="shrink">
+      {children}
       <Text variant="caption">{label}</Text>
-      <Text variant="subheading" className={valueClassName}>
-        {value}
+    </View>
+  );
+}
+
+function TimeFigure({ label, timestamp }: { label: string; timestamp: string }): ReactNode {
+  const { formatDate, formatTime } = useCalendar();
+
+  return (
+    <Figure label={`${label} · ${formatDate(timestamp)}`}>
+      <Text variant="subheading">{formatTime(timestamp)}</Text>
+    </Figure>
+  );
+}
+
+function DurationFigure({ session }: { session: Session }): ReactNode {
+  const durationText = formatSessionDuration(session);
+
+  if (isInProgress(session)) {
+    return (
+      <Figure label={durationText}>
+        <ElapsedTime startAt={session.startAt} className="text-xl text-accent" />
+      </Figure>
+    );
+  }
+  return (
+    <Figure label="Duration">
+      <Text variant="subheading" className={session.isUntimed ? 'text-muted' : 'text-accent'}>
+        {durationText}
       </Text>
+    </Figure>
+  );
+}
+
+function PeopleRow({ session }: { session: Session }): ReactNode {
+  const personMinutes = getPersonMinutes(session);
+
+  return (
+    <View className="flex-row flex-wrap items-center gap-3">
+      <IconTile glyph={Users} />
+      <Text className="grow font-medium">{`${session.peopleCount} people`}</Text>
+      {personMinutes !== null && (
+        <Figure label="Person-hours">
+          <Text variant="subheading" className="text-accent">
+            {formatDuration(personMinutes)}
+          </Text>
+        </Figure>
+      )}
     </View>
   );
 }
 
 export function TimeCard({ session }: { session: Session }): ReactNode {
-  const { formatDate, formatTime } = useCalendar();
-  const { startAt, endAt } = session;
-
   return (
-    <Card className="flex-row flex-wrap justify-between gap-3">
-      <TimeFigure label={`Start · ${formatDate(startAt)}`} value={formatTime(startAt)} />
-      {endAt !== null && (
-        <TimeFigure label={`End · ${formatDate(endAt)}`} value={formatTime(endAt)} />
+    <Card className="gap-3">
+      <View className="flex-row flex-wrap items-end justify-between gap-3">
+        <TimeFigure label="Start" timestamp={session.startAt} />
+        {session.endAt !== null && <TimeFigure label="End" timestamp={session.endAt} />}
+        <DurationFigure session={session} />
+      </View>
+      {session.peopleCount > 1 && (
+        <>
+          <Separator />
+          <PeopleRow session={session} />
+        </>
       )}
-      <TimeFigure
-        label="Duration"
-        value={formatSessionDuration(session)}
-        valueClassName="text-accent"
-      />
     </Card>
   );
 }
