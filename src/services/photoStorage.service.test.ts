@@ -29,7 +29,7 @@ function createImageRef(size: ImageSize) {
       onSave(options);
       const file = new File(Paths.cache, 'encoded.jpg');
       file.write(`JPEG ${size.width}×${size.height}`);
-      return { uri: file.uri, ...size, base64: options.base64 ? file.textSync() : null };
+      return { uri: file.uri, ...size, base64: options.base64 ? '/9j/' : null };
     },
   });
 }
@@ -44,7 +44,8 @@ function mockManipulate(uri: string) {
       targetSize = size;
       return context;
     },
-    renderAsync: async () => createImageRef(targetSize ?? JSON.parse(new File(uri).textSync())),
+    renderAsync: async () =>
+      createImageRef({ ...JSON.parse(new File(uri).textSync()), ...targetSize }),
   });
   return context;
 }
@@ -295,11 +296,17 @@ describe('deleteCacheFiles', () => {
 describe('encodePhoto', () => {
   function encodePhoto(text = JSON.stringify(LANDSCAPE_SIZE)) {
     writePhotoFile('a.jpg', text);
-    return storage.encodePhoto('photos/a.jpg', { maxEdgePx: 720, quality: 0.6 });
+    return storage.encodePhoto('photos/a.jpg', { widthPx: 600, quality: 0.6 });
   }
 
-  it('downscales to maxEdgePx', async () => {
-    expect(await encodePhoto()).toBe('JPEG 720×540');
+  it('resizes by width only, which keeps the aspect ratio', async () => {
+    await encodePhoto();
+
+    expect(onResize.mock.calls).toEqual([[{ width: 600 }]]);
+  });
+
+  it('returns the encoded image', async () => {
+    expect(await encodePhoto()).toBe('/9j/');
   });
 
   it('encodes a base64 JPEG at the given quality', async () => {

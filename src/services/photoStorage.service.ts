@@ -12,7 +12,8 @@ export type ImageImportResult =
   | { status: 'write_failed'; cause: unknown };
 
 export interface JpegOptions {
-  maxEdgePx: number;
+  /** The height follows from the aspect ratio. */
+  widthPx: number;
   /** From 0 to 1. */
   quality: number;
 }
@@ -26,7 +27,7 @@ export interface PhotoStorage {
   importImage: (imageUri: string, fileUri: string) => Promise<ImageImportResult>;
   /** Moves the file at the absolute sourceUri to fileUri without re-encoding it. */
   importFile: (sourceUri: string, fileUri: string) => Promise<void>;
-  /** Returns a downscaled copy as a base64 JPEG. Rejects when the file is missing or unreadable. */
+  /** Returns a resized copy as a base64 JPEG. Rejects when the file is missing or unreadable. */
   encodePhoto: (fileUri: string, options: JpegOptions) => Promise<string>;
   /** Returns the absolute URI, for sharing and archiving. */
   resolveUri: (fileUri: string) => string;
@@ -76,12 +77,12 @@ async function importFile(sourceUri: string, fileUri: string): Promise<void> {
 }
 
 /** The caller must release the returned image. */
-async function renderDownscaledImage(imageUri: string, maxEdgePx?: number): Promise<ImageRef> {
+async function renderDownscaledImage(imageUri: string): Promise<ImageRef> {
   const context = ImageManipulator.manipulate(imageUri);
   try {
     // Rendering applies the EXIF orientation. The size that the picker reports can be 0.
     const uprightImage = await context.renderAsync();
-    const downscaledSize = getDownscaledSize(uprightImage, maxEdgePx);
+    const downscaledSize = getDownscaledSize(uprightImage);
     if (downscaledSize === null) return uprightImage;
 
     uprightImage.release();
@@ -115,8 +116,12 @@ async function storeImage(imageUri: string, fileUri: string): Promise<ImageImpor
   }
 }
 
-async function encodePhoto(fileUri: string, { maxEdgePx, quality }: JpegOptions): Promise<string> {
-  const image = await renderDownscaledImage(getPhotoFile(fileUri).uri, maxEdgePx);
+async function encodePhoto(fileUri: string, { widthPx, quality }: JpegOptions): Promise<string> {
+  const context = ImageManipulator.manipulate(getPhotoFile(fileUri).uri);
+  const image = await context
+    .resize({ width: widthPx })
+    .renderAsync()
+    .finally(() => context.release());
   try {
     const jpeg = await image.saveAsync({
       format: SaveFormat.JPEG,

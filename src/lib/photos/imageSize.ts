@@ -5,12 +5,9 @@ export interface ImageSize {
   height: number;
 }
 
-/** Returns the size whose longest edge is maxEdgePx, or null when the image already fits. */
-export function getDownscaledSize(
-  { width, height }: ImageSize,
-  maxEdgePx = MAX_EDGE_PX,
-): ImageSize | null {
-  const scale = maxEdgePx / Math.max(width, height);
+/** Returns the size whose longest edge is MAX_EDGE_PX, or null when the image already fits. */
+export function getDownscaledSize({ width, height }: ImageSize): ImageSize | null {
+  const scale = MAX_EDGE_PX / Math.max(width, height);
   if (scale >= 1) return null;
   return {
     width: Math.max(1, Math.round(width * scale)),
