@@ -22,6 +22,18 @@ export class AppDriver {
     await this.page.goto(`/?${query}`);
   }
 
+  /** Replaces stored values, or removes those that are null, and launches the app again. */
+  async restartWithValues(valuesByKey: Record<string, string | null>) {
+    await this.page.evaluate((entries) => {
+      const { values } = window.previewServices.disk;
+      for (const [key, value] of entries) {
+        if (value === null) values.delete(key);
+        else values.set(key, value);
+      }
+    }, Object.entries(valuesByKey));
+    await this.page.reload();
+  }
+
   getControl(role: Parameters<Page['getByRole']>[0], name: Name) {
     return this.page.getByRole(role, { name, exact: true }).filter({ visible: true }).first();
   }

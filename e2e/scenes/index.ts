@@ -9,6 +9,7 @@ import { SETTINGS_SCENES } from './settingsScenes';
 import { SHARING_SCENES } from './sharingScenes';
 import { STATS_SCENES } from './statsScenes';
 import { TRANSFER_SCENES } from './transferScenes';
+import { UNREADABLE_DATA_SCENES } from './unreadableDataScenes';
 
 const LAUNCH_SCENES: Scene[] = [
   { name: 'launch', query: 'ads=slow', expectedText: 'Tilth' },
@@ -29,5 +30,6 @@ export const SCENES = [
   ...PLOT_SCENES,
   ...SHARING_SCENES,
   ...IMPORT_SCENES,
+  ...UNREADABLE_DATA_SCENES,
   ...TRANSFER_SCENES,
 ];
