@@ -60,6 +60,11 @@ export function createFakeReminderScheduler(): FakeReminderScheduler {
       pendingNotifications.delete(notificationId);
     },
     cancelAllReminders: async () => pendingNotifications.clear(),
+    listPendingNotifications: async () =>
+      [...pendingNotifications].map(([notificationId, notification]) => ({
+        notificationId,
+        ...notification,
+      })),
     addTapListener: (listener) => {
       tapListeners.add(listener);
       return () => tapListeners.delete(listener);

@@ -3,7 +3,7 @@ import type { FakeReminderScheduler } from '../fakes/fakeReminderScheduler';
 const POLL_INTERVAL_MS = 1000;
 const VISIBILITY_MS = 10_000;
 
-/** Shows each due reminder as a banner, as the operating system would. */
+/** Shows each due notification as a banner, as the operating system would. */
 export function startNotificationDelivery(scheduler: FakeReminderScheduler): void {
   setInterval(() => {
     for (const { message } of scheduler.deliverDueNotifications()) {

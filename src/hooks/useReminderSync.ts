@@ -3,7 +3,7 @@ import { syncReminders } from '@/store/reminders/reminders.thunks';
 import { useAppDispatch } from './useAppStore';
 import { useForegroundEffect } from './useForegroundEffect';
 
-/** Syncs the reminders on mount and on each return to the foreground. */
+/** Syncs the reminders and the notifications on mount and on each return to the foreground. */
 export function useReminderSync(): void {
   const dispatch = useAppDispatch();
 

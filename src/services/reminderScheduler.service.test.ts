@@ -4,12 +4,15 @@ import { createReminderScheduler } from './reminderScheduler.service';
 
 // The mock has no push-token function, so a call to one fails the test.
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6 },
+  AndroidImportance: { NONE: 2, HIGH: 6 },
   PermissionStatus: { GRANTED: 'granted' },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   cancelScheduledNotificationAsync: jest.fn(),
   cancelAllScheduledNotificationsAsync: jest.fn(),
@@ -35,6 +38,44 @@ describe('createReminderScheduler', () => {
       shouldSetBadge: false,
     });
   });
+});
+
+describe('getPermissionStatus', () => {
+  it.each([
+    ['granted', { status: 'granted', canAskAgain: true }],
+    ['denied', { status: 'denied', canAskAgain: false }],
+    ['undetermined', { status: 'undetermined', canAskAgain: true }],
+    ['undetermined', { status: 'denied', canAskAgain: true }],
+  ])('returns %s for %j', async (expectedStatus, response) => {
+    Notifications.getPermissionsAsync.mockResolvedValue(response);
+
+    expect(await createReminderScheduler().getPermissionStatus()).toBe(expectedStatus);
+  });
+
+  it('returns denied after a denied prompt that Android would repeat', async () => {
+    const response = { status: 'denied', canAskAgain: true };
+    Notifications.requestPermissionsAsync.mockResolvedValue(response);
+    Notifications.getPermissionsAsync.mockResolvedValue(response);
+    const scheduler = createReminderScheduler();
+
+    await scheduler.requestPermission();
+
+    expect(await scheduler.getPermissionStatus()).toBe('denied');
+  });
+});
+
+describe('a blocked Android channel', () => {
+  it.each(['getPermissionStatus', 'requestPermission'] as const)(
+    'makes %s return denied',
+    async (methodName) => {
+      jest.replaceProperty(Platform, 'OS', 'android');
+      Notifications.getPermissionsAsync.mockResolvedValue({ status: 'granted' });
+      Notifications.requestPermissionsAsync.mockResolvedValue({ status: 'granted' });
+      Notifications.getNotificationChannelAsync.mockResolvedValueOnce({ importance: 2 });
+
+      expect(await createReminderScheduler()[methodName]()).toBe('denied');
+    },
+  );
 });
 
 describe('requestPermission', () => {
@@ -77,7 +118,12 @@ describe('scheduleReminder', () => {
     await createReminderScheduler().scheduleReminder(FIRE_AT, 'Hoe Bed 3');
 
     expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
-      content: { title: 'Weeding reminder', body: 'Hoe Bed 3', sound: true },
+      content: {
+        title: 'Weeding reminder',
+        body: 'Hoe Bed 3',
+        sound: true,
+        data: { fireAt: FIRE_AT },
+      },
       trigger: { type: 'date', date: new Date('2027-07-03T08:00Z'), channelId: 'reminders' },
     });
   });
@@ -124,7 +170,12 @@ describe('rescheduleReminder', () => {
 
     expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
       identifier: 'notification-1',
-      content: { title: 'Weeding reminder', body: 'Hoe Bed 3', sound: true },
+      content: {
+        title: 'Weeding reminder',
+        body: 'Hoe Bed 3',
+        sound: true,
+        data: { fireAt: FIRE_AT },
+      },
       trigger: { type: 'date', date: new Date('2027-07-03T08:00Z'), channelId: 'reminders' },
     });
   });
@@ -149,6 +200,22 @@ describe('cancelAllReminders', () => {
     await createReminderScheduler().cancelAllReminders();
 
     expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('listPendingNotifications', () => {
+  it.each([
+    [{ fireAt: FIRE_AT }, FIRE_AT],
+    [{}, null],
+    [undefined, null],
+  ])('maps the data %j to the fireAt %s', async (data, expectedFireAt) => {
+    Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([
+      { identifier: 'n1', content: { body: 'Hoe', data } },
+    ]);
+
+    expect(await createReminderScheduler().listPendingNotifications()).toEqual([
+      { notificationId: 'n1', fireAt: expectedFireAt, message: 'Hoe' },
+    ]);
   });
 });
 

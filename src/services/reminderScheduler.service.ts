@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import type { Reminder } from '@/lib/reminders/reminder';
+import type { LocalNotification } from '@/lib/reminders/reminder';
 
 const CHANNEL_ID = 'reminders';
 const NOTIFICATION_TITLE = 'Weeding reminder';
@@ -14,8 +14,13 @@ const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
 };
 
 export type NotificationPermission = 'granted' | 'denied';
-/** 'undetermined' means that requestPermission would show the system prompt. */
+/** 'undetermined' means that the system prompt has yet to be answered. */
 export type NotificationPermissionStatus = NotificationPermission | 'undetermined';
+
+export interface PendingNotification extends Omit<LocalNotification, 'fireAt'> {
+  /** null for a notification from an app version that did not record it. */
+  fireAt: string | null;
+}
 
 export interface ReminderScheduler {
   /** Never prompts. */
@@ -24,10 +29,12 @@ export interface ReminderScheduler {
   /** Returns the notificationId. */
   scheduleReminder: (fireAt: string, message: string) => Promise<string>;
   /** Schedules under reminder.notificationId, replacing a pending notification with that id. */
-  rescheduleReminder: (reminder: Reminder) => Promise<void>;
+  rescheduleReminder: (reminder: LocalNotification) => Promise<void>;
   cancelReminder: (notificationId: string) => Promise<void>;
   /** Also removes delivered notifications from the notification centre. */
   cancelAllReminders: () => Promise<void>;
+  /** On Android, this includes notifications whose alarms a force stop has removed. */
+  listPendingNotifications: () => Promise<PendingNotification[]>;
   /** Calls listener when the user taps a notification. Returns the unsubscribe function. */
   addTapListener: (listener: () => void) => () => void;
 }
@@ -41,6 +48,18 @@ async function createAndroidChannel(): Promise<void> {
   });
 }
 
+/** Android lets the user turn off the channel while the app keeps its permission. */
+async function isAndroidChannelBlocked(): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}
+
+/** On Android, the response's granted stays true when notifications are off; its status does not. */
+function isGranted({ status }: Notifications.NotificationPermissionsStatus): boolean {
+  return status === Notifications.PermissionStatus.GRANTED;
+}
+
 /** The library generates an identifier when notificationId is undefined. */
 async function scheduleNotification(
   fireAt: string,
@@ -50,7 +69,8 @@ async function scheduleNotification(
   await createAndroidChannel();
   return Notifications.scheduleNotificationAsync({
     identifier: notificationId,
-    content: { title: NOTIFICATION_TITLE, body: message, sound: true },
+    // iOS reports a pending date trigger as an interval without its start, so data holds fireAt.
+    content: { title: NOTIFICATION_TITLE, body: message, sound: true, data: { fireAt } },
     trigger: {
       type: Notifications.SchedulableTriggerInputTypes.DATE,
       date: new Date(fireAt),
@@ -59,25 +79,35 @@ async function scheduleNotification(
   });
 }
 
+async function listPendingNotifications(): Promise<PendingNotification[]> {
+  const requests = await Notifications.getAllScheduledNotificationsAsync();
+  return requests.map(({ identifier, content: { body, data } }) => ({
+    notificationId: identifier,
+    fireAt: typeof data?.fireAt === 'string' ? data.fireAt : null,
+    message: body ?? '',
+  }));
+}
+
 export function createReminderScheduler(): ReminderScheduler {
   // Without a handler, a notification that fires in the foreground is discarded.
   Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
+  // Android 13 reports denied with canAskAgain both before the first prompt and after one denial.
+  let hasPrompted = false;
 
   return {
     getPermissionStatus: async () => {
-      const { status, canAskAgain } = await Notifications.getPermissionsAsync();
-      if (status === Notifications.PermissionStatus.GRANTED) return 'granted';
-      // Android 13 reports the status denied before the first prompt too.
-      return canAskAgain ? 'undetermined' : 'denied';
+      const response = await Notifications.getPermissionsAsync();
+      if (isGranted(response)) return (await isAndroidChannelBlocked()) ? 'denied' : 'granted';
+      return response.canAskAgain && !hasPrompted ? 'undetermined' : 'denied';
     },
     requestPermission: async () => {
       // Android 13 shows the permission prompt only after a channel exists.
       await createAndroidChannel();
-      // On Android, granted stays true when notifications are turned off; status does not.
-      const { status } = await Notifications.requestPermissionsAsync({
+      const response = await Notifications.requestPermissionsAsync({
         ios: { allowAlert: true, allowSound: true },
       });
-      return status === Notifications.PermissionStatus.GRANTED ? 'granted' : 'denied';
+      hasPrompted = true;
+      return isGranted(response) && !(await isAndroidChannelBlocked()) ? 'granted' : 'denied';
     },
     scheduleReminder: scheduleNotification,
     rescheduleReminder: async ({ fireAt, message, notificationId }) => {
@@ -89,6 +119,7 @@ export function createReminderScheduler(): ReminderScheduler {
       await Notifications.cancelAllScheduledNotificationsAsync();
       await Notifications.dismissAllNotificationsAsync();
     },
+    listPendingNotifications,
     addTapListener: (listener) => {
       const subscription = Notifications.addNotificationResponseReceivedListener(listener);
       return () => subscription.remove();

@@ -7,6 +7,7 @@ import { resumeDataDeletion } from './deleteAllData';
 import { loadStoredData } from './persistence/loadStoredData';
 import { createStorageAdapter, type StorageAdapter } from './persistence/storageAdapter';
 import { COLLECTION_NAMES } from './persistence/storageFormat';
+import { reconcileAfterCommits } from './reminders/reconcileAfterCommits';
 import { rootReducer } from './rootReducer';
 import type { AppStore, Persistence, RootState } from './types';
 import { unreadableRecordsCounted } from './unreadableData/unreadableData.slice';
@@ -72,6 +73,7 @@ export async function createAppStore(services: Services): Promise<AppStore> {
   });
   const persistor = await startPersistor(store);
   store.dispatch(unreadableRecordsCounted(invalidRecords.length + corruptCopyCount));
+  reconcileAfterCommits(store, persistence.commitMutex);
   tryDeleteCachedFiles(services);
 
   // Writes schemaVersion and the first-launch keys, because MMKV can lose a file's only key.

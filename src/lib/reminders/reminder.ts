@@ -14,6 +14,7 @@ const SHORTCUT_HOUR = 9;
 export const MAX_UPCOMING_REMINDERS = 20;
 export const FIRED_RETENTION_DAYS = 30;
 export const DEFAULT_REMINDER_MESSAGE = 'Time for your next weeding round';
+export const REMINDER_LIMIT_MESSAGE = `You can have up to ${MAX_UPCOMING_REMINDERS} reminders. Delete one in Settings to add another.`;
 export const PAST_TIME_MESSAGE = 'Choose a time in the future.';
 
 export const reminderSchema = z.object({
@@ -27,7 +28,7 @@ export const reminderSchema = z.object({
   state: z.enum(['scheduled', 'fired', 'cancelled']),
 });
 
-/** The fields that a user enters for a new reminder. */
+/** The fields that a user enters for a reminder. */
 export const reminderFieldsSchema = z.object({
   fireAt: timestampSchema.refine(isFuture, PAST_TIME_MESSAGE),
   message: reminderSchema.shape.message.transform((message) => message || DEFAULT_REMINDER_MESSAGE),
@@ -35,44 +36,65 @@ export const reminderFieldsSchema = z.object({
 
 export type Reminder = z.infer<typeof reminderSchema>;
 export type ReminderFields = z.infer<typeof reminderFieldsSchema>;
+export type LocalNotification = Pick<Reminder, 'notificationId' | 'fireAt' | 'message'>;
 
-/** Checks fireAt too, because state stays 'scheduled' until the next successful sync. */
-export function isUpcoming({ state, fireAt }: Reminder, now: Date): boolean {
-  return state === 'scheduled' && isAfter(fireAt, now);
+/** The stored state lags until the next sync, and is 'fired' too early after a clock jump. */
+function getCurrentState({ state, fireAt }: Reminder, now: Date): Reminder['state'] {
+  if (state === 'cancelled') return state;
+  return isAfter(fireAt, now) ? 'scheduled' : 'fired';
 }
 
-function isRetained({ state, fireAt }: Reminder, now: Date): boolean {
-  return state !== 'cancelled' && isAfter(fireAt, subDays(now, FIRED_RETENTION_DAYS));
+function isExpired({ fireAt }: Reminder, now: Date): boolean {
+  return !isAfter(fireAt, subDays(now, FIRED_RETENTION_DAYS));
 }
 
-function isDue({ state, fireAt }: Reminder, now: Date): boolean {
-  return state === 'scheduled' && !isAfter(fireAt, now);
+/** Latest first. */
+function getPastReminders(reminders: readonly Reminder[], now: Date): Reminder[] {
+  return reminders
+    .filter((reminder) => getCurrentState(reminder, now) === 'fired')
+    .sort((a, b) => compareAsc(b.fireAt, a.fireAt));
 }
 
 /** Soonest first. */
 export function getUpcomingReminders(reminders: readonly Reminder[], now: Date): Reminder[] {
   return reminders
-    .filter((reminder) => isUpcoming(reminder, now))
+    .filter((reminder) => getCurrentState(reminder, now) === 'scheduled')
     .sort((a, b) => compareAsc(a.fireAt, b.fireAt));
 }
 
 /** Those of the last FIRED_RETENTION_DAYS, latest first. */
 export function getFiredReminders(reminders: readonly Reminder[], now: Date): Reminder[] {
-  return reminders
-    .filter((reminder) => isRetained(reminder, now) && !isUpcoming(reminder, now))
-    .sort((a, b) => compareAsc(b.fireAt, a.fireAt));
+  return getPastReminders(reminders, now).filter((reminder) => !isExpired(reminder, now));
 }
 
-/** True when expireReminders would change reminders. */
-export function hasExpiredReminders(reminders: readonly Reminder[], now: Date): boolean {
-  return reminders.some((reminder) => isDue(reminder, now) || !isRetained(reminder, now));
+/** True when saving a reminder would exceed the limit. Replacing an upcoming one never does. */
+export function isAtReminderLimit(
+  reminders: readonly Reminder[],
+  now: Date,
+  replacedId?: string,
+): boolean {
+  const upcomingReminders = getUpcomingReminders(reminders, now);
+  if (upcomingReminders.some(({ id }) => id === replacedId)) return false;
+  return upcomingReminders.length >= MAX_UPCOMING_REMINDERS;
 }
 
-/** Marks due reminders as fired, and drops those that no list shows. */
-export function expireReminders(reminders: readonly Reminder[], now: Date): Reminder[] {
+/**
+ * Sets each state according to now, and drops cancelled and expired reminders. The latest
+ * MAX_UPCOMING_REMINDERS expired ones stay, because they are upcoming if the clock has jumped ahead.
+ */
+export function refreshReminders(reminders: readonly Reminder[], now: Date): Reminder[] {
+  const droppedReminders = getPastReminders(reminders, now)
+    .filter((reminder) => isExpired(reminder, now))
+    .slice(MAX_UPCOMING_REMINDERS);
   return reminders
-    .filter((reminder) => isRetained(reminder, now))
-    .map((reminder) => (isDue(reminder, now) ? { ...reminder, state: 'fired' } : reminder));
+    .filter((reminder) => reminder.state !== 'cancelled' && !droppedReminders.includes(reminder))
+    .map((reminder) => ({ ...reminder, state: getCurrentState(reminder, now) }));
+}
+
+/** True when refreshReminders would change reminders. */
+export function hasStaleReminders(reminders: readonly Reminder[], now: Date): boolean {
+  const refreshedReminders = refreshReminders(reminders, now);
+  return reminders.some(({ state }, index) => state !== refreshedReminders[index]?.state);
 }
 
 /** Returns 09:00 local time, dayCount calendar days after today, which is the start of a day. */

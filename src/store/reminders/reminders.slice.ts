@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { expireReminders, type Reminder } from '@/lib/reminders/reminder';
+import { refreshReminders, type Reminder } from '@/lib/reminders/reminder';
 
 const initialState: Reminder[] = [];
 
@@ -7,15 +7,15 @@ const remindersSlice = createSlice({
   name: 'reminders',
   initialState,
   reducers: {
-    reminderAdded: (reminders, action: PayloadAction<Reminder>) => {
-      reminders.push(action.payload);
-    },
+    /** Appends the reminder, or replaces the one with the same id. */
+    reminderSaved: (reminders, { payload: reminder }: PayloadAction<Reminder>) =>
+      reminders.filter(({ id }) => id !== reminder.id).concat(reminder),
     reminderCancelled: (reminders, action: PayloadAction<string>) => {
       const reminder = reminders.find(({ id }) => id === action.payload);
       if (reminder) reminder.state = 'cancelled';
     },
-    remindersExpired: (reminders, action: PayloadAction<{ nowMs: number }>) =>
-      expireReminders(reminders, new Date(action.payload.nowMs)),
+    remindersRefreshed: (reminders, action: PayloadAction<{ nowMs: number }>) =>
+      refreshReminders(reminders, new Date(action.payload.nowMs)),
   },
   selectors: {
     selectReminders: (reminders) => reminders,
@@ -23,5 +23,5 @@ const remindersSlice = createSlice({
 });
 
 export const remindersReducer = remindersSlice.reducer;
-export const { reminderAdded, reminderCancelled, remindersExpired } = remindersSlice.actions;
+export const { reminderSaved, reminderCancelled, remindersRefreshed } = remindersSlice.actions;
 export const { selectReminders } = remindersSlice.selectors;

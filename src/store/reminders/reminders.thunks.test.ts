@@ -1,9 +1,14 @@
 import { WriteError } from '@/lib/errors/userFacingError';
 import type { Reminder } from '@/lib/reminders/reminder';
-import { buildReminder } from '@test/builders';
-import { setNow } from '@test/clock';
+import { buildPlotSchedule, buildReminder, buildSession } from '@test/builders';
+import { setNow, setTimeZone } from '@test/clock';
 import { createTestStore, readStoredData } from '@test/createTestStore';
-import { addReminder, deleteReminder, syncReminders } from './reminders.thunks';
+import {
+  addReminder,
+  deleteReminder,
+  syncReminders,
+  undoReminderDeletion,
+} from './reminders.thunks';
 
 const FIELDS = { fireAt: '2027-06-19T11:02:00.000Z', message: 'Hoe the onions' };
 
@@ -40,7 +45,7 @@ describe('addReminder', () => {
     ]);
   });
 
-  it('refuses fireAt equal to the current time without requesting permission', async () => {
+  it('rejects fireAt equal to the current time without requesting permission', async () => {
     const { store, scheduler } = await createSyncedStore();
     const requestPermission = jest.spyOn(scheduler, 'requestPermission');
     setNow(FIELDS.fireAt);
@@ -84,12 +89,62 @@ describe('addReminder', () => {
     expect(await store.dispatch(addReminder(FIELDS))).toBe('scheduling_failed');
   });
 
+  it('logs the cause of a scheduling failure', async () => {
+    const { services, store, scheduler } = await createSyncedStore();
+    scheduler.shouldFailScheduling = true;
+
+    await store.dispatch(addReminder(FIELDS));
+
+    expect(services.errorLog.readLog()).toContain('scheduleReminder\nError');
+  });
+
   it('cancels the notification when the write fails', async () => {
     const { services, store, getPendingIds } = await createSyncedStore();
     services.disk.failWrites();
 
     await expect(store.dispatch(addReminder(FIELDS))).rejects.toThrow(WriteError);
     expect(getPendingIds()).toEqual([]);
+  });
+});
+
+describe('addReminder with replacedId', () => {
+  const reminder = buildReminder({ id: 'r1', notificationId: 'n1' });
+
+  it('replaces the stored reminder', async () => {
+    const { store, getStoredReminders } = await createSyncedStore([reminder]);
+
+    await store.dispatch(addReminder(FIELDS, 'r1'));
+
+    expect(getStoredReminders()).toMatchObject([{ id: 'r1', ...FIELDS }]);
+  });
+
+  it('replaces the notification', async () => {
+    const { store, scheduler } = await createSyncedStore([reminder]);
+
+    await store.dispatch(addReminder(FIELDS, 'r1'));
+
+    expect([...scheduler.pendingNotifications.values()]).toEqual([FIELDS]);
+  });
+
+  it('keeps the previous notification when the write fails', async () => {
+    const { services, store, getPendingIds } = await createSyncedStore([reminder]);
+    services.disk.failWrites();
+
+    await expect(store.dispatch(addReminder(FIELDS, 'r1'))).rejects.toThrow(WriteError);
+    expect(getPendingIds()).toEqual(['n1']);
+  });
+
+  it('replaces one of 20 upcoming reminders', async () => {
+    const { store } = await createSyncedStore([reminder, ...buildReminders(19)]);
+
+    expect(await store.dispatch(addReminder(FIELDS, 'r1'))).toBe('added');
+  });
+
+  it('does not reschedule a fired reminder when 20 are upcoming', async () => {
+    const firedReminder = buildReminder({ id: 'r1', fireAt: '2027-06-18T09:00+01:00' });
+    const { store } = await createSyncedStore([firedReminder, ...buildReminders(20)]);
+
+    expect(await store.dispatch(addReminder(FIELDS, 'r1'))).toBe('limit_reached');
   });
 });
 
@@ -127,6 +182,29 @@ describe('deleteReminder', () => {
     await Promise.all([store.dispatch(deleteReminder('r1')), store.dispatch(syncReminders())]);
 
     expect(getPendingIds()).toEqual([]);
+  });
+});
+
+describe('undoReminderDeletion', () => {
+  const reminder = buildReminder({ id: 'r1', notificationId: 'n1' });
+
+  it('restores the notification after a sync has removed the record', async () => {
+    const { store, getPendingIds } = await createSyncedStore([reminder]);
+    await store.dispatch(deleteReminder('r1'));
+    await store.dispatch(syncReminders());
+
+    await store.dispatch(undoReminderDeletion(reminder));
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(getPendingIds()).toEqual(['n1']);
+  });
+
+  it('rejects when 20 other reminders are upcoming', async () => {
+    const { store } = await createSyncedStore(buildReminders(20));
+
+    await expect(store.dispatch(undoReminderDeletion(reminder))).rejects.toThrow(
+      'You can have up to 20 reminders.',
+    );
   });
 });
 
@@ -175,13 +253,76 @@ describe('syncReminders', () => {
     expect(getStoredReminders()).toEqual([]);
   });
 
-  it('removes fired reminders from storage after 30 days', async () => {
-    const { getStoredReminders } = await createSyncedStore([
-      buildReminder({ id: 'expired', state: 'fired', fireAt: '2027-05-20T12:00+01:00' }),
-      buildReminder({ id: 'retained', state: 'fired', fireAt: '2027-05-20T12:01+01:00' }),
-    ]);
+  it('keeps only the latest 20 of the reminders that fired over 30 days ago', async () => {
+    const latestReminders = Array.from({ length: 20 }, () =>
+      buildReminder({ state: 'fired', fireAt: '2027-05-20T12:00+01:00' }),
+    );
+    const oldestReminder = buildReminder({ state: 'fired', fireAt: '2027-05-19T12:00+01:00' });
 
-    expect(getStoredReminders()).toMatchObject([{ id: 'retained' }]);
+    const { getStoredReminders } = await createSyncedStore([oldestReminder, ...latestReminders]);
+
+    expect(getStoredReminders()).toEqual(latestReminders);
+  });
+
+  it.each([
+    ['10 days', '2027-06-29T12:00+01:00'],
+    ['a year', '2028-06-19T12:00+01:00'],
+  ])('schedules a reminder again after the clock jumps %s ahead and back', async (_label, now) => {
+    const { store, scheduler, getStoredReminders, getPendingIds } = await createSyncedStore([
+      reminder,
+    ]);
+    setNow(now);
+    scheduler.deliverDueNotifications();
+    await store.dispatch(syncReminders());
+
+    setNow('2027-06-19T12:05+01:00');
+    await store.dispatch(syncReminders());
+
+    expect(getStoredReminders()).toMatchObject([{ state: 'scheduled' }]);
+    expect(getPendingIds()).toEqual(['n1']);
+  });
+
+  it('cancels a notification that has no reminder', async () => {
+    const { store, scheduler, getPendingIds } = await createSyncedStore([reminder]);
+    await scheduler.scheduleReminder(FIELDS.fireAt, FIELDS.message);
+
+    await store.dispatch(syncReminders());
+
+    expect(getPendingIds()).toEqual(['n1']);
+  });
+
+  it('does not cancel a late notification whose fireAt is unknown', async () => {
+    const { store, scheduler, getPendingIds } = await createSyncedStore([reminder]);
+    scheduler.listPendingNotifications = async () => [{ ...reminder, fireAt: null }];
+    setNow('2027-06-20T09:10+01:00');
+
+    await store.dispatch(syncReminders());
+
+    expect(getPendingIds()).toEqual(['n1']);
+  });
+
+  it('reschedules a notification that the scheduler still lists', async () => {
+    const { store, scheduler } = await createSyncedStore([reminder]);
+    const rescheduleReminder = jest.spyOn(scheduler, 'rescheduleReminder');
+
+    await store.dispatch(syncReminders());
+
+    expect(rescheduleReminder.mock.calls).toMatchObject([[{ notificationId: 'n1' }]]);
+  });
+
+  it('moves a due notification to 09:00 in a new time zone', async () => {
+    const { services, store } = await createTestStore({
+      sessions: [buildSession()],
+      plotSchedules: [buildPlotSchedule()],
+    });
+    await store.dispatch(syncReminders());
+    setTimeZone('Asia/Tokyo');
+
+    await store.dispatch(syncReminders());
+
+    expect(services.reminderScheduler.pendingNotifications.get('due:2027-07-02')?.fireAt).toBe(
+      '2027-07-02T00:00:00.000Z',
+    );
   });
 
   it('writes nothing when no reminder has expired', async () => {

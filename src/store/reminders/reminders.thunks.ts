@@ -1,115 +1,141 @@
 import { isFuture } from 'date-fns/isFuture';
+import { UserFacingError } from '@/lib/errors/userFacingError';
 import {
-  getUpcomingReminders,
-  hasExpiredReminders,
-  isUpcoming,
-  MAX_UPCOMING_REMINDERS,
+  hasStaleReminders,
+  isAtReminderLimit,
+  REMINDER_LIMIT_MESSAGE,
   reminderFieldsSchema,
   reminderSchema,
   type Reminder,
   type ReminderFields,
 } from '@/lib/reminders/reminder';
-import { withReminderLock } from './reminderLock';
-import { commitChange } from '../persistence/commitChange';
+import { commitChange, tryCommitChange } from '../persistence/commitChange';
 import type { AppThunk, RootState } from '../types';
+import { reconcileNotifications } from './reconcileNotifications';
+import { withReminderLock } from './reminderLock';
 import {
-  reminderAdded,
   reminderCancelled,
-  remindersExpired,
+  reminderSaved,
+  remindersRefreshed,
   selectReminders,
 } from './reminders.slice';
 
 type RuleViolation = 'past_time' | 'limit_reached';
 export type AddReminderResult = 'added' | 'permission_denied' | 'scheduling_failed' | RuleViolation;
 type DeleteReminderResult = 'deleted' | 'cancellation_failed';
+type UnscheduledReminder = ReminderFields & Pick<Reminder, 'id'>;
 
-function findRuleViolation(state: RootState, fireAt: string): RuleViolation | null {
+function findRuleViolation(
+  state: RootState,
+  { id, fireAt }: UnscheduledReminder,
+): RuleViolation | null {
   if (!isFuture(fireAt)) return 'past_time';
-  const upcomingCount = getUpcomingReminders(selectReminders(state), new Date()).length;
-  return upcomingCount >= MAX_UPCOMING_REMINDERS ? 'limit_reached' : null;
+  return isAtReminderLimit(selectReminders(state), new Date(), id) ? 'limit_reached' : null;
 }
 
-function scheduleAndStoreReminder({
-  fireAt,
-  message,
-}: ReminderFields): AppThunk<Promise<AddReminderResult>> {
-  return withReminderLock(async (dispatch, getState, { reminderScheduler, generateId }) => {
+function scheduleAndStoreReminder(
+  reminder: UnscheduledReminder,
+): AppThunk<Promise<AddReminderResult>> {
+  return withReminderLock(async (dispatch, getState, { reminderScheduler, errorLog }) => {
     // fireAt can pass during the permission prompt, and Android drops a past date silently.
-    const violation = findRuleViolation(getState(), fireAt);
+    const violation = findRuleViolation(getState(), reminder);
     if (violation) return violation;
 
-    const notificationId = await reminderScheduler
-      .scheduleReminder(fireAt, message)
-      .catch(() => null);
-    if (notificationId === null) return 'scheduling_failed';
-
-    const id = generateId();
-    const reminder: Reminder = { id, fireAt, message, notificationId, state: 'scheduled' };
+    let notificationId: string;
     try {
-      await dispatch(commitChange(() => reminderAdded(reminder)));
+      notificationId = await reminderScheduler.scheduleReminder(reminder.fireAt, reminder.message);
     } catch (error) {
-      await reminderScheduler.cancelReminder(notificationId);
-      throw error;
+      errorLog.reportError('scheduleReminder', error);
+      return 'scheduling_failed';
+    }
+
+    try {
+      await dispatch(
+        commitChange(() => reminderSaved({ ...reminder, notificationId, state: 'scheduled' })),
+      );
+    } finally {
+      // Cancels the new notification after a failed write, or the one that it has replaced.
+      await dispatch(reconcileNotifications('changed'));
     }
     return 'added';
   });
 }
 
 /**
- * Rejects when fields are malformed or the write fails. Unless the result is 'added', nothing is
- * stored or scheduled.
+ * Stores a new reminder, or replaces the one with replacedId. Rejects when fields are malformed or
+ * the write fails. Unless the result is 'added', nothing changes in storage or in the scheduler.
  */
-export function addReminder(fields: ReminderFields): AppThunk<Promise<AddReminderResult>> {
-  return async (dispatch, getState, { reminderScheduler }) => {
-    const fireAt = reminderSchema.shape.fireAt.parse(fields.fireAt);
-    const message = reminderFieldsSchema.shape.message.parse(fields.message);
-    const violation = findRuleViolation(getState(), fireAt);
+export function addReminder(
+  fields: ReminderFields,
+  replacedId?: string,
+): AppThunk<Promise<AddReminderResult>> {
+  return async (dispatch, getState, { reminderScheduler, errorLog, generateId }) => {
+    const reminder: UnscheduledReminder = {
+      id: replacedId ?? generateId(),
+      fireAt: reminderSchema.shape.fireAt.parse(fields.fireAt),
+      message: reminderFieldsSchema.shape.message.parse(fields.message),
+    };
+    const violation = findRuleViolation(getState(), reminder);
     if (violation) return violation;
 
-    const permission = await reminderScheduler.requestPermission().catch(() => null);
-    if (permission === null) return 'scheduling_failed';
-    if (permission === 'denied') return 'permission_denied';
-    return dispatch(scheduleAndStoreReminder({ fireAt, message }));
+    try {
+      if ((await reminderScheduler.requestPermission()) === 'denied') return 'permission_denied';
+    } catch (error) {
+      errorLog.reportError('requestNotificationPermission', error);
+      return 'scheduling_failed';
+    }
+    return dispatch(scheduleAndStoreReminder(reminder));
   };
 }
 
 /** Rejects when the write fails. Unless the result is 'deleted', the reminder stays scheduled. */
 export function deleteReminder(reminderId: string): AppThunk<Promise<DeleteReminderResult>> {
-  return withReminderLock(async (dispatch, getState, { reminderScheduler }) => {
+  return withReminderLock(async (dispatch, getState, { reminderScheduler, errorLog }) => {
     const reminder = selectReminders(getState()).find(({ id }) => id === reminderId);
     if (!reminder) return 'deleted';
 
-    // The cancellation precedes the write, so that syncReminders repairs an interrupted deletion.
+    // The cancellation precedes the write, so that a reminder that is shown as deleted never fires.
     try {
       await reminderScheduler.cancelReminder(reminder.notificationId);
-    } catch {
+    } catch (error) {
+      errorLog.reportError('cancelReminder', error);
       return 'cancellation_failed';
     }
 
     try {
       await dispatch(commitChange(() => reminderCancelled(reminderId)));
     } catch (error) {
-      if (isUpcoming(reminder, new Date())) await reminderScheduler.rescheduleReminder(reminder);
+      await dispatch(reconcileNotifications('changed'));
       throw error;
     }
     return 'deleted';
   });
 }
 
+/** Stores reminder as it was before deleteReminder. Rejects when that would exceed the limit. */
+export function undoReminderDeletion(reminder: Reminder): AppThunk<Promise<void>> {
+  return withReminderLock(
+    commitChange((state) => {
+      if (findRuleViolation(state, reminder) === 'limit_reached') {
+        throw new UserFacingError(REMINDER_LIMIT_MESSAGE);
+      }
+      return reminderSaved(reminder);
+    }),
+  );
+}
+
 /**
- * Expires past reminders and reschedules the upcoming ones, whose alarms Android can lose, or can
- * now make exact. Never rejects: the next sync retries whatever failed.
+ * Updates the reminders' states for the current time, and reschedules every notification, because
+ * Android still lists those whose alarms it has lost or could now make exact. Never rejects.
  */
 export function syncReminders(): AppThunk<Promise<void>> {
-  return withReminderLock(async (dispatch, getState, { reminderScheduler }) => {
-    const reminders = selectReminders(getState());
+  return withReminderLock(async (dispatch, getState) => {
     const now = new Date();
-
-    const operations = getUpcomingReminders(reminders, now).map((reminder) =>
-      reminderScheduler.rescheduleReminder(reminder),
-    );
-    if (hasExpiredReminders(reminders, now))
-      operations.push(dispatch(commitChange(() => remindersExpired({ nowMs: now.getTime() }))));
-    await Promise.allSettled(operations);
+    if (hasStaleReminders(selectReminders(getState()), now)) {
+      await dispatch(
+        tryCommitChange('refreshReminders', () => remindersRefreshed({ nowMs: now.getTime() })),
+      );
+    }
+    await dispatch(reconcileNotifications('all'));
   });
 }
