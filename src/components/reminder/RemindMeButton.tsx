@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useSheetControl } from '@/hooks/useSheetControl';
 import type { Session } from '@/lib/sessions/session';
 import { ActionBarButton } from '../ActionBarButton';
-import { AddReminderSheet } from './AddReminder.sheet';
+import { ReminderSheet } from './Reminder.sheet';
 
 export function RemindMeButton({ session }: { session: Session }): ReactNode {
   const sheet = useSheetControl();
@@ -12,7 +12,7 @@ export function RemindMeButton({ session }: { session: Session }): ReactNode {
     <>
       <ActionBarButton variant="secondary" glyph={Bell} label="Remind me" onPress={sheet.open} />
       {sheet.isOpen && (
-        <AddReminderSheet
+        <ReminderSheet
           initialMessage={`Check ${session.plot} for ${session.weedType}`}
           control={sheet}
         />

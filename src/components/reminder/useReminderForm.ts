@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { isFuture } from 'date-fns/isFuture';
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -11,6 +12,7 @@ import {
   getShortcutFireAt,
   PAST_TIME_MESSAGE,
   reminderFieldsSchema,
+  type Reminder,
   type ReminderFields,
 } from '@/lib/reminders/reminder';
 import { addReminder, type AddReminderResult } from '@/store/reminders/reminders.thunks';
@@ -25,8 +27,9 @@ interface ReminderForm {
   submitForm: () => void;
 }
 
+/** With an id, saving replaces that reminder. A missing or past fireAt gets the default. */
 export function useReminderForm(
-  initialMessage: string,
+  { id, fireAt, message }: Partial<Reminder> & Pick<Reminder, 'message'>,
   onSaved: (fireAt: string) => void,
 ): ReminderForm {
   const dispatch = useAppDispatch();
@@ -35,15 +38,15 @@ export function useReminderForm(
   const { control, handleSubmit, setError } = useForm<ReminderFields>({
     resolver: zodResolver(reminderFieldsSchema),
     defaultValues: {
-      fireAt: getShortcutFireAt(today, DEFAULT_DELAY_DAYS),
-      message: initialMessage,
+      fireAt: fireAt && isFuture(fireAt) ? fireAt : getShortcutFireAt(today, DEFAULT_DELAY_DAYS),
+      message,
     },
   });
 
   const { startAction: saveFields, isPending } = useAsyncAction(async (fields: ReminderFields) => {
     Keyboard.dismiss();
     setSaveResult(null);
-    const result = await dispatch(addReminder(fields));
+    const result = await dispatch(addReminder(fields, id));
     setSaveResult(result);
     if (result === 'added') {
       playLightHaptic();

@@ -10,12 +10,14 @@ import { DeleteAllDataSection } from './components/DeleteAllDataSection';
 import { ErrorLogSection } from './components/ErrorLogSection';
 import { PrivacySection } from './components/PrivacySection';
 import { RemindersSection } from './components/RemindersSection';
+import { SchedulesSection } from './components/SchedulesSection';
 
 export function SettingsScreen(): ReactNode {
   return (
     <ScreenLayout header={<TabTitle title="Settings" />}>
       <ScrollContent>
         <RemindersSection />
+        <SchedulesSection />
         <DataSection />
         <UnreadableDataNotice />
         <PrivacySection />

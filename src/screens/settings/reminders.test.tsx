@@ -1,11 +1,18 @@
 import { screen } from '@testing-library/react-native';
 import type { Reminder } from '@/lib/reminders/reminder';
+import type { NotificationPermissionStatus } from '@/services/reminderScheduler.service';
 import { buildReminder } from '@test/builders';
 import { setNow } from '@test/clock';
 import { createSeededServices, readStoredData } from '@test/createTestStore';
 import { getLabels } from '@test/queries';
 import { advanceTime, launchApp, renderApp, returnToForeground } from '@test/renderApp';
-import { openTab, pressButton, requestRowDeletion } from '@test/userActions';
+import {
+  doubleTapButton,
+  enterText,
+  openTab,
+  pressButton,
+  requestRowDeletion,
+} from '@test/userActions';
 
 async function openSettings(reminders: Reminder[]) {
   const services = await renderApp({ reminders });
@@ -20,7 +27,7 @@ function getReminderLabels() {
 describe('reminder lists', () => {
   const dueSoonReminder = buildReminder({ message: 'Hoe', fireAt: '2027-06-19T12:01+01:00' });
 
-  it('says when no reminder is upcoming', async () => {
+  it('shows an empty state when no reminder is upcoming', async () => {
     await openSettings([]);
 
     expect(screen.getByText('No upcoming reminders')).toBeOnTheScreen();
@@ -48,7 +55,7 @@ describe('reminder lists', () => {
     expect(getReminderLabels()).toEqual([]);
   });
 
-  it('shows a reminder as fired when it comes due on screen', async () => {
+  it('shows a reminder as fired at its fireAt while Settings is open', async () => {
     await openSettings([dueSoonReminder]);
 
     await advanceTime(60_000);
@@ -86,7 +93,7 @@ describe('reminder lists', () => {
   describe('with 20 upcoming reminders', () => {
     const reminders = [dueSoonReminder, ...Array.from({ length: 19 }, () => buildReminder())];
 
-    it('disables Add reminder and says why', async () => {
+    it('disables Add reminder and states the limit', async () => {
       await openSettings(reminders);
 
       expect(
@@ -96,7 +103,7 @@ describe('reminder lists', () => {
       ).toBeDisabled();
     });
 
-    it('accepts another once one has come due', async () => {
+    it('accepts another after one has fired', async () => {
       const services = await openSettings(reminders);
       await advanceTime(60_000);
 
@@ -108,8 +115,114 @@ describe('reminder lists', () => {
   });
 });
 
+describe('editing a reminder', () => {
+  it('changes the message and keeps the time', async () => {
+    await openSettings([buildReminder({ message: 'Hoe', fireAt: '2027-06-20T18:30+01:00' })]);
+    await pressButton(/^Hoe,/);
+
+    await enterText('Message', 'Mow');
+    await pressButton('Save reminder');
+
+    expect(getReminderLabels()).toEqual(['Mow, Tomorrow, 18:30']);
+  });
+
+  it('schedules a fired reminder 14 days ahead by default', async () => {
+    await openSettings([buildReminder({ message: 'Hoe', fireAt: '2027-06-18T18:30+01:00' })]);
+    await pressButton(/^Hoe, Fired/);
+
+    await pressButton('Save reminder');
+
+    expect(getReminderLabels()).toEqual(['Hoe, Sat 3 Jul, 09:00']);
+  });
+
+  it('does not affect the next Add reminder', async () => {
+    await openSettings([buildReminder({ message: 'Hoe' })]);
+    await pressButton(/^Hoe,/);
+    await pressButton('Close');
+
+    await pressButton('Add reminder');
+
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+  });
+});
+
+describe('notification permission row', () => {
+  async function openSettingsWithPermission(
+    permission: NotificationPermissionStatus,
+    reminders = [buildReminder()],
+  ) {
+    const services = await openSettings(reminders);
+    services.reminderScheduler.permission = permission;
+    await returnToForeground();
+    return services;
+  }
+
+  it('appears when notifications are turned off', async () => {
+    await openSettingsWithPermission('denied');
+
+    expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
+  });
+
+  it('opens the system settings', async () => {
+    const services = await openSettingsWithPermission('denied');
+
+    await pressButton('Open Settings for notifications');
+
+    expect(services.systemSettings.openedPages).toEqual(['app']);
+  });
+
+  it('disappears when notifications are turned on', async () => {
+    const services = await openSettingsWithPermission('denied');
+    services.reminderScheduler.permission = 'granted';
+
+    await returnToForeground();
+
+    expect(screen.queryByText('Notifications are off')).not.toBeOnTheScreen();
+  });
+
+  it('disappears when Allow notifications is granted', async () => {
+    await openSettingsWithPermission('undetermined');
+
+    await pressButton('Allow notifications');
+
+    expect(screen.queryByText('Notifications are off')).not.toBeOnTheScreen();
+  });
+
+  it('is absent while the permission is undetermined and nothing needs it', async () => {
+    await openSettingsWithPermission('undetermined', []);
+
+    expect(screen.queryByText('Notifications are off')).not.toBeOnTheScreen();
+  });
+});
+
 describe('deleting a reminder', () => {
   const reminder = buildReminder({ message: 'Hoe' });
+
+  it('does not happen on a double tap', async () => {
+    const services = await openSettings([reminder]);
+
+    await doubleTapButton(/^Hoe,/, 'Delete reminder');
+
+    expect(readStoredData(services).reminders).toMatchObject([{ state: 'scheduled' }]);
+  });
+
+  it('is available in the Edit reminder sheet', async () => {
+    await openSettings([reminder]);
+    await pressButton(/^Hoe,/);
+
+    await pressButton('Delete reminder');
+
+    expect(getReminderLabels()).toEqual([]);
+  });
+
+  it('is reversed by Undo', async () => {
+    await openSettings([reminder]);
+    await requestRowDeletion(/^Hoe,/);
+
+    await pressButton('Undo');
+
+    expect(getReminderLabels()).toEqual(['Hoe, Sat 3 Jul, 09:00']);
+  });
 
   it('removes its row and its notification', async () => {
     const services = await openSettings([reminder]);

@@ -3,42 +3,30 @@ import BellCheck from 'lucide-react-native/icons/bell-check';
 import type { ReactNode } from 'react';
 import { Row } from '@/components/Row';
 import { SwipeableRow } from '@/components/SwipeableRow';
-import { playLightHaptic } from '@/feedback/haptics';
-import { showErrorToast, showSuccessToast } from '@/feedback/toast';
-import { useAppDispatch } from '@/hooks/useAppStore';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useCalendar } from '@/hooks/useCalendar';
 import { formatFireAt, type Reminder } from '@/lib/reminders/reminder';
-import { deleteReminder } from '@/store/reminders/reminders.thunks';
+import { useReminderDeletion } from '../hooks/useReminderDeletion';
 
 interface ReminderRowProps {
   reminder: Reminder;
   isFired?: boolean;
+  onEdit: (reminder: Reminder) => void;
 }
 
-export function ReminderRow({ reminder, isFired = false }: ReminderRowProps): ReactNode {
-  const dispatch = useAppDispatch();
+export function ReminderRow({ reminder, isFired = false, onEdit }: ReminderRowProps): ReactNode {
   const calendar = useCalendar();
+  const startDeletion = useReminderDeletion();
   const { id, fireAt, message } = reminder;
   const fireAtText = formatFireAt(fireAt, calendar);
   const description = isFired ? `Fired · ${fireAtText}` : fireAtText;
-
-  const { startAction: deleteRow } = useAsyncAction(async () => {
-    const result = await dispatch(deleteReminder(id));
-    if (result === 'cancellation_failed') {
-      showErrorToast("Couldn't delete the reminder. Try again.");
-      return;
-    }
-    playLightHaptic();
-    showSuccessToast('Reminder deleted.');
-  });
 
   return (
     <SwipeableRow
       itemId={id}
       accessibilityLabel={`${message}, ${description}`}
       className="bg-surface active:bg-surface-secondary"
-      onDelete={deleteRow}
+      onPress={() => onEdit(reminder)}
+      onDelete={() => startDeletion(reminder)}
     >
       <Row
         glyph={isFired ? BellCheck : Bell}

@@ -1,16 +1,26 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Bell from 'lucide-react-native/icons/bell';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
-import { AddReminderSheet } from '@/components/reminder/AddReminder.sheet';
+import { useState, type ReactNode } from 'react';
+import { ReminderSheet } from '@/components/reminder/Reminder.sheet';
 import { ButtonRow, Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { OPEN_SETTINGS_FAILED_MESSAGE } from '@/hooks/useAppSettingsLink';
+import { useAppSelector } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useServices } from '@/hooks/useServices';
 import { useSheetControl } from '@/hooks/useSheetControl';
-import { FIRED_RETENTION_DAYS, MAX_UPCOMING_REMINDERS } from '@/lib/reminders/reminder';
+import {
+  FIRED_RETENTION_DAYS,
+  MAX_UPCOMING_REMINDERS,
+  type Reminder,
+} from '@/lib/reminders/reminder';
+import { selectSettings } from '@/store/settings/settings.slice';
+import { NotificationsOffRow } from './NotificationsOffRow';
 import { ReminderRow } from './ReminderRow';
+import { useHasSchedules } from '../hooks/useHasSchedules';
+import { useNotificationPermission } from '../hooks/useNotificationPermission';
+import { useReminderDeletion } from '../hooks/useReminderDeletion';
 import { useReminderLists } from '../hooks/useReminderLists';
 
 const LIMIT_MESSAGE = `You can have up to ${MAX_UPCOMING_REMINDERS} reminders. Delete one to add another.`;
@@ -18,16 +28,33 @@ const LIMIT_MESSAGE = `You can have up to ${MAX_UPCOMING_REMINDERS} reminders. D
 export function RemindersSection(): ReactNode {
   const { systemSettings } = useServices();
   const { upcomingReminders, firedReminders } = useReminderLists();
+  const { status: permissionStatus, requestPermission } = useNotificationPermission();
+  const { dueNotificationTime } = useAppSelector(selectSettings);
+  const hasSchedules = useHasSchedules();
   const sheet = useSheetControl();
+  const [editedReminder, setEditedReminder] = useState<Reminder>();
+  const startDeletion = useReminderDeletion();
   const isAtLimit = upcomingReminders.length >= MAX_UPCOMING_REMINDERS;
   const { startAction: openExactAlarmSettings } = useAsyncAction(
     systemSettings.openExactAlarmSettings,
     OPEN_SETTINGS_FAILED_MESSAGE,
   );
 
+  const needsPermission =
+    upcomingReminders.length > 0 || (hasSchedules && dueNotificationTime !== null);
+  const canPrompt = permissionStatus === 'undetermined';
+
+  function openSheet(reminder?: Reminder): void {
+    setEditedReminder(reminder);
+    sheet.open();
+  }
+
   return (
     <>
       <RowGroup title="Reminders">
+        {(permissionStatus === 'denied' || (canPrompt && needsPermission)) && (
+          <NotificationsOffRow canPrompt={canPrompt} onPrompt={requestPermission} />
+        )}
         {upcomingReminders.length === 0 && (
           <Row
             glyph={Bell}
@@ -37,7 +64,7 @@ export function RemindersSection(): ReactNode {
           />
         )}
         {upcomingReminders.map((reminder) => (
-          <ReminderRow key={reminder.id} reminder={reminder} />
+          <ReminderRow key={reminder.id} reminder={reminder} onEdit={openSheet} />
         ))}
         <ButtonRow
           glyph={Plus}
@@ -45,7 +72,7 @@ export function RemindersSection(): ReactNode {
           title="Add reminder"
           description={isAtLimit ? LIMIT_MESSAGE : undefined}
           isDisabled={isAtLimit}
-          onPress={sheet.open}
+          onPress={() => openSheet()}
         />
         {systemSettings.hasExactAlarmSetting && (
           <ButtonRow
@@ -59,11 +86,17 @@ export function RemindersSection(): ReactNode {
       {firedReminders.length > 0 && (
         <RowGroup footnote={`Past reminders stay here for ${FIRED_RETENTION_DAYS} days.`}>
           {firedReminders.map((reminder) => (
-            <ReminderRow key={reminder.id} isFired reminder={reminder} />
+            <ReminderRow key={reminder.id} isFired reminder={reminder} onEdit={openSheet} />
           ))}
         </RowGroup>
       )}
-      {sheet.isOpen && <AddReminderSheet control={sheet} />}
+      {sheet.isOpen && (
+        <ReminderSheet
+          control={sheet}
+          reminder={editedReminder}
+          onDelete={editedReminder && (() => startDeletion(editedReminder))}
+        />
+      )}
     </>
   );
 }

@@ -1,0 +1,71 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { ChipGroup } from '@/components/ChipGroup';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { playLightHaptic } from '@/feedback/haptics';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useCalendar } from '@/hooks/useCalendar';
+import type { SheetControl } from '@/hooks/useSheetControl';
+import { createSystemClock, parseTimeOfDay } from '@/lib/time/systemClock';
+import { requestDueNotificationPermission } from '@/store/reminders/notificationPermission';
+import { setDueNotificationTime } from '@/store/reminders/scheduleSettings.thunks';
+import { PickerField } from './PickerField';
+
+const INITIAL_TIME = '09:00';
+const SHORTCUT_TIMES = ['07:00', INITIAL_TIME, '12:00', '18:00'];
+
+interface DueNotificationsSheetProps {
+  control: SheetControl;
+  /** HH:mm, or null while the due notifications are off. */
+  storedTime: string | null;
+}
+
+export function DueNotificationsSheet({
+  control,
+  storedTime,
+}: DueNotificationsSheetProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const { formatTime } = useCalendar();
+  const [selectedTime, setSelectedTime] = useState(storedTime ?? INITIAL_TIME);
+
+  const { startAction: saveTime } = useAsyncAction(async (timeOfDay: string | null) => {
+    await dispatch(setDueNotificationTime(timeOfDay));
+    playLightHaptic();
+    control.close(() => {
+      if (timeOfDay !== null) void dispatch(requestDueNotificationPermission());
+    });
+  });
+
+  return (
+    <Sheet title="When plots are due" control={control}>
+      <Text className="text-muted">
+        One notification on the day, and one more a week later if a plot is still overdue.
+      </Text>
+      <View className="gap-1">
+        <ChipGroup
+          isCompact
+          accessibilityLabel="Shortcuts"
+          options={SHORTCUT_TIMES.map((value) => ({
+            value,
+            label: formatTime(parseTimeOfDay(value)),
+          }))}
+          selectedValue={selectedTime}
+          onSelect={setSelectedTime}
+        />
+        <PickerField
+          label="Notify me at"
+          mode="time"
+          value={parseTimeOfDay(selectedTime)}
+          onChange={(value) => setSelectedTime(createSystemClock().getLocalTime(value).timeOfDay)}
+        />
+      </View>
+      <View className="gap-2">
+        <Button label="Save time" onPress={() => saveTime(selectedTime)} />
+        <Button variant="secondary" label="No notifications" onPress={() => saveTime(null)} />
+      </View>
+    </Sheet>
+  );
+}
