@@ -6,7 +6,7 @@ import { createPdfRenderer } from './pdfRenderer.service';
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 
 function renderPdf() {
-  return createPdfRenderer().renderPdf('<p>Bed 3</p>', { name: 'A4', width: 595, height: 842 });
+  return createPdfRenderer().renderPdf('<p>Bed 3</p>', { width: 595, height: 842 });
 }
 
 beforeEach(() => {

@@ -1,14 +1,13 @@
 /** In points, of which an inch has 72. Android accepts only integers. */
 export interface PaperSize {
-  name: string;
   width: number;
   height: number;
 }
 
 export const PAGE_MARGIN_PT = 42;
 
-const A4: PaperSize = { name: 'A4', width: 595, height: 842 };
-const LETTER: PaperSize = { name: 'Letter', width: 612, height: 792 };
+const A4: PaperSize = { width: 595, height: 842 };
+const LETTER: PaperSize = { width: 612, height: 792 };
 
 const LETTER_REGION_CODES = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
 

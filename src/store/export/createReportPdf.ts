@@ -22,6 +22,7 @@ export interface ReportPdfOptions extends ReportExportOptions {
   formatter: DateFormatter;
 }
 
+/** Skips a missing or unreadable photo, which the document then marks as unavailable. */
 async function encodePhotos(
   photos: readonly Photo[],
   { signal, onProgress }: ReportExportOptions,
@@ -31,11 +32,11 @@ async function encodePhotos(
   for (const [photoIndex, { fileUri, width }] of photos.entries()) {
     if (signal.aborted) break;
     onProgress((ENCODED_FRACTION * photoIndex) / photos.length);
+    if (photoStorage.getFileSize(fileUri) === null) continue;
     const jpegOptions = { widthPx: Math.min(width, PHOTO_WIDTH_PX), quality: PHOTO_QUALITY };
     try {
       encodedPhotos.set(fileUri, await photoStorage.encodePhoto(fileUri, jpegOptions));
     } catch (error) {
-      // The document marks the photo as unavailable.
       errorLog.reportError('encodePhoto', error);
     }
   }
