@@ -9,10 +9,12 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import type { SheetControl } from '@/hooks/useSheetControl';
 import { formatCount, formatNumber } from '@/lib/count';
 import { SAVE_FAILED_MESSAGE } from '@/lib/errors/userFacingError';
+import { getRenamedSessions, getWeedLengthMessage, NEW_NAME_SCHEMAS } from '@/lib/reports/rename';
 import { findNameGroup, type NameGroup } from '@/lib/sessions/nameGroups';
-import { NAME_FIELD_LABELS, sessionFieldsSchema, type NameField } from '@/lib/sessions/session';
+import { NAME_FIELD_LABELS, type NameField } from '@/lib/sessions/session';
 import { renameSessions } from '@/store/sessions/renameSessions';
 import { selectNameGroups } from '@/store/sessions/sessions.selectors';
+import { MergedScheduleText } from './components/MergedScheduleText';
 
 interface RenameSheetProps {
   field: NameField;
@@ -49,9 +51,12 @@ export function RenameSheet({ field, group, onRenamed, control }: RenameSheetPro
   });
 
   function submitName(): void {
-    const result = sessionFieldsSchema.shape[field].safeParse(typedName);
-    setErrorMessage(result.error?.issues[0]?.message);
-    if (!result.success) return;
+    const result = NEW_NAME_SCHEMAS[field].safeParse(typedName);
+    const message = result.success
+      ? getWeedLengthMessage(getRenamedSessions(group, field, result.data))
+      : result.error.issues[0]?.message;
+    setErrorMessage(message);
+    if (!result.success || message) return;
 
     const existingGroup = findNameGroup(groups, result.data);
     if (!existingGroup || existingGroup.key === group.key) renameGroup(result.data);
@@ -70,6 +75,7 @@ export function RenameSheet({ field, group, onRenamed, control }: RenameSheetPro
           <Text className="text-muted">
             {`${mergeTarget.name} already exists. ${sessionCountText} will move to it from ${group.name}. This can't be undone.`}
           </Text>
+          {field === 'plot' && <MergedScheduleText source={group.name} target={mergeTarget.name} />}
           <Button
             label="Merge"
             isDisabled={isPending}
