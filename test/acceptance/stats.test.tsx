@@ -42,7 +42,7 @@ describe('Acceptance 8: stats', () => {
   });
 
   it('ranks manual pulling first at 67%', () => {
-    expect(getLabels('img', /%$/).slice(0, 2)).toEqual([
+    expect(getLabels('button', /%$/)).toEqual([
       'Manual pulling: 2 sessions, 67%',
       'Mowing: 1 session, 33%',
     ]);

@@ -1,4 +1,5 @@
 import { filterSessionsByRange, type DateRange } from './dateRange';
+import type { HistorySubject } from './historySubject';
 import { getDurationMinutes } from '../sessions/duration';
 import type { WeedingMethod } from '../sessions/method';
 import { groupSessionsByName } from '../sessions/nameGroups';
@@ -20,6 +21,11 @@ export interface Report extends ReportTotals {
   /** A session with several weeds counts in full in the group of each. */
   weedTypes: ReportGroup[];
   methods: ReportGroup<WeedingMethod>[];
+}
+
+export interface RankingEntry {
+  subject: HistorySubject;
+  totals: ReportTotals;
 }
 
 /** The totals of the sessions whose field holds exactly the same text. */
@@ -96,4 +102,17 @@ export function computeReport(sessions: readonly Session[], range: DateRange): R
     weedTypes: rankNames(weedSubtotals, 'weedType'),
     methods: methods.sort(compareByTime),
   };
+}
+
+export function getRanking(report: Report, field: HistorySubject['field']): RankingEntry[] {
+  if (field === 'method') {
+    return report.methods.map((totals) => ({ subject: { field, name: totals.name }, totals }));
+  }
+  const groups = field === 'plot' ? report.plots : report.weedTypes;
+  return groups.map((totals) => ({ subject: { field, name: totals.name }, totals }));
+}
+
+/** True when a session with several weeds makes the weeds add up to more than the total. */
+export function hasOverlappingWeeds({ weedTypes, sessionCount }: Report): boolean {
+  return weedTypes.reduce((sum, group) => sum + group.sessionCount, 0) > sessionCount;
 }

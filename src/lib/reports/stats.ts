@@ -41,7 +41,8 @@ function countByMonth(sessions: readonly Session[], now: Date): MonthlyCount[] {
   });
 }
 
-function countByMethod(sessions: readonly Session[]): MethodCount[] {
+/** Returns every method, most used first. */
+export function countByMethod(sessions: readonly Session[]): MethodCount[] {
   const countsByMethod: Partial<Record<WeedingMethod, number>> = {};
   for (const { method } of sessions) countsByMethod[method] = (countsByMethod[method] ?? 0) + 1;
 

@@ -1,86 +1,102 @@
-import Pencil from 'lucide-react-native/icons/pencil';
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { EmptyState } from '@/components/EmptyState';
-import { IconButton } from '@/components/IconButton';
-import { LogAgainButton } from '@/components/session/LogAgainButton';
+import { View } from 'react-native';
+import { PeriodControl } from '@/components/period/PeriodControl';
+import { ScheduleCard } from '@/components/schedule/ScheduleCard';
+import { SectionLabel } from '@/components/SectionLabel';
 import { SessionList } from '@/components/session/SessionList';
+import { ReportShareButton } from '@/components/sharing/ReportShareButton';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useLastDefined } from '@/hooks/useLastDefined';
 import { useSheetControl } from '@/hooks/useSheetControl';
-import { ActionBar } from '@/layouts/ActionBar';
-import { ScreenLayout } from '@/layouts/Screen.layout';
-import { ScrollContent } from '@/layouts/ScrollContent';
-import { StackHeader } from '@/layouts/StackHeader';
-import { filterSessionsByPeriod, type Period } from '@/lib/reports/period';
-import type { NameField } from '@/lib/sessions/session';
-import { selectNameGroup } from '@/store/sessions/sessions.selectors';
+import { CoverLayout } from '@/layouts/Cover.layout';
+import { findLatestPhoto } from '@/lib/photos/photo';
+import { getAllTimeRange } from '@/lib/reports/dateRange';
+import { ALL_TIME } from '@/lib/reports/period';
+import { createReportSelection } from '@/lib/reports/reportSelection';
+import { selectSubjectGroup } from '@/store/reports/reports.selectors';
 import type { RootScreenProps } from '@/types/routes';
-import { HistorySummary } from './components/HistorySummary';
+import { EmptyHistory } from './components/EmptyHistory';
+import { HistoryActions } from './components/HistoryActions';
+import { HistoryCover } from './components/HistoryCover';
+import { HistoryMenu } from './components/HistoryMenu';
+import { PeriodTotals } from './components/PeriodTotals';
+import { PhotoTimeline } from './components/PhotoTimeline';
+import { TrendCard } from './components/TrendCard';
 import { RenameSheet } from './Rename.sheet';
-
-const TITLES: Record<NameField, string> = { plot: 'Plot history', weedType: 'Weed history' };
+import { renameHistoryRoutes } from './renameHistoryRoutes';
 
 export function HistoryScreen({ navigation, route }: RootScreenProps<'History'>): ReactNode {
-  const { field, name } = route.params;
-  const { today } = useCalendar();
-  const [period, setPeriod] = useState<Period>('all_time');
+  const { field } = route.params;
+  const calendar = useCalendar();
+  const isFocused = useIsFocused();
+  const [period, setPeriod] = useState(route.params.period ?? ALL_TIME);
   const renameSheet = useSheetControl();
-  const storedGroup = useAppSelector((state) => selectNameGroup(state, field, name));
+  const storedGroup = useAppSelector((state) => selectSubjectGroup(state, route.params));
   const lastStoredGroup = useLastDefined(storedGroup);
-  // A rename changes the sessions before it changes the name parameter.
-  const group = renameSheet.isOpen ? lastStoredGroup : storedGroup;
+  // A rename, here or on a screen above, changes the sessions before the name parameter.
+  const group = renameSheet.isOpen || !isFocused ? lastStoredGroup : storedGroup;
+  if (!group) return <EmptyHistory subject={route.params} />;
 
-  if (!group) {
-    return (
-      <ScreenLayout header={<StackHeader title={TITLES[field]} />}>
-        <ScrollContent>
-          <EmptyState
-            title="No sessions left"
-            description={`The sessions for ${name} were deleted or renamed.`}
-          />
-        </ScrollContent>
-      </ScreenLayout>
-    );
-  }
+  const { name, sessions } = group;
+  const coverPhoto = findLatestPhoto(sessions);
+  const selection = createReportSelection(name, sessions, period, calendar);
+  const overview = (
+    <>
+      {field === 'plot' && <ScheduleCard plot={name} />}
+      <TrendCard sessions={sessions} />
+      <PhotoTimeline sessions={sessions} isSinglePlot={field === 'plot'} />
+      <View className="gap-2 pt-1.5">
+        <SectionLabel title="Totals and sessions" />
+        <PeriodControl
+          period={period}
+          allTimeRange={getAllTimeRange(sessions, calendar.today)}
+          onChange={setPeriod}
+          onSelectAllTime={() => setPeriod(ALL_TIME)}
+        />
+      </View>
+      <PeriodTotals selection={selection} hasMethodBreakdown={field !== 'method'} />
+    </>
+  );
 
-  const periodSessions = filterSessionsByPeriod(group.sessions, period, today);
   return (
-    <ScreenLayout
-      header={
-        <StackHeader title={TITLES[field]}>
-          <IconButton
-            glyph={Pencil}
-            accessibilityLabel={`Rename ${group.name}`}
-            onPress={renameSheet.open}
-          />
-        </StackHeader>
-      }
-      footer={
-        <ActionBar>
-          <LogAgainButton session={group.sessions[0]} />
-        </ActionBar>
-      }
-    >
-      <SessionList
-        sessions={periodSessions}
-        ListHeaderComponent={
-          <HistorySummary
-            group={group}
-            period={period}
-            periodSessions={periodSessions}
-            onPeriodChange={setPeriod}
-          />
+    <>
+      <CoverLayout
+        title={name}
+        cover={<HistoryCover field={field} group={group} photo={coverPhoto} />}
+        isPhotoCover={coverPhoto !== undefined}
+        headerActions={
+          <>
+            <ReportShareButton selection={selection} />
+            {field !== 'method' && (
+              <HistoryMenu field={field} name={name} onRename={renameSheet.open} />
+            )}
+          </>
         }
+        footer={<HistoryActions latestSession={sessions[0]} hasStart={field === 'plot'} />}
+        renderContent={({ coverElement, scrollProps }) => (
+          <SessionList
+            sessions={selection.sessions}
+            hiddenField={field}
+            ListHeaderComponent={
+              <View className="gap-2.5 pb-2.5">
+                {coverElement}
+                {overview}
+              </View>
+            }
+            {...scrollProps}
+          />
+        )}
       />
-      {renameSheet.isOpen && (
+      {renameSheet.isOpen && field !== 'method' && (
         <RenameSheet
           field={field}
           group={group}
-          onRenamed={(newName) => navigation.setParams({ name: newName })}
+          onRenamed={(newName) => renameHistoryRoutes(navigation, field, name, newName)}
           control={renameSheet}
         />
       )}
-    </ScreenLayout>
+    </>
   );
 }

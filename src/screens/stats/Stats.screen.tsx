@@ -12,11 +12,13 @@ import { TabTitle } from '@/layouts/TabTitle';
 import { formatNumber } from '@/lib/count';
 import { formatDuration } from '@/lib/sessions/duration';
 import { selectStats } from '@/store/sessions/sessions.selectors';
+import type { TabScreenProps } from '@/types/routes';
 import { ActivityCard } from './components/ActivityCard';
 import { LastWeededCard } from './components/LastWeededCard';
+import { ReportCard } from './components/ReportCard';
 import { StatsEmptyCard } from './components/StatsEmptyCard';
 
-export function StatsScreen(): ReactNode {
+export function StatsScreen({ navigation }: TabScreenProps<'Stats'>): ReactNode {
   const { today } = useCalendar();
   const stats = useAppSelector((state) => selectStats(state, today));
   const hasSessions = stats.totalSessionCount > 0;
@@ -43,9 +45,18 @@ export function StatsScreen(): ReactNode {
             value={formatDuration(stats.totalDurationMinutes)}
           />
         </StatCardRow>
-        {!hasSessions && <StatsEmptyCard />}
+        {hasSessions ? (
+          <ReportCard onPress={() => navigation.navigate('Report')} />
+        ) : (
+          <StatsEmptyCard />
+        )}
         <ActivityCard monthlyCounts={stats.monthlyCounts} />
-        {hasSessions && <MethodsCard methodCounts={stats.methodCounts} />}
+        {hasSessions && (
+          <MethodsCard
+            methodCounts={stats.methodCounts}
+            onMethodPress={(name) => navigation.navigate('History', { field: 'method', name })}
+          />
+        )}
         {hasSessions && <LastWeededCard />}
       </ScrollContent>
     </ScreenLayout>

@@ -2,21 +2,14 @@ import { Card } from 'heroui-native/card';
 import { cn } from 'heroui-native/utils';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useAnimatedProps } from 'react-native-reanimated';
-import Svg from 'react-native-svg';
-import { AnimatedRect } from '@/components/stats/AnimatedRect';
 import { CardHeading } from '@/components/stats/CardHeading';
+import { VerticalBar } from '@/components/stats/VerticalBar';
 import { Text } from '@/components/Text';
 import { useCalendar } from '@/hooks/useCalendar';
-import { useColor } from '@/hooks/useColor';
-import { useGrowthProgress } from '@/hooks/useGrowthProgress';
-import { formatCount, formatNumber } from '@/lib/count';
+import { formatCount } from '@/lib/count';
 import type { MonthlyCount } from '@/lib/reports/stats';
 
 const MAX_BAR_HEIGHT = 112;
-const MIN_BAR_HEIGHT = 4;
-const BAR_RADIUS = 10;
-const PAST_MONTH_OPACITY = 0.4;
 
 interface MonthBarProps extends MonthlyCount {
   maxSessionCount: number;
@@ -30,13 +23,6 @@ function MonthBar({
   isCurrentMonth,
 }: MonthBarProps): ReactNode {
   const { formatMonth, formatShortMonth } = useCalendar();
-  const color = useColor('accent');
-  const progress = useGrowthProgress();
-  const height = Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * sessionCount) / maxSessionCount);
-  const animatedProps = useAnimatedProps(() => ({
-    y: height * (1 - progress.get()),
-    height: height * progress.get(),
-  }));
 
   return (
     <View
@@ -45,18 +31,13 @@ function MonthBar({
       aria-label={`${formatMonth(monthStart)}: ${formatCount(sessionCount, 'session')}`}
       className="flex-1 gap-1.5"
     >
-      <Text adjustsFontSizeToFit numberOfLines={1} className="text-center font-semibold text-sm">
-        {formatNumber(sessionCount)}
-      </Text>
-      <Svg testID="month-bar" width="100%" height={height}>
-        <AnimatedRect
-          animatedProps={animatedProps}
-          width="100%"
-          rx={Math.min(BAR_RADIUS, height / 2)}
-          fill={color}
-          opacity={isCurrentMonth ? 1 : PAST_MONTH_OPACITY}
-        />
-      </Svg>
+      <VerticalBar
+        testID="month-bar"
+        value={sessionCount}
+        maxValue={maxSessionCount}
+        maxHeight={MAX_BAR_HEIGHT}
+        isHighlighted={isCurrentMonth}
+      />
       <Text
         variant="caption"
         adjustsFontSizeToFit
@@ -70,7 +51,7 @@ function MonthBar({
 }
 
 export function ActivityCard({ monthlyCounts }: { monthlyCounts: MonthlyCount[] }): ReactNode {
-  const maxSessionCount = Math.max(1, ...monthlyCounts.map(({ sessionCount }) => sessionCount));
+  const maxSessionCount = Math.max(...monthlyCounts.map(({ sessionCount }) => sessionCount));
 
   return (
     <Card className="gap-3">

@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import { isSameYear } from 'date-fns/isSameYear';
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Pressable } from '@/components/Pressable';
+import { VerticalBar } from '@/components/stats/VerticalBar';
+import { Text } from '@/components/Text';
+import { useCalendar } from '@/hooks/useCalendar';
+import { formatCount } from '@/lib/count';
+import { MEAN_POINT_COUNT, MIN_CHANGE_POINT_COUNT, type TrendPoint } from '@/lib/reports/trend';
+import type { RootNavigation } from '@/types/routes';
+
+const MAX_BAR_HEIGHT = 76;
+/** The minimum touch target. */
+const MIN_COLUMN_WIDTH = 44;
+const PAGE_PADDING = 16;
+const EDGE_PADDING = 13;
+
+/** When the columns do not fit, half of one stays visible, to show that the chart scrolls. */
+function getColumnWidth(chartWidth: number, columnCount: number, fontScale: number): number {
+  const minWidth = MIN_COLUMN_WIDTH * Math.max(1, fontScale);
+  const fittedWidth = (chartWidth - 2 * EDGE_PADDING) / columnCount;
+  if (fittedWidth >= minWidth) return fittedWidth;
+
+  const visibleWidth = chartWidth - EDGE_PADDING;
+  const visibleCount = Math.floor(visibleWidth / minWidth - 0.5) + 0.5;
+  return visibleWidth / visibleCount;
+}
+
+/** The day above the month, or the month above the year for a session in an earlier year. */
+function DateLabel({ startAt }: { startAt: string }): ReactNode {
+  const { today, formatShortMonth } = useCalendar();
+  const date = new Date(startAt);
+  const monthText = formatShortMonth(date);
+  const lines = isSameYear(date, today)
+    ? [date.getDate(), monthText]
+    : [monthText, date.getFullYear()];
+
+  return (
+    <Text variant="caption" numberOfLines={2} className="text-center text-xs">
+      {lines.join('\n')}
+    </Text>
+  );
+}
+
+interface TrendChartProps {
+  points: TrendPoint[];
+  unit: 'minute' | 'person-minute';
+}
+
+/** Each bar is a button. When they do not fit, the chart scrolls and starts at the latest. */
+export function TrendChart({ points, unit }: TrendChartProps): ReactNode {
+  const navigation = useNavigation<RootNavigation>();
+  const { formatDate } = useCalendar();
+  const { width, fontScale } = useWindowDimensions();
+  const scrollRef = useRef<ScrollView>(null);
+  const columnCount = Math.max(points.length, MIN_CHANGE_POINT_COUNT);
+  const columnWidth = getColumnWidth(width - 2 * PAGE_PADDING, columnCount, fontScale);
+  const maxMinutes = Math.max(...points.map(({ personMinutes }) => personMinutes));
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={{ paddingHorizontal: EDGE_PADDING }}
+      onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
+    >
+      {points.map(({ session, personMinutes }, index) => (
+        <Pressable
+          key={session.id}
+          role="button"
+          aria-label={`${formatDate(session.startAt)}: ${formatCount(personMinutes, unit)}`}
+          className="justify-end gap-1.5 px-0.75 active:opacity-60"
+          style={{ width: columnWidth }}
+          onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}
+        >
+          <VerticalBar
+            value={personMinutes}
+            maxValue={maxMinutes}
+            maxHeight={MAX_BAR_HEIGHT}
+            isHighlighted={index >= points.length - MEAN_POINT_COUNT}
+          />
+          <DateLabel startAt={session.startAt} />
+        </Pressable>
+      ))}
+      {Array.from({ length: columnCount - points.length }, (_, index) => (
+        <View key={index} className="px-0.75 pt-5.5" style={{ width: columnWidth }}>
+          <View
+            className="rounded-[10px] border border-dashed border-muted/40"
+            style={{ height: MAX_BAR_HEIGHT }}
+          />
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
