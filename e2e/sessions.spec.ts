@@ -1,5 +1,13 @@
 import { expect } from '@playwright/test';
+import { buildSession } from '@test/builders';
 import { test } from './fixtures';
+
+/** Bed 1 is the newest. */
+function buildPlotSessions(sessionCount: number) {
+  return Array.from({ length: sessionCount }, (_, index) =>
+    buildSession({ plot: `Bed ${index + 1}`, startAt: `2026-06-${30 - index}T09:00+01:00` }),
+  );
+}
 
 test('logs, reloads, finds, edits and deletes a session', async ({ app, page }) => {
   await app.openApp('data=empty');
@@ -60,6 +68,36 @@ test('keeps the confirmation open after a double tap on a swiped Delete', async 
 
   await app.pressButton('Cancel');
   await expect(app.getButton(/^Bed 3, Bindweed, Hoeing, Yesterday/)).toBeVisible();
+});
+
+test('closes a swiped row when another is swiped open', async ({ app, page }) => {
+  await app.openApp('', { sessions: buildPlotSessions(2) });
+  await app.dragHorizontally(app.getButton(/^Bed 1,/), -150);
+  await expect(app.getButton('Delete')).toBeVisible();
+
+  await app.dragHorizontally(app.getButton(/^Bed 2,/), -150);
+
+  await expect.poll(async () => (await app.getButton(/^Bed 1,/).boundingBox())?.x).toBe(16);
+  await expect(page.getByRole('button', { name: 'Delete' })).toHaveCount(1);
+});
+
+test('keeps the search and the scroll position when a deletion fails', async ({ app, page }) => {
+  await app.openApp('storage=full', { sessions: buildPlotSessions(12) });
+  await app.enterText('Search plot, weed or notes', 'dock');
+  await expect(app.getButton('Clear')).toBeVisible();
+  await app.enterText('Search plot, weed or notes', 'bed');
+  await app.getButton(/^Bed 1,/).hover();
+  await page.mouse.wheel(0, 5000);
+  const lastRow = app.getButton(/^Bed 12,/);
+  await app.dragHorizontally(lastRow, -150);
+  const expectedY = (await lastRow.boundingBox())?.y;
+
+  await app.pressButton('Delete');
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await expect(app.getText("Couldn't save. Check free storage.")).toBeVisible();
+
+  await expect(page.getByRole('searchbox')).toHaveValue('bed');
+  expect((await lastRow.boundingBox())?.y).toBe(expectedY);
 });
 
 test('closes a swiped row when the list recycles it', async ({ app, page }) => {

@@ -1,16 +1,21 @@
 import { screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import type { PhotoKind } from '@/lib/photos/photo';
+import type { Session } from '@/lib/sessions/session';
 import { buildSessionWithPhotos } from './photoData';
 import { getLabels } from './queries';
 import { renderApp } from './renderApp';
 import { pressButton } from './userActions';
 
-/** Launches the app with one session, and opens its Session Detail. */
-export async function openSessionWithPhotos(photoIds: string[]) {
-  const services = await renderApp({ sessions: [buildSessionWithPhotos(photoIds)] });
+/** Launches the app with one session on Bed 3, and opens its Session Detail. */
+export async function openSessionDetail(session: Session) {
+  const services = await renderApp({ sessions: [session] });
   await pressButton(/^Bed 3,/);
   return services;
+}
+
+export function openSessionWithPhotos(photoIds: string[]) {
+  return openSessionDetail(buildSessionWithPhotos(photoIds));
 }
 
 export async function addPhoto(kind: PhotoKind, source: 'Camera' | 'Library' = 'Camera') {

@@ -1,4 +1,5 @@
 import type { AppDriver } from '../AppDriver';
+import { buildSessionData } from '../sessionData';
 import { openSampleSession, type Scene } from './scene';
 
 async function takeBeforePhoto(app: AppDriver) {
@@ -50,6 +51,14 @@ export const PHOTO_SCENES: Scene[] = [
     expectedText: 'Log again',
   },
   { name: 'viewer', runSteps: openViewer, expectedText: '1 of 2' },
+  {
+    name: 'viewer-portrait',
+    data: buildSessionData(['portrait-before'], {
+      plot: 'Bed 3 behind the old greenhouse, next to the compost heaps',
+    }),
+    runSteps: openViewer,
+    expectedText: '1 of 1',
+  },
   {
     name: 'viewer-delete',
     runSteps: async (app) => {

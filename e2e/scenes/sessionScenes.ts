@@ -1,4 +1,10 @@
+import type { AppDriver } from '../AppDriver';
+import { buildSessionData } from '../sessionData';
 import { openSampleSession, type Scene } from './scene';
+
+function searchRecords(app: AppDriver, query: string) {
+  return app.enterText('Search plot, weed or notes', query);
+}
 
 export const SESSION_SCENES: Scene[] = [
   { name: 'records', expectedText: 'Weeding now' },
@@ -12,8 +18,24 @@ export const SESSION_SCENES: Scene[] = [
   },
   {
     name: 'records-no-results',
-    runSteps: (app) => app.enterText('Search plot, weed or notes', 'thistle'),
+    runSteps: (app) => searchRecords(app, 'thistle'),
     expectedText: 'Clear',
+  },
+  {
+    name: 'records-notes-excerpt',
+    runSteps: (app) => searchRecords(app, 'roots'),
+    expectedText: /^….*roots/,
+  },
+  {
+    name: 'records-method-offer',
+    runSteps: (app) => searchRecords(app, 'mowing'),
+    expectedText: 'Mowing history',
+  },
+  {
+    name: 'records-method-offer-with-results',
+    data: buildSessionData([], { notes: 'Too wet for hoeing at the far end.' }),
+    runSteps: (app) => searchRecords(app, 'hoeing'),
+    expectedText: 'Hoeing history',
   },
   {
     name: 'records-swiped',
@@ -31,7 +53,56 @@ export const SESSION_SCENES: Scene[] = [
   {
     name: 'detail-in-progress',
     runSteps: (app) => app.pressButton(/^Herb border,/),
-    expectedText: 'No notes for this session.',
+    expectedText: 'In progress',
+  },
+  {
+    name: 'detail-portrait',
+    data: buildSessionData(['portrait-before', 'portrait-after']),
+    runSteps: openSampleSession,
+    expectedText: 'Log again',
+  },
+  {
+    name: 'detail-single-photo',
+    data: buildSessionData(['chard-before']),
+    runSteps: openSampleSession,
+    expectedText: 'Log again',
+  },
+  {
+    name: 'detail-many-photos-and-weeds',
+    data: buildSessionData(
+      ['chard-before', 'portrait-before', 'lettuce-before', 'cabbage-before', 'chard-after'],
+      { weedType: 'Bindweed, Couch grass, Dock' },
+    ),
+    runSteps: openSampleSession,
+    expectedText: 'Dock',
+  },
+  {
+    name: 'detail-work-party',
+    data: buildSessionData([], {
+      weedType: 'Himalayan balsam, Bramble',
+      method: 'manual_pulling',
+      endAt: '2027-06-18T12:00+01:00',
+      peopleCount: 12,
+    }),
+    runSteps: openSampleSession,
+    expectedText: 'Person-hours',
+  },
+  {
+    name: 'detail-herbicide',
+    data: buildSessionData([], {
+      method: 'herbicide',
+      herbicideProduct: 'Pelargonic acid concentrate',
+      herbicideRate: '130 ml per litre',
+      treatedArea: '40 m²',
+    }),
+    runSteps: openSampleSession,
+    expectedText: 'Product',
+  },
+  {
+    name: 'detail-untimed',
+    data: buildSessionData([], { method: 'mowing', endAt: null, isUntimed: true }),
+    runSteps: openSampleSession,
+    expectedText: 'Duration',
   },
   {
     name: 'detail-delete',

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { openSessionWithPhotos } from '@test/photoActions';
+import { getImageUris, openSessionWithPhotos } from '@test/photoActions';
 import { getPhotoUris } from '@test/photoData';
 import { getLabels } from '@test/queries';
 import { pressButton } from '@test/userActions';
@@ -20,6 +20,13 @@ describe('browsing', () => {
     await openViewer('After photo 1');
 
     expect(screen.getByRole('heading', { name: 'After' })).toHaveTextContent(/2 of 2$/);
+  });
+
+  it('shows the plot and date as a caption', async () => {
+    await openViewer('After photo 1');
+
+    expect(screen.getByText('Bed 3')).toBeOnTheScreen();
+    expect(screen.getByText('18 June 2027')).toBeOnTheScreen();
   });
 
   it('moves to the next photo', async () => {
@@ -92,6 +99,17 @@ describe('Share', () => {
     expect(screen.getByRole('alert')).toHaveTextContent("Couldn't share the photo. Try again.");
   });
 
+  it('reports a full disk', async () => {
+    const services = await openViewer('Before photo 1');
+    services.disk.failWrites();
+
+    await pressButton('Share photo');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      "Couldn't share the photo. Check free storage.",
+    );
+  });
+
   it('is disabled for an unavailable photo', async () => {
     const services = await openSessionWithPhotos(['before-1']);
     services.photoStorage.deleteAllFiles();
@@ -104,6 +122,17 @@ describe('Share', () => {
 });
 
 describe('Delete', () => {
+  it('shows the current photo in the confirmation', async () => {
+    await openViewer('Before photo 1');
+    await pressButton('Next photo');
+
+    await pressButton('Delete photo');
+
+    expect(getImageUris('img', 'Photo to delete')).toEqual([
+      'file:///documents/photos/after-1.jpg',
+    ]);
+  });
+
   it('keeps the photo when the confirmation is cancelled', async () => {
     const services = await openViewer('Before photo 1', ['before-1']);
 

@@ -28,7 +28,7 @@ describe('list', () => {
     ]);
   });
 
-  it('heads a month with its count and time', async () => {
+  it('shows the session count and total time in a month header', async () => {
     await renderApp({ sessions });
 
     expect(screen.getByRole('heading', { name: 'June 2027' })).toBeOnTheScreen();
@@ -79,6 +79,52 @@ describe('search', () => {
     await pressButton('Clear');
 
     expect(getSessionRowLabels()).toHaveLength(1);
+  });
+
+  it('shows the matching excerpt of the notes', async () => {
+    await renderApp({
+      sessions: [buildSession({ notes: 'Roots run all along the path to the gate.' })],
+    });
+
+    await searchRecords('gate');
+
+    expect(screen.getByText('…the path to the gate.')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['without', ''],
+    ['with', 'Needs hoeing again'],
+  ])(
+    'links to the history of a named method, %s matching sessions',
+    async (_description, notes) => {
+      await renderApp({ sessions: [buildSession({ notes })] });
+      await searchRecords('hoeing');
+
+      await pressButton(/^Hoeing history/);
+
+      expect(screen.getByRole('heading', { name: 'Hoeing' })).toBeOnTheScreen();
+    },
+  );
+
+  it('does not link to a method that has no sessions', async () => {
+    await renderApp({ sessions: [buildSession()] });
+
+    await searchRecords('mowing');
+
+    expect(screen.queryByText('Mowing history')).toBeNull();
+  });
+
+  it('is kept when a deletion fails', async () => {
+    const services = await renderApp({
+      sessions: [buildSession(), buildSession({ plot: 'Path' })],
+    });
+    await searchRecords('bed');
+    services.disk.failWrites();
+
+    await requestRowDeletion(/^Bed 3,/);
+    await pressButton('Delete');
+
+    expect(screen.getByRole('searchbox')).toHaveDisplayValue('bed');
   });
 
   it('is cleared when no session is left', async () => {

@@ -21,12 +21,12 @@ function getComparison() {
   return screen.getByRole('adjustable', { name: COMPARISON_LABEL });
 }
 
-function adjustComparison(actionName: string) {
+function sendComparisonAction(actionName: string) {
   fireEvent(getComparison(), 'accessibilityAction', { nativeEvent: { actionName } });
 }
 
 describe('the comparison', () => {
-  it('lays the first before photo over the last after photo', async () => {
+  it('renders the last after photo and the first before photo', async () => {
     await openSessionWithPhotos(['after-1', 'before-1', 'after-2', 'before-2']);
 
     expect(getImageUris('adjustable', COMPARISON_LABEL)).toEqual([
@@ -38,20 +38,29 @@ describe('the comparison', () => {
   it.each([
     ['increment', '60% before, 40% after'],
     ['decrement', '40% before, 60% after'],
-  ])('answers the %s action with "%s"', async (actionName, expectedText) => {
+  ])('handles the %s action by setting its value to "%s"', async (actionName, expectedText) => {
     await openSessionWithPhotos(['before-1', 'after-1']);
 
-    adjustComparison(actionName);
+    sendComparisonAction(actionName);
 
     expect(getComparison()).toHaveAccessibilityValue({ text: expectedText });
   });
 
-  it('stops at 100%', async () => {
+  it('clamps its value to 100%', async () => {
     await openSessionWithPhotos(['before-1', 'after-1']);
 
-    for (let step = 0; step < 6; step += 1) adjustComparison('increment');
+    for (let step = 0; step < 6; step += 1) sendComparisonAction('increment');
 
     expect(getComparison()).toHaveAccessibilityValue({ now: 100 });
+  });
+
+  it('opens the viewer on the activate action', async () => {
+    await openSessionWithPhotos(['before-1', 'after-1']);
+
+    sendComparisonAction('activate');
+    await advanceTime(0);
+
+    expect(getLabels('img')).toEqual(['Before photo, 1 of 2']);
   });
 
   it('is replaced by the first photo when the session has one kind', async () => {

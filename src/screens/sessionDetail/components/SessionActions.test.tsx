@@ -1,25 +1,21 @@
 import { screen } from '@testing-library/react-native';
-import type { Session } from '@/lib/sessions/session';
 import { buildSession } from '@test/builders';
 import { readStoredData } from '@test/createTestStore';
-import { renderApp } from '@test/renderApp';
+import { openSessionDetail } from '@test/photoActions';
 import { pressButton } from '@test/userActions';
 
-async function openDetail(session: Session) {
-  const services = await renderApp({ sessions: [session] });
-  await pressButton(/^Bed 3,/);
-  return services;
-}
-
 describe('End now', () => {
-  it('is absent from a finished session', async () => {
-    await openDetail(buildSession());
+  it.each([
+    ['an ended', {}],
+    ['an untimed', { endAt: null, isUntimed: true }],
+  ])('is absent from %s session', async (_description, fields) => {
+    await openSessionDetail(buildSession(fields));
 
     expect(screen.queryByRole('button', { name: 'End now' })).not.toBeOnTheScreen();
   });
 
   it('rejects a session that starts in the future', async () => {
-    await openDetail(buildSession({ startAt: '2027-06-20T09:00Z', endAt: null }));
+    await openSessionDetail(buildSession({ startAt: '2027-06-20T09:00Z', endAt: null }));
 
     await pressButton('End now');
 
@@ -27,7 +23,7 @@ describe('End now', () => {
   });
 
   it('ends a session of more than 24 h after confirmation', async () => {
-    await openDetail(buildSession({ startAt: '2027-06-18T09:00+01:00', endAt: null }));
+    await openSessionDetail(buildSession({ startAt: '2027-06-18T09:00+01:00', endAt: null }));
 
     await pressButton('End now');
     await pressButton('End now anyway');
@@ -36,7 +32,7 @@ describe('End now', () => {
   });
 
   it('offers the End picker for a session of more than 24 h', async () => {
-    await openDetail(buildSession({ startAt: '2027-06-18T09:00+01:00', endAt: null }));
+    await openSessionDetail(buildSession({ startAt: '2027-06-18T09:00+01:00', endAt: null }));
 
     await pressButton('End now');
     await pressButton('Set the real end time');
@@ -45,7 +41,9 @@ describe('End now', () => {
   });
 
   it('leaves the session in progress when the write fails', async () => {
-    const services = await openDetail(buildSession({ startAt: '2027-06-19T09:00Z', endAt: null }));
+    const services = await openSessionDetail(
+      buildSession({ startAt: '2027-06-19T09:00Z', endAt: null }),
+    );
     services.disk.failWrites();
 
     await pressButton('End now');
@@ -57,7 +55,7 @@ describe('End now', () => {
 
 describe('Log again', () => {
   it('starts a repeat session in two taps, without notes or photos', async () => {
-    const services = await openDetail(
+    const services = await openSessionDetail(
       buildSession({ notes: 'Deep roots', photoKinds: ['before'] }),
     );
 
@@ -76,7 +74,7 @@ describe('Log again', () => {
   });
 
   it('returns to Records with the timer card', async () => {
-    await openDetail(buildSession());
+    await openSessionDetail(buildSession());
 
     await pressButton('Log again');
     await pressButton('Save');
