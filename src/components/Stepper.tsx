@@ -1,3 +1,4 @@
+import { cn } from 'heroui-native/utils';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
@@ -7,7 +8,7 @@ import { FieldError } from './FieldError';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-const INPUT_WIDTH = 56;
+const INPUT_WIDTH = 64;
 
 interface StepperProps {
   label: string;
@@ -37,8 +38,8 @@ export function Stepper({
 
   return (
     <View className="gap-2">
-      <View className="flex-row items-center">
-        <Text className="flex-1 pr-2 font-medium">{label}</Text>
+      <View className="flex-row items-center gap-1.5">
+        <Text className="flex-1 font-medium">{label}</Text>
         <IconButton
           isRepeatable
           glyph={Minus}
@@ -53,7 +54,10 @@ export function Stepper({
             inputMode="numeric"
             enterKeyHint="done"
             maxLength={String(maxValue).length + 1}
-            className="min-h-11 rounded-xl border-[1.5px] border-transparent p-0 text-center font-display text-[20px] text-foreground focus:border-accent"
+            className={cn(
+              'min-h-11 rounded-2xl border-[1.5px] p-0 text-center font-display text-[20px] text-foreground',
+              errorMessage === undefined ? 'border-separator focus:border-accent' : 'border-danger',
+            )}
             style={{ width: INPUT_WIDTH * fontScale }}
             value={parseDigits(typedText) === value ? typedText : String(value)}
             onChangeText={(text) => {

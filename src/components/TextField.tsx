@@ -1,25 +1,49 @@
 import { Input, type InputProps } from 'heroui-native/input';
+import { cn } from 'heroui-native/utils';
 import type { ReactNode, Ref } from 'react';
 import { View, type TextInput } from 'react-native';
 import { tv } from 'tailwind-variants';
+import { formatNumber } from '@/lib/count';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { FieldError } from './FieldError';
 import { SectionLabel } from './SectionLabel';
 import { Text } from './Text';
 
+/** The fraction of lengthLimit from which the counter shows. */
+const COUNTER_THRESHOLD = 0.9;
+
 const getInputClassName = tv({
   base: 'border-[1.5px] px-4 text-[16px] ios:outline-0 android:[elevation:0]',
   variants: {
     isInvalid: { true: 'border-danger', false: 'border-transparent focus:border-accent' },
-    isMultiline: { true: 'min-h-32 py-3' },
+    isMultiline: { true: 'max-h-56 min-h-32 py-3' },
   },
 });
 
-interface TextFieldProps extends InputProps {
+export interface TextFieldProps extends InputProps {
   label: string;
   hint?: string;
   errorMessage?: string;
+  /** Shows a counter near this number of code points. Unlike maxLength, it never cuts the text. */
+  lengthLimit?: number;
   ref?: Ref<TextInput>;
+}
+
+function LengthCounter({ text, lengthLimit }: { text: string; lengthLimit: number }): ReactNode {
+  const codePointCount = Array.from(text).length;
+
+  if (codePointCount < lengthLimit * COUNTER_THRESHOLD) return null;
+  return (
+    <Text
+      variant="caption"
+      className={cn(
+        'px-1.5 text-right',
+        codePointCount > lengthLimit && 'font-semibold text-danger',
+      )}
+    >
+      {`${formatNumber(codePointCount)} of ${formatNumber(lengthLimit)} characters`}
+    </Text>
+  );
 }
 
 /** Pass variant="secondary" on a surface, such as a sheet. */
@@ -27,6 +51,7 @@ export function TextField({
   label,
   hint,
   errorMessage,
+  lengthLimit,
   multiline,
   ...inputProps
 }: TextFieldProps): ReactNode {
@@ -48,6 +73,9 @@ export function TextField({
         />
       </DoubleTapGuard>
       <FieldError message={errorMessage} />
+      {lengthLimit !== undefined && (
+        <LengthCounter text={inputProps.value ?? ''} lengthLimit={lengthLimit} />
+      )}
     </View>
   );
 }

@@ -1,7 +1,14 @@
-import type { PropsWithChildren, ReactNode, Ref } from 'react';
+import {
+  useImperativeHandle,
+  useRef,
+  type PropsWithChildren,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { Platform, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
+  KeyboardController,
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,9 +23,14 @@ import { ScreenLayout } from './Screen.layout';
 /** Leaves room above the keyboard for a field's error or suggestions. */
 const KEYBOARD_GAP = 72;
 
+export interface ModalLayoutRef {
+  /** Hides the keyboard, and scrolls view to the top. view must be inside the layout. */
+  scrollToView: (view: View) => Promise<void>;
+}
+
 interface ModalLayoutProps extends PropsWithChildren {
+  ref: Ref<ModalLayoutRef>;
   title: string;
-  scrollRef: Ref<KeyboardAwareScrollViewRef>;
   isSaving: boolean;
   onCancel: () => void;
   onSave: () => void;
@@ -26,8 +38,8 @@ interface ModalLayoutProps extends PropsWithChildren {
 
 /** A form with Cancel and Save, whose focused field stays above the keyboard. */
 export function ModalLayout({
+  ref,
   title,
-  scrollRef,
   isSaving,
   onCancel,
   onSave,
@@ -38,6 +50,17 @@ export function ModalLayout({
   const contentStyle = useContentStyle();
   // An iOS page sheet already starts below the status bar.
   const topInset = Platform.OS === 'ios' ? 0 : insets.top;
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contentRef = useRef<View>(null);
+
+  useImperativeHandle(ref, () => ({
+    scrollToView: async (view) => {
+      // KeyboardAwareScrollView sets its own offset on each frame until the keyboard is hidden.
+      await KeyboardController.dismiss();
+      if (!contentRef.current) return;
+      view.measureLayout(contentRef.current, (_x, y) => scrollRef.current?.scrollTo({ y }));
+    },
+  }));
 
   const header = (
     <View className="flex-row items-center gap-1">
@@ -65,7 +88,9 @@ export function ModalLayout({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={contentStyle}
           >
-            <View className="gap-4 pt-1">{children}</View>
+            <View ref={contentRef} className="gap-4">
+              {children}
+            </View>
           </KeyboardAwareScrollView>
         </ScreenLayout>
       </DialogBackground>

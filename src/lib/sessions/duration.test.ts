@@ -14,6 +14,7 @@ describe('formatDuration', () => {
     [85, '1 h 25 min'],
     [120, '2 h'],
     [1501, '25 h 1 min'],
+    [72_000, '1,200 h'],
   ])('formats %d as %j', (durationMinutes, expectedText) => {
     expect(formatDuration(durationMinutes)).toBe(expectedText);
   });
@@ -22,6 +23,20 @@ describe('formatDuration', () => {
 describe('formatSessionDuration', () => {
   it('returns "In progress" when endAt is null', () => {
     expect(formatSessionDuration(buildSession({ endAt: null }))).toBe('In progress');
+  });
+
+  it('returns "Not timed" when isUntimed is true', () => {
+    expect(formatSessionDuration(buildSession({ endAt: null, isUntimed: true }))).toBe('Not timed');
+  });
+});
+
+describe('getPersonMinutes', () => {
+  it('multiplies the duration by peopleCount', () => {
+    expect(getPersonMinutes(buildSession({ peopleCount: 12 }))).toBe(1020);
+  });
+
+  it('returns null when endAt is null', () => {
+    expect(getPersonMinutes(buildSession({ endAt: null, peopleCount: 12 }))).toBeNull();
   });
 });
 

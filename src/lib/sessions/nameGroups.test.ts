@@ -1,5 +1,5 @@
 import { buildSession } from '@test/builders';
-import { getNameSuggestions, groupSessionsByName } from './nameGroups';
+import { groupSessionsByName } from './nameGroups';
 
 function groupPlots(plotsNewestFirst: string[]) {
   return groupSessionsByName(
@@ -22,27 +22,23 @@ describe('groupSessionsByName', () => {
   it('separates a name from a longer name with the same prefix', () => {
     expect(groupPlots(['Bed 3', 'Bed 30']).map(({ name }) => name)).toEqual(['Bed 3', 'Bed 30']);
   });
-});
 
-describe('getNameSuggestions', () => {
-  it('returns the most recent names first for empty text', () => {
-    expect(getNameSuggestions(groupPlots(['Path', 'Bed 3', 'path']), '')).toEqual([
-      'Path',
-      'Bed 3',
+  it('puts a session in the group of each distinct weed once', () => {
+    const sessions = [buildSession({ id: 'a', weedType: 'Bindweed, couch grass, bindweed' })];
+
+    expect(groupSessionsByName(sessions, 'weedType')).toMatchObject([
+      { name: 'Bindweed', sessions: [{ id: 'a' }] },
+      { name: 'couch grass', sessions: [{ id: 'a' }] },
     ]);
   });
 
-  it('filters without regard to case or accents', () => {
-    expect(getNameSuggestions(groupPlots(['Path', 'Łąka']), 'LA')).toEqual(['Łąka']);
+  it('does not split a plot at a comma', () => {
+    expect(groupPlots(['Bed 3, north'])).toMatchObject([{ name: 'Bed 3, north' }]);
   });
 
-  it('omits the name that equals the typed text', () => {
-    expect(getNameSuggestions(groupPlots(['Bed 3', 'Bed 30']), 'Bed 3')).toEqual(['Bed 30']);
-  });
-
-  it('returns at most 8 names', () => {
-    const plots = Array.from({ length: 200 }, (_, index) => `Bed ${index}`);
-
-    expect(getNameSuggestions(groupPlots(plots), 'bed')).toHaveLength(8);
+  it('groups a format 1 weedType of commas only under its text', () => {
+    expect(groupSessionsByName([buildSession({ weedType: ',' })], 'weedType')).toMatchObject([
+      { name: ',' },
+    ]);
   });
 });

@@ -2,8 +2,6 @@ import { getNameKey, splitWeedTypes } from './names';
 import { normalizeSearchText } from './search';
 import type { NameField, Session } from './session';
 
-const MAX_SUGGESTION_COUNT = 8;
-
 /** The sessions of one plot or one weed type. */
 export interface NameGroup {
   key: string;
@@ -54,12 +52,4 @@ export function searchNameGroups<Group extends NameGroup>(
 ): Group[] {
   const normalizedQuery = normalizeSearchText(getNameKey(query));
   return groups.filter(({ key }) => normalizeSearchText(key).includes(normalizedQuery));
-}
-
-/** Returns the names that contain typedText, except one that equals it. */
-export function getNameSuggestions(groups: readonly NameGroup[], typedText: string): string[] {
-  return searchNameGroups(groups, typedText)
-    .map(({ name }) => name)
-    .filter((name) => name !== typedText)
-    .slice(0, MAX_SUGGESTION_COUNT);
 }

@@ -45,6 +45,28 @@ describe('sessionSchema', () => {
     ]);
   });
 
+  it.each([0, 1.5, 1000])('rejects peopleCount %d', (peopleCount) => {
+    expect(getErrorMessages({ peopleCount })).toEqual([
+      'People must be a whole number from 1 to 999.',
+    ]);
+  });
+
+  it('accepts peopleCount 999', () => {
+    expect(getErrorMessages({ peopleCount: 999 })).toEqual([]);
+  });
+
+  it('rejects a herbicideProduct of 101 letters', () => {
+    expect(getErrorMessages({ herbicideProduct: 'a'.repeat(101) })).toEqual([
+      'Product can be at most 100 characters.',
+    ]);
+  });
+
+  it('rejects isUntimed with an endAt', () => {
+    expect(getErrorMessages({ isUntimed: true })).toEqual([
+      "A session that isn't timed can't have an end time.",
+    ]);
+  });
+
   it('rejects a fileUri outside the photo directory', () => {
     const photo = buildPhoto({ sessionId: 'a', fileUri: 'photos/../mmkv/tilth.jpg' });
 

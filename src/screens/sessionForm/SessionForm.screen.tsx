@@ -1,59 +1,97 @@
-import { useEffect, useRef, type ReactNode } from 'react';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { LongSessionDialog } from '@/components/session/LongSessionDialog';
 import { ModalLayout } from '@/layouts/Modal.layout';
+import { MAX_NOTES_LENGTH } from '@/lib/sessions/session';
 import type { RootScreenProps } from '@/types/routes';
 import { DiscardGuard } from './components/DiscardGuard';
-import { MethodField } from './components/MethodField';
-import { NameFields } from './components/NameFields';
-import { NotesField } from './components/NotesField';
+import { FormNotice } from './components/FormNotice';
+import { FormTextField } from './components/FormTextField';
+import { MethodFields } from './components/MethodFields';
+import { PeopleField } from './components/PeopleField';
 import { PhotosField } from './components/PhotosField';
+import { PlotField } from './components/PlotField';
 import { TimeFields } from './components/TimeFields';
+import { WeedTypeField } from './components/WeedTypeField';
+import { useCloseAfterSave } from './hooks/useCloseAfterSave';
+import { useErrorScroll } from './hooks/useErrorScroll';
+import { useFieldUpdates } from './hooks/useFieldUpdates';
+import { useFormDraft } from './hooks/useFormDraft';
+import { useFormSource } from './hooks/useFormSource';
+import { useFormSubmission } from './hooks/useFormSubmission';
 import { useSessionForm } from './hooks/useSessionForm';
 
 export function SessionFormScreen({
   navigation,
   route,
 }: RootScreenProps<'SessionForm'>): ReactNode {
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const form = useSessionForm(route.params);
-  const { control, isNew, isSaved, fieldsToConfirm } = form;
-  const title = isNew ? 'New session' : 'Edit session';
+  const source = useFormSource(route.params);
+  const form = useSessionForm(source);
+  const { setFields, selectPlot, selectDuration } = useFieldUpdates(form, source);
+  const { layoutRef, registerSection, scrollToFirstError } = useErrorScroll();
+  const submission = useFormSubmission(form, source, scrollToFirstError);
+  const draft = useFormDraft(form, source, submission.isSaved);
+  useCloseAfterSave(source, submission.isSaved);
 
-  // Closing waits for this render, in which DiscardGuard has stopped blocking it.
-  useEffect(() => {
-    if (!isSaved) return;
-    if (isNew) navigation.popTo('Tabs', { screen: 'Records' });
-    else navigation.goBack();
-  }, [isSaved, isNew, navigation]);
+  const { control } = form;
+  const { isWaitingForPhotos, fieldsToConfirm, saveFields, cancelConfirmation } = submission;
+  const title = source.storedFields ? 'Edit session' : 'New session';
 
   return (
     <ModalLayout
-      scrollRef={scrollRef}
-      title={form.isWaitingForPhotos ? 'Saving…' : title}
-      isSaving={form.isSaving}
+      ref={layoutRef}
+      title={isWaitingForPhotos ? 'Saving…' : title}
+      isSaving={submission.isSaving}
       onCancel={() => navigation.goBack()}
-      onSave={form.submitForm}
+      onSave={submission.submitForm}
     >
-      <NameFields control={control} />
-      <MethodField control={control} />
-      <TimeFields
+      {source.isRecovered && (
+        <FormNotice tone="info" message="Your unsaved changes were restored." />
+      )}
+      <View ref={registerSection('plot')}>
+        <PlotField control={control} onChange={setFields} onSelectPlot={selectPlot} />
+      </View>
+      <View ref={registerSection('weedType')}>
+        <WeedTypeField control={control} onChange={setFields} />
+      </View>
+      <MethodFields
         control={control}
-        shouldOpenEndPicker={route.params.shouldOpenEndPicker}
-        scrollToOffset={(y) => scrollRef.current?.scrollTo({ y })}
+        source={source}
+        herbicideRef={registerSection('herbicide')}
+        onChange={setFields}
       />
+      <View ref={registerSection('time')}>
+        <TimeFields
+          control={control}
+          shouldOpenEndPicker={route.params.shouldOpenEndPicker}
+          onChange={setFields}
+          onSelectDuration={selectDuration}
+        />
+      </View>
       <PhotosField
-        sessionId={form.sessionId}
-        storeDraft={form.storeDraft}
-        isWaitingForPhotos={form.isWaitingForPhotos}
+        sessionId={source.sessionId}
+        storeDraft={draft.storeDraft}
+        isWaitingForPhotos={isWaitingForPhotos}
       />
-      <NotesField control={control} />
-      <DiscardGuard hasUnsavedChanges={form.hasUnsavedChanges} onDiscard={form.discardForm} />
+      <View ref={registerSection('notes')}>
+        <FormTextField
+          multiline
+          control={control}
+          name="notes"
+          label="Notes"
+          placeholder="Anything to remember next time?"
+          lengthLimit={MAX_NOTES_LENGTH}
+        />
+      </View>
+      <View ref={registerSection('people')}>
+        <PeopleField control={control} />
+      </View>
+      <DiscardGuard hasUnsavedChanges={draft.hasUnsavedChanges} onDiscard={draft.discardDraft} />
       {fieldsToConfirm && (
-        <LongSessionDialog timeRange={fieldsToConfirm} onClose={form.cancelConfirmation}>
-          <Button label="Save anyway" onPress={() => form.saveFields(fieldsToConfirm)} />
-          <Button variant="secondary" label="Change the times" onPress={form.cancelConfirmation} />
+        <LongSessionDialog timeRange={fieldsToConfirm} onClose={cancelConfirmation}>
+          <Button label="Save anyway" onPress={() => saveFields(fieldsToConfirm)} />
+          <Button variant="secondary" label="Change the times" onPress={cancelConfirmation} />
         </LongSessionDialog>
       )}
     </ModalLayout>

@@ -3,17 +3,12 @@ import type { ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { AddPhotoButtons } from '@/components/photo/AddPhotoButtons';
 import { PhotoSourceSheet } from '@/components/photo/PhotoSource.sheet';
-import { PhotoStrip } from '@/components/photo/PhotoStrip';
+import { PhotoStrips } from '@/components/photo/PhotoStrips';
 import { SectionLabel } from '@/components/SectionLabel';
 import { Text } from '@/components/Text';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useUndoToast } from '@/hooks/useUndoToast';
-import {
-  MAX_PHOTOS_PER_SESSION,
-  PHOTO_KINDS,
-  PHOTO_LIMIT_MESSAGE,
-  type Photo,
-} from '@/lib/photos/photo';
+import { MAX_PHOTOS_PER_SESSION, PHOTO_LIMIT_MESSAGE, type Photo } from '@/lib/photos/photo';
 import { selectTargetPhotos } from '@/store/draft/draft.selectors';
 import { removeFormPhoto, restoreFormPhoto } from '@/store/draft/form.thunks';
 import { RemovablePhoto } from './RemovablePhoto';
@@ -54,22 +49,18 @@ export function PhotosField({
             <Text variant="caption">{`${photoCount} of ${MAX_PHOTOS_PER_SESSION}`}</Text>
           </SectionLabel>
           {photoCount > 0 && (
-            <Surface className="gap-3 rounded-[20px]">
-              {PHOTO_KINDS.map((kind) => (
-                <PhotoStrip
-                  key={kind}
-                  kind={kind}
-                  photos={photos}
-                  photoImports={photoImports}
-                  renderPhoto={(photo, position) => (
-                    <RemovablePhoto
-                      photo={photo}
-                      position={position}
-                      onRemove={() => removePhoto(photo)}
-                    />
-                  )}
-                />
-              ))}
+            <Surface className="rounded-[20px]">
+              <PhotoStrips
+                photos={photos}
+                photoImports={photoImports}
+                renderPhoto={(photo, position) => (
+                  <RemovablePhoto
+                    photo={photo}
+                    position={position}
+                    onRemove={() => removePhoto(photo)}
+                  />
+                )}
+              />
             </Surface>
           )}
           <AddPhotoButtons

@@ -1,52 +1,67 @@
 import { Separator } from 'heroui-native/separator';
 import { Surface } from 'heroui-native/surface';
 import { cn } from 'heroui-native/utils';
-import { useImperativeHandle, useRef, type ReactNode } from 'react';
-import { useController, type Control } from 'react-hook-form';
-import { Keyboard, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { useWatch, type Control } from 'react-hook-form';
+import { View } from 'react-native';
+import { ChipGroup } from '@/components/ChipGroup';
 import { DateTimeField } from '@/components/DateTimeField';
 import { FieldError } from '@/components/FieldError';
 import { SectionLabel } from '@/components/SectionLabel';
 import { Text } from '@/components/Text';
-import { formatSessionDuration } from '@/lib/sessions/duration';
+import { useClockValue } from '@/hooks/useClockValue';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
+import { formatDuration, formatSessionDuration } from '@/lib/sessions/duration';
+import {
+  DURATION_OPTIONS,
+  findDurationOption,
+  moveStart,
+  type DurationOption,
+} from '@/lib/sessions/formTimes';
 import { END_TIME_MESSAGE, isValidTimeRange, type SessionFields } from '@/lib/sessions/session';
+import { FormNotice } from './FormNotice';
+import type { SetFields } from '../hooks/useFieldUpdates';
+
+const DURATION_CHIPS = DURATION_OPTIONS.map((value) => ({
+  value,
+  label: value === 'untimed' ? 'Not timed' : formatDuration(value),
+}));
 
 interface TimeFieldsProps {
   control: Control<SessionFields>;
   shouldOpenEndPicker?: boolean;
-  scrollToOffset: (y: number) => void;
+  onChange: SetFields;
+  onSelectDuration: (option: DurationOption) => void;
 }
 
 export function TimeFields({
   control,
   shouldOpenEndPicker,
-  scrollToOffset,
+  onChange,
+  onSelectDuration,
 }: TimeFieldsProps): ReactNode {
-  const { field: startField } = useController({ control, name: 'startAt' });
-  const {
-    field: { ref: endRef, ...endField },
-  } = useController({ control, name: 'endAt' });
-  const range = { startAt: startField.value, endAt: endField.value };
+  const isNarrow = useIsNarrowLayout();
+  const [startAt, endAt, isUntimed] = useWatch({
+    control,
+    name: ['startAt', 'endAt', 'isUntimed'],
+  });
+  const isInFuture = useClockValue((now) => startAt > now.toISOString());
+  const range = { startAt, endAt };
   const isValid = isValidTimeRange(range);
-  const offsetRef = useRef(0);
 
-  // react-hook-form calls focus() on the first invalid field, and this one has no text input.
-  useImperativeHandle(endRef, () => ({
-    focus: () => {
-      Keyboard.dismiss();
-      scrollToOffset(offsetRef.current);
-    },
-  }));
+  function changeEnd(newEndAt: string | null): void {
+    onChange({ endAt: newEndAt, isUntimed: false });
+  }
+
+  function selectDuration(option: DurationOption): void {
+    if (option === 'untimed' && isUntimed) changeEnd(null);
+    else onSelectDuration(option);
+  }
 
   return (
-    <View
-      className="gap-2"
-      onLayout={({ nativeEvent }) => {
-        offsetRef.current = nativeEvent.layout.y;
-      }}
-    >
+    <View className="gap-2">
       <SectionLabel title="Time">
-        {isValid && range.endAt !== null && (
+        {isValid && endAt !== null && (
           <Text className="font-semibold text-md text-accent">{formatSessionDuration(range)}</Text>
         )}
       </SectionLabel>
@@ -56,19 +71,40 @@ export function TimeFields({
           isValid ? 'border-transparent' : 'border-danger',
         )}
       >
-        <DateTimeField label="Start" value={range.startAt} onChange={startField.onChange} />
+        <DateTimeField
+          label="Start"
+          value={startAt}
+          onChange={(newStartAt) => onChange(moveStart(range, newStartAt))}
+        />
         <Separator />
         <DateTimeField
           label="End"
           hasNowShortcut
-          value={range.endAt ?? range.startAt}
-          isEmpty={range.endAt === null}
+          value={endAt ?? startAt}
+          isEmpty={endAt === null}
           initialPickerMode={shouldOpenEndPicker ? 'time' : undefined}
-          onChange={endField.onChange}
-          onClear={() => endField.onChange(null)}
+          onChange={changeEnd}
+          onClear={() => changeEnd(null)}
         />
+        <Separator />
+        <View className="py-1.5">
+          <ChipGroup
+            isCompact
+            accessibilityLabel="Duration"
+            options={DURATION_CHIPS}
+            selectedValue={findDurationOption({ ...range, isUntimed })}
+            chipClassName={isNarrow ? 'min-w-[30%]' : undefined}
+            onSelect={selectDuration}
+          />
+        </View>
       </Surface>
       <FieldError message={isValid ? undefined : END_TIME_MESSAGE} />
+      {isInFuture && <FormNotice tone="warning" message="This session starts in the future." />}
+      {isUntimed && (
+        <Text variant="caption" className="px-1.5">
+          Counts as a finished session, and adds no time.
+        </Text>
+      )}
     </View>
   );
 }

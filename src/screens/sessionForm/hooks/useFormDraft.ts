@@ -1,16 +1,33 @@
 import { useEffect } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
-import { useAppDispatch } from '@/hooks/useAppStore';
-import type { SessionFields } from '@/lib/sessions/session';
+import { useFormState } from 'react-hook-form';
+import { showErrorToast } from '@/feedback/toast';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { SAVE_FAILED_MESSAGE } from '@/lib/errors/userFacingError';
+import { selectHasPhotoChanges, selectHasPhotoEdits } from '@/store/draft/draft.selectors';
 import { closeForm, storeFormDraft } from '@/store/draft/form.thunks';
+import type { FormSource } from './useFormSource';
+import type { SessionForm } from './useSessionForm';
 
-/** Keeps a stored draft of the form's values while isDraftNeeded holds. */
+const DISCARD_FAILED_MESSAGE = `${SAVE_FAILED_MESSAGE} Until there is room, the discarded form reopens when Tilth starts.`;
+
+interface FormDraftControl {
+  hasUnsavedChanges: boolean;
+  storeDraft: () => void;
+  discardDraft: () => void;
+}
+
+/** Keeps a stored draft of the form's values while the form has changes. */
 export function useFormDraft(
-  sessionId: string,
-  { getValues, subscribe }: UseFormReturn<SessionFields>,
-  isDraftNeeded: boolean,
-): void {
+  { control, getValues, subscribe }: SessionForm,
+  { sessionId, isRecovered }: FormSource,
+  isSaved: boolean,
+): FormDraftControl {
   const dispatch = useAppDispatch();
+  const { isDirty } = useFormState({ control });
+  const hasPhotoChanges = useAppSelector((state) => selectHasPhotoChanges(state, sessionId));
+  const hasPhotoEdits = useAppSelector((state) => selectHasPhotoEdits(state, sessionId));
+  const hasUnsavedChanges = (isDirty || hasPhotoChanges || isRecovered) && !isSaved;
+  const isDraftNeeded = hasUnsavedChanges || hasPhotoEdits;
 
   // An unmount keeps the draft, because a crash and an activity restart also unmount the form.
   useEffect(() => {
@@ -22,4 +39,15 @@ export function useFormDraft(
     storeDraft();
     return subscribe({ formState: { values: true }, callback: storeDraft });
   }, [dispatch, sessionId, getValues, subscribe, isDraftNeeded]);
+
+  async function discardDraft(): Promise<void> {
+    const isRemoved = await dispatch(closeForm());
+    if (!isRemoved && !isSaved) showErrorToast(DISCARD_FAILED_MESSAGE);
+  }
+
+  return {
+    hasUnsavedChanges,
+    storeDraft: () => void dispatch(storeFormDraft(sessionId, getValues())),
+    discardDraft: () => void discardDraft(),
+  };
 }
