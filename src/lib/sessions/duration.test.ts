@@ -3,6 +3,7 @@ import {
   formatDuration,
   formatSessionDuration,
   getDurationMinutes,
+  getPersonMinutes,
   isLongerThan24Hours,
   sumDurationMinutes,
 } from './duration';

@@ -81,6 +81,12 @@ describe('moveStart in Europe/London', () => {
     );
   });
 
+  it('keeps an endAt that was back-dated before startAt', () => {
+    expect(getMovedEndAt('2027-01-19T09:00Z', '2027-01-18T10:00Z', '2027-01-18T09:00Z')).toBe(
+      '2027-01-18T10:00:00.000Z',
+    );
+  });
+
   it('keeps a null endAt', () => {
     const range = { startAt: '2027-01-19T09:00:00.000Z', endAt: null };
 

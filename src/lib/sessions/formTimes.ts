@@ -36,7 +36,9 @@ export function findDurationOption(times: TimeFields): DurationOption | undefine
 /** Replaces range.startAt, and moves range.endAt by the same number of calendar days. */
 export function moveStart(range: TimeRange, startAt: string): TimeRange {
   const dayOffset = differenceInCalendarDays(startAt, range.startAt);
-  if (range.endAt === null || dayOffset === 0) return { startAt, endAt: range.endAt };
+  if (range.endAt === null || dayOffset === 0) return { ...range, startAt };
+  // An endAt on an earlier date means that the user has back-dated the end first.
+  if (differenceInCalendarDays(range.endAt, range.startAt) < 0) return { ...range, startAt };
 
   const movedRange = { startAt, endAt: addDays(range.endAt, dayOffset).toISOString() };
   if (isValidTimeRange(movedRange)) return movedRange;
