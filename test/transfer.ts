@@ -1,8 +1,8 @@
 import { unzipSync, zipSync } from 'fflate';
+import { createBackup } from '@/store/backup/createBackup';
+import { readBackup, type Backup } from '@/store/backup/readBackup';
+import { restoreBackup } from '@/store/backup/restoreBackup';
 import type { StoredData } from '@/store/persistence/storageFormat';
-import { applyImport } from '@/store/transfer/applyImport';
-import { createBackup } from '@/store/transfer/createBackup';
-import { readImportFile } from '@/store/transfer/readImportFile';
 import type { FakeServices } from '@dev/fakes/createFakeServices';
 import { CACHE_DIRECTORY_URI } from '@dev/fakes/fakeDisk';
 import { createTestStore } from './createTestStore';
@@ -44,7 +44,7 @@ export async function readBackupBytes(device: TestDevice) {
   return device.services.disk.readFile(file!.uri);
 }
 
-/** Returns the backup that another phone with data would make. */
+/** Returns the backup that another device with data would create. */
 export async function buildBackup(data: Partial<StoredData>) {
   return readBackupBytes(await createTestStore(data));
 }
@@ -55,28 +55,28 @@ export function buildArchive(textsByEntryName: Record<string, string>, baseArchi
   return zipSync(entries);
 }
 
-export function removeEntry(archive: Bytes, entryName: string) {
-  return zipSync(unzipSync(archive, { filter: ({ name }) => name !== entryName }));
-}
-
 export function selectFile({ filePicker }: FakeServices, bytes: Bytes) {
   filePicker.selectFile = async () => bytes;
 }
 
+/** Picks a source file that holds bytes, reads it into the cache, and returns the copy's URI. */
 export async function readSource(services: FakeServices, bytes: Bytes) {
   selectFile(services, bytes);
-  const source = await readImportFile((await services.filePicker.pickFile())!, services);
-  if (source.kind === 'ambiguous_csv') throw new Error('Unexpected ambiguous_csv source');
-  return source;
+  const file = await services.filePicker.pickFile();
+  return services.filePicker.copyToCache(file!.uri);
 }
 
-export function applySource(
+export async function openBackup({ services, store }: TestDevice, archive: Bytes) {
+  return store.dispatch(readBackup(await readSource(services, archive)));
+}
+
+export function runRestore(
   { store }: TestDevice,
-  source: Parameters<typeof applyImport>[0],
-  options: Partial<Parameters<typeof applyImport>[1]> = {},
+  backup: Backup,
+  options: Partial<Parameters<typeof restoreBackup>[1]> = {},
 ) {
   return store.dispatch(
-    applyImport(source, {
+    restoreBackup(backup, {
       signal: new AbortController().signal,
       onExtractionProgress: jest.fn(),
       onCommitProgress: jest.fn(),
@@ -85,6 +85,7 @@ export function applySource(
   );
 }
 
-export async function importFile(device: TestDevice, bytes: Bytes) {
-  return applySource(device, await readSource(device.services, bytes));
+/** Picks, reads and restores archive. */
+export async function importFile(device: TestDevice, archive: Bytes) {
+  return runRestore(device, await openBackup(device, archive));
 }

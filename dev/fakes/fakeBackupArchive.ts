@@ -1,7 +1,9 @@
+import type { ArchiveEntry } from '@/lib/backup/archiveLayout';
 import type { BackupArchive } from '@/services/backupArchive.service';
 import { unzipSync, zipSync, type Zippable } from 'fflate';
 import { CACHE_DIRECTORY_URI, type FakeDisk } from './fakeDisk';
 import { waitForDelay } from './waitForDelay';
+import { computeChecksum, readChecksums } from './zipChecksums';
 
 const TEMPORARY_DIRECTORY_URI = `${CACHE_DIRECTORY_URI}/backup`;
 
@@ -12,6 +14,12 @@ export interface FakeBackupArchive extends BackupArchive {
 
 function getTemporaryUri(fileName: string): string {
   return `${TEMPORARY_DIRECTORY_URI}/${fileName}`;
+}
+
+function inflateEntry(archiveBytes: Uint8Array, entryName: string): Uint8Array<ArrayBuffer> {
+  const bytes = unzipSync(archiveBytes, { filter: ({ name }) => name === entryName })[entryName];
+  if (!bytes) throw new Error(`Missing entry ${entryName}`);
+  return bytes;
 }
 
 export function createFakeBackupArchive(disk: FakeDisk): FakeBackupArchive {
@@ -35,26 +43,31 @@ export function createFakeBackupArchive(disk: FakeDisk): FakeBackupArchive {
     deleteArchive: (archiveUri) => {
       disk.files.delete(archiveUri);
     },
-    readEntrySizes: async (archiveUri) => {
-      const entrySizes = new Map<string, number>();
+    listEntries: async (archiveUri) => {
+      const entries: ArchiveEntry[] = [];
       unzipSync(disk.readFile(archiveUri), {
         filter: ({ name, originalSize }) => {
-          entrySizes.set(name, originalSize);
+          entries.push({ name, sizeBytes: originalSize });
           return false;
         },
       });
-      return entrySizes;
+      return entries;
     },
     extractEntries: async (archiveUri, entryNames) => {
-      const entries = unzipSync(disk.readFile(archiveUri), {
-        filter: ({ name }) => entryNames.includes(name),
-      });
-      for (const [name, bytes] of Object.entries(entries)) {
+      const archiveBytes = disk.readFile(archiveUri);
+      for (const [entryName, checksum] of readChecksums(archiveBytes)) {
+        if (!entryNames.includes(entryName)) continue;
         await waitForDelay(archive.entryDelayMs);
-        disk.writeFile(getTemporaryUri(name), bytes);
+        const bytes = inflateEntry(archiveBytes, entryName);
+        // As on iOS, the file is written before the check, and a mismatch does not delete it.
+        disk.writeFile(getTemporaryUri(entryName), bytes);
+        if (computeChecksum(bytes) !== checksum) {
+          throw Object.assign(new Error('CRC mismatch'), { code: 'ERR_CORRUPT_ARCHIVE' });
+        }
       }
     },
     getTemporaryUri,
+    getTemporaryFileSize: (fileName) => disk.files.get(getTemporaryUri(fileName))?.length ?? 0,
     writeTemporaryFile: (fileName, text) => {
       disk.writeFile(getTemporaryUri(fileName), new TextEncoder().encode(text));
       return getTemporaryUri(fileName);
@@ -62,7 +75,7 @@ export function createFakeBackupArchive(disk: FakeDisk): FakeBackupArchive {
     readTemporaryFile: async (fileName) =>
       new TextDecoder().decode(disk.readFile(getTemporaryUri(fileName))),
     deleteTemporaryFiles: () => disk.deleteDirectory(TEMPORARY_DIRECTORY_URI),
-    getFreeSpaceBytes: () => disk.freeSpaceBytes,
+    getFreeSpaceBytes: async () => disk.freeSpaceBytes,
   };
   return archive;
 }

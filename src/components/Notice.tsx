@@ -11,7 +11,7 @@ import { Text } from './Text';
 
 const TONES = {
   success: { glyph: CircleCheck, color: 'accent', className: 'bg-accent/12' },
-  info: { glyph: Info, color: 'muted', className: 'bg-background' },
+  info: { glyph: Info, color: 'muted', className: 'bg-muted/12' },
   error: { glyph: CircleAlert, color: 'danger', className: 'bg-danger/12' },
 } satisfies Record<string, { glyph: Glyph; color: ColorToken; className: string }>;
 

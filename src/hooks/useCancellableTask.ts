@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { waitForTimeout } from '@/lib/time/wait';
 
-/** Lets the sheet show its busy state before parsing or formatting blocks the thread. */
+/** Lets the screen show its busy state before parsing or formatting blocks the thread. */
 const TASK_START_DELAY_MS = 300;
 
 interface TaskDefinition {

@@ -1,4 +1,5 @@
 import { File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 import { cancel, listContents, subscribe, unzip, zip } from 'react-native-zip-archive';
 import { createBackupArchive } from './backupArchive.service';
 
@@ -11,6 +12,8 @@ jest.mock('react-native-zip-archive', () => ({
   unzip: jest.fn(),
   zip: jest.fn(),
 }));
+
+jest.mock('expo-file-system/legacy', () => ({ getFreeDiskStorageAsync: async () => 5e9 }));
 
 const ARCHIVE_URI = 'file:///mock/cache/a.zip';
 const SOURCE_URIS = ['file:///My%20Files/a.jpg', 'file:///b.jpg'];
@@ -99,7 +102,7 @@ describe('deleteArchive', () => {
   });
 });
 
-describe('readEntrySizes', () => {
+describe('listEntries', () => {
   it('returns the uncompressed sizes', async () => {
     jest
       .mocked(listContents)
@@ -107,13 +110,13 @@ describe('readEntrySizes', () => {
         { path: 'a.jpg', size: 9, compressedSize: 7, isDirectory: false, isEncrypted: false },
       ]);
 
-    expect(await archive.readEntrySizes(ARCHIVE_URI)).toEqual(new Map([['a.jpg', 9]]));
+    expect(await archive.listEntries(ARCHIVE_URI)).toEqual([{ name: 'a.jpg', sizeBytes: 9 }]);
   });
 
   it('rejects when the archive cannot be opened', async () => {
     jest.mocked(listContents).mockImplementationOnce(throwNativeError);
 
-    await expect(archive.readEntrySizes(ARCHIVE_URI)).rejects.toThrow('Native failure');
+    await expect(archive.listEntries(ARCHIVE_URI)).rejects.toThrow('Native failure');
   });
 });
 
@@ -132,6 +135,22 @@ describe('extractEntries', () => {
 describe('temporary files', () => {
   it('resolves a file name under the cache directory', () => {
     expect(archive.getTemporaryUri('a.jpg')).toBe('file:///mock/cache/backup/a.jpg');
+  });
+
+  it.each([
+    ['ios', 'My backup #2/a.jpg', 'My%20backup%20%232/a.jpg'],
+    ['ios', 'tilth\\a.jpg', 'tilth%5Ca.jpg'],
+    ['android', 'tilth\\a.jpg', 'tilth/a.jpg'],
+  ] as const)('resolves on %s the entry name %s to %s', (platform, entryName, expectedPath) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+
+    expect(archive.getTemporaryUri(entryName)).toBe(`file:///mock/cache/backup/${expectedPath}`);
+  });
+
+  it('returns the size of a file', () => {
+    archive.writeTemporaryFile('a.json', '{}');
+
+    expect(archive.getTemporaryFileSize('a.json')).toBe(2);
   });
 
   it('reads the text that was written', async () => {
@@ -155,7 +174,7 @@ describe('temporary files', () => {
 });
 
 describe('getFreeSpaceBytes', () => {
-  it('returns the available disk space', () => {
-    expect(archive.getFreeSpaceBytes()).toBe(500_000_000);
+  it('uses getFreeDiskStorageAsync, which includes purgeable space', async () => {
+    expect(await archive.getFreeSpaceBytes()).toBe(5e9);
   });
 });

@@ -1,5 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { getFreeDiskStorageAsync } from 'expo-file-system/legacy';
+import { Platform } from 'react-native';
 import { BEST_SPEED, cancel, listContents, subscribe, unzip, zip } from 'react-native-zip-archive';
+import type { ArchiveEntry } from '@/lib/backup/archiveLayout';
 
 const TEMPORARY_DIRECTORY_NAME = 'backup';
 
@@ -23,16 +26,22 @@ export interface BackupArchive {
   ) => Promise<number>;
   /** A missing archive is not an error. */
   deleteArchive: (archiveUri: string) => void;
-  /** Returns the uncompressed size in bytes by entry name. Rejects for a truncated archive. */
-  readEntrySizes: (archiveUri: string) => Promise<Map<string, number>>;
-  /** Writes each entry to the temporary file of the same name. entryNames must not be empty. */
+  /** sizeBytes is the uncompressed size. Rejects for a truncated archive. */
+  listEntries: (archiveUri: string) => Promise<ArchiveEntry[]>;
+  /**
+   * Writes each entry to the temporary file of the same name. entryNames must not be empty. Rejects
+   * at the first CRC mismatch or failed write; iOS keeps that entry's file, and Android deletes it.
+   */
   extractEntries: (archiveUri: string, entryNames: string[]) => Promise<void>;
   getTemporaryUri: (fileName: string) => string;
+  /** Returns 0 for a missing file. */
+  getTemporaryFileSize: (fileName: string) => number;
   /** Returns the file's URI. */
   writeTemporaryFile: (fileName: string, text: string) => string;
   readTemporaryFile: (fileName: string) => Promise<string>;
   deleteTemporaryFiles: () => void;
-  getFreeSpaceBytes: () => number;
+  /** Includes the space that iOS can purge. */
+  getFreeSpaceBytes: () => Promise<number>;
 }
 
 function getTemporaryDirectory(): Directory {
@@ -40,7 +49,9 @@ function getTemporaryDirectory(): Directory {
 }
 
 function getTemporaryFile(fileName: string): File {
-  return new File(getTemporaryDirectory(), fileName);
+  // Android extracts a backslash in an entry's name as a separator, and iOS as a character.
+  const path = Platform.OS === 'android' ? fileName.replaceAll('\\', '/') : fileName;
+  return new File(getTemporaryDirectory(), path);
 }
 
 /** The library removes the scheme from a URI, but leaves its percent-encoding. */
@@ -81,14 +92,15 @@ export function createBackupArchive(): BackupArchive {
       const file = new File(archiveUri);
       if (file.exists) file.delete();
     },
-    readEntrySizes: async (archiveUri) => {
+    listEntries: async (archiveUri) => {
       const entries = await listContents(toPath(archiveUri));
-      return new Map(entries.map(({ path, size }) => [path, size]));
+      return entries.map(({ path, size }) => ({ name: path, sizeBytes: size }));
     },
     extractEntries: async (archiveUri, entryNames) => {
       await unzip(toPath(archiveUri), toPath(getTemporaryDirectory().uri), { entries: entryNames });
     },
     getTemporaryUri: (fileName) => getTemporaryFile(fileName).uri,
+    getTemporaryFileSize: (fileName) => getTemporaryFile(fileName).size,
     writeTemporaryFile: (fileName, text) => {
       getTemporaryDirectory().create({ idempotent: true });
       const file = getTemporaryFile(fileName);
@@ -100,6 +112,7 @@ export function createBackupArchive(): BackupArchive {
       const directory = getTemporaryDirectory();
       if (directory.exists) directory.delete();
     },
-    getFreeSpaceBytes: () => Paths.availableDiskSpace,
+    // Paths.availableDiskSpace excludes purgeable space.
+    getFreeSpaceBytes: getFreeDiskStorageAsync,
   };
 }

@@ -32,7 +32,12 @@ describe('pickFile', () => {
   it("moves the picker's copy to the cache on iOS", async () => {
     jest.replaceProperty(Platform, 'OS', 'ios');
 
-    expect(await pickSourceFile()).toEqual({ uri: CACHED_URI, sizeBytes: 4, isCached: true });
+    expect(await pickSourceFile()).toEqual({
+      uri: CACHED_URI,
+      sizeBytes: 4,
+      fileName: 'source.csv',
+      isCached: true,
+    });
     expect(new File(SOURCE_URI).exists).toBe(false);
   });
 

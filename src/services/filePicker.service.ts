@@ -3,10 +3,11 @@ import { Platform } from 'react-native';
 
 const CACHED_FILE_NAME = 'picked-file';
 
-/** Has no name, because Android's content URI holds only a document id. */
 export interface PickedFile {
   uri: string;
   sizeBytes: number;
+  /** Absent on Android, whose content URI holds only a document id. */
+  fileName?: string;
   /** When false, uri belongs to another app, and only copyToCache accepts it. */
   isCached: boolean;
 }
@@ -37,10 +38,11 @@ export function createFilePicker(): FilePicker {
       if (Platform.OS === 'android')
         return { uri: file.uri, sizeBytes: file.size, isCached: false };
 
-      // iOS returns a copy in the app's tmp directory.
+      // iOS returns a copy in the app's tmp directory. move() changes file.name.
+      const fileName = file.name;
       const cachedFile = getCachedFile();
       await file.move(cachedFile, { overwrite: true });
-      return { uri: cachedFile.uri, sizeBytes: cachedFile.size, isCached: true };
+      return { uri: cachedFile.uri, sizeBytes: cachedFile.size, fileName, isCached: true };
     },
     copyToCache: async (uri) => {
       const cachedFile = getCachedFile();

@@ -15,7 +15,7 @@ interface ProblemListProps {
   problems: readonly ImportProblem[];
 }
 
-/** Shows one page at a time, because a list cannot be virtualized inside the sheet's ScrollView. */
+/** Shows one page at a time, because a list cannot be virtualized inside a ScrollView. */
 export function ProblemList({ title, problems }: ProblemListProps): ReactNode {
   const [pageIndex, setPageIndex] = useState(0);
   if (problems.length === 0) return null;
@@ -29,7 +29,7 @@ export function ProblemList({ title, problems }: ProblemListProps): ReactNode {
   }
 
   return (
-    <View className="gap-2">
+    <View className="gap-2 pt-1.5">
       <View className="flex-row items-center gap-2 pl-1.5">
         <View className="flex-1">
           <Text role="heading" variant="label">
@@ -58,7 +58,7 @@ export function ProblemList({ title, problems }: ProblemListProps): ReactNode {
           </>
         )}
       </View>
-      <View role="list" className="rounded-2xl bg-background px-4">
+      <View role="list" className="rounded-3xl bg-surface px-4">
         {problems.slice(startIndex, endIndex).map(({ subject, cause }, problemIndex) => (
           <Fragment key={problemIndex}>
             {problemIndex > 0 && <Separator />}

@@ -1,20 +1,25 @@
-import { buildPhoto, buildReminder, buildSession } from '@test/builders';
+import { buildPhoto, buildPlotSchedule, buildReminder, buildSession } from '@test/builders';
 import { assertManifestSize, formatManifest, parseManifest } from './manifest';
+import { DEFAULT_SETTINGS } from '../settings';
+
+const EMPTY_DATA = { sessions: [], reminders: [], plotSchedules: [], settings: DEFAULT_SETTINGS };
 
 function parseFields(fields: object) {
   return parseManifest(
-    JSON.stringify({ ...JSON.parse(formatManifest([], [], new Date())), ...fields }),
+    JSON.stringify({ ...JSON.parse(formatManifest(EMPTY_DATA, new Date())), ...fields }),
   );
 }
 
 describe('formatManifest', () => {
-  it('writes the format, its version and the time, and no settings', () => {
-    expect(JSON.parse(formatManifest([], [], new Date()))).toEqual({
+  it('writes the header, every collection and only the schedule settings', () => {
+    expect(JSON.parse(formatManifest(EMPTY_DATA, new Date()))).toEqual({
       format: 'tilth-backup',
-      formatVersion: 1,
+      formatVersion: 2,
       createdAt: '2027-06-19T11:00:00.000Z',
       sessions: [],
       reminders: [],
+      plotSchedules: [],
+      settings: { dueNotificationTime: '09:00', schedulesPausedUntil: null },
     });
   });
 
@@ -25,38 +30,46 @@ describe('formatManifest', () => {
       buildReminder({ state: 'cancelled' }),
     ];
 
-    expect(JSON.parse(formatManifest([], reminders, new Date())).reminders).toEqual([
+    expect(JSON.parse(formatManifest({ ...EMPTY_DATA, reminders }, new Date())).reminders).toEqual([
       { id: 'a', fireAt: '2027-07-03T08:00:00.000Z', message: 'Hoe' },
     ]);
   });
 
-  it('refuses more sessions than a restore accepts', () => {
-    expect(() => formatManifest(Array(100_001).fill(buildSession()), [], new Date())).toThrow(
+  it('rejects more sessions than a restore accepts', () => {
+    const sessions = Array(100_001).fill(buildSession());
+
+    expect(() => formatManifest({ ...EMPTY_DATA, sessions }, new Date())).toThrow(
       'the limit is 100,000',
     );
   });
 });
 
 describe('parseManifest', () => {
-  it('refuses truncated JSON as damaged', () => {
+  it('rejects truncated JSON as damaged', () => {
     expect(() => parseManifest('{"format":"tilth-ba')).toThrow('incomplete or damaged');
   });
 
-  it('refuses a manifest without sessions as damaged', () => {
+  it('keeps the cause of a JSON error', () => {
+    expect(() => parseManifest('{')).toThrow(
+      expect.objectContaining({ cause: expect.objectContaining({ name: 'SyntaxError' }) }),
+    );
+  });
+
+  it('rejects a manifest without sessions as damaged', () => {
     expect(() => parseFields({ sessions: undefined })).toThrow('incomplete or damaged');
   });
 
-  it("refuses another app's manifest", () => {
+  it("rejects another app's manifest", () => {
     expect(() => parseManifest('{"manifest_version":3}')).toThrow("isn't a Tilth backup");
   });
 
-  it('refuses a newer formatVersion, whatever its other fields', () => {
-    expect(() => parseManifest('{"format":"tilth-backup","formatVersion":2}')).toThrow(
+  it('rejects a newer formatVersion, whatever its other fields', () => {
+    expect(() => parseManifest('{"format":"tilth-backup","formatVersion":3}')).toThrow(
       'This backup was made by a newer version of Tilth. Update the app, then try again.',
     );
   });
 
-  it('refuses 100,001 sessions and states the limit', () => {
+  it('rejects 100,001 sessions and states the limit', () => {
     expect(() => parseFields({ sessions: Array(100_001).fill(0) })).toThrow(
       'This backup has 100,001 sessions, and the limit is 100,000.',
     );
@@ -83,6 +96,42 @@ describe('parseManifest', () => {
     expect(parseFields({ reminders: [{ id: 'a' }] }).rejections).toEqual([
       { subject: 'Reminder 1', cause: "It's damaged and can't be read." },
     ]);
+  });
+
+  it('rejects an invalid schedule and keeps the others', () => {
+    const plotSchedules = [
+      buildPlotSchedule({ intervalDays: 366 }),
+      buildPlotSchedule({ plotKey: 'path' }),
+    ];
+
+    expect(parseFields({ plotSchedules })).toMatchObject({
+      plotSchedules: [{ plotKey: 'path' }],
+      rejections: [{ subject: 'Schedule 1', cause: "It's damaged and can't be read." }],
+    });
+  });
+
+  it('rejects a repeated plotKey', () => {
+    const plotSchedules = [buildPlotSchedule(), buildPlotSchedule()];
+
+    expect(parseFields({ plotSchedules }).rejections).toEqual([
+      { subject: 'Schedule 2', cause: 'It repeats an earlier record.' },
+    ]);
+  });
+
+  it('rejects an invalid setting and keeps the other', () => {
+    const settings = { dueNotificationTime: '25:00', schedulesPausedUntil: '2027-07-01' };
+
+    expect(parseFields({ settings })).toMatchObject({
+      settings: { dueNotificationTime: '09:00', schedulesPausedUntil: '2027-07-01' },
+      rejections: [{ subject: 'Notification time', cause: "It's damaged and can't be read." }],
+    });
+  });
+
+  it('ignores a trackingStatus', () => {
+    expect(parseFields({ settings: { trackingStatus: 'granted' } }).settings).toEqual({
+      dueNotificationTime: '09:00',
+      schedulesPausedUntil: null,
+    });
   });
 
   it.each(['photos/../mmkv/tilth.jpg', '/photos/a.jpg', 'photos/a/b.jpg', 'photos/a.jpg.exe'])(

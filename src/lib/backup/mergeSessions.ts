@@ -1,18 +1,12 @@
+import type { PhotoProblem } from './photoProblem';
 import { MAX_PHOTOS_PER_SESSION, type Photo } from '../photos/photo';
 import type { Session } from '../sessions/session';
 
-export interface SkippedPhoto {
-  session: Session;
-  photo: Photo;
-  /** conflict: another photo has the same id or fileUri, so deleting one would break the other. */
-  cause: 'photo_limit' | 'conflict';
-}
-
-interface SessionMerge {
+export interface SessionMerge {
   newSessions: Session[];
   updatedSessions: Session[];
   unchangedSessions: Session[];
-  skippedPhotos: SkippedPhoto[];
+  skippedPhotos: PhotoProblem[];
 }
 
 /**

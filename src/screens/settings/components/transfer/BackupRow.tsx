@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import type { ReactNode } from 'react';
 import { ButtonRow } from '@/components/Row';
@@ -5,14 +6,13 @@ import { useAppSelector } from '@/hooks/useAppStore';
 import { useCalendar } from '@/hooks/useCalendar';
 import { selectSessionCount } from '@/store/sessions/sessions.selectors';
 import { selectSettings } from '@/store/settings/settings.slice';
-import { BackupSheet } from './Backup.sheet';
-import { useBackupFlow } from '../../hooks/useBackupFlow';
+import type { RootNavigation } from '@/types/routes';
 
 export function BackupRow(): ReactNode {
+  const navigation = useNavigation<RootNavigation>();
   const { formatDate } = useCalendar();
   const hasSessions = useAppSelector(selectSessionCount) > 0;
   const { lastBackupAt } = useAppSelector(selectSettings);
-  const flow = useBackupFlow();
 
   function getDescription(): string {
     if (!hasSessions) return 'No sessions to back up yet';
@@ -22,15 +22,12 @@ export function BackupRow(): ReactNode {
   }
 
   return (
-    <>
-      <ButtonRow
-        glyph={Archive}
-        title="Back up with photos"
-        description={getDescription()}
-        isDisabled={!hasSessions}
-        onPress={flow.startBackup}
-      />
-      {flow.step && <BackupSheet step={flow.step} flow={flow} />}
-    </>
+    <ButtonRow
+      glyph={Archive}
+      title="Back up with photos"
+      description={getDescription()}
+      isDisabled={!hasSessions}
+      onPress={() => navigation.navigate('Backup')}
+    />
   );
 }

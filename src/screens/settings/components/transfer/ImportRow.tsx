@@ -1,21 +1,25 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { Button } from '@/components/Button';
+import { Dialog } from '@/components/Dialog';
 import { ButtonRow } from '@/components/Row';
+import { useColor } from '@/hooks/useColor';
 import type { TabScreenProps } from '@/types/routes';
-import { ImportSheet } from './Import.sheet';
-import { useImportFlow } from '../../hooks/useImportFlow';
+import { useFileSelection } from '../../hooks/useFileSelection';
 
 type ScreenProps = TabScreenProps<'Settings'>;
 
-/** Also starts the import that another screen requests through the shouldStartImport parameter. */
+/** Also opens the picker when another screen requests it through the shouldStartImport parameter. */
 export function ImportRow(): ReactNode {
   const navigation = useNavigation<ScreenProps['navigation']>();
   const shouldStartImport = useRoute<ScreenProps['route']>().params?.shouldStartImport;
-  const flow = useImportFlow(() => navigation.navigate('Records'));
+  const accentColor = useColor('accent');
+  const { status, selectFile, cancelCopy } = useFileSelection();
   const startRequestedImport = useEffectEvent(() => {
     navigation.setParams({ shouldStartImport: false });
-    flow.pickFile();
+    selectFile();
   });
 
   useEffect(() => {
@@ -27,10 +31,26 @@ export function ImportRow(): ReactNode {
       <ButtonRow
         glyph={ArchiveRestore}
         title="Restore or import"
-        description="From a backup or a CSV file"
-        onPress={flow.pickFile}
+        description={status === 'cancelling' ? 'Cancelling…' : 'From a backup or a CSV file'}
+        isDisabled={status === 'cancelling'}
+        onPress={selectFile}
       />
-      {flow.step && <ImportSheet step={flow.step} flow={flow} />}
+      {status === 'copying' && (
+        <Dialog
+          title="Opening file…"
+          description="A large backup can take a few minutes. Keep Tilth open."
+          onClose={cancelCopy}
+        >
+          <ActivityIndicator
+            accessible
+            role="progressbar"
+            aria-label="Opening file"
+            size="large"
+            color={accentColor}
+          />
+          <Button variant="secondary" label="Cancel" className="mt-4" onPress={cancelCopy} />
+        </Dialog>
+      )}
     </>
   );
 }

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactNode } from 'react';
+import { ActionBarButton } from '@/components/ActionBarButton';
+import { Row } from '@/components/Row';
+import { RowGroup } from '@/components/RowGroup';
+import { UnreadableDataNotice } from '@/components/unreadableData/UnreadableDataNotice';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { formatCount } from '@/lib/count';
+import { formatFileSize } from '@/lib/transfer/fileSize';
+import type { BackupFile } from '@/store/backup/createBackup';
+import { selectSessions } from '@/store/sessions/sessions.selectors';
+import { CountGrid } from './CountGrid';
+import { LatestSessions } from './LatestSessions';
+import { StepLayout } from './StepLayout';
+import { SummaryCard } from './SummaryCard';
+
+interface BackupResultProps {
+  file: BackupFile;
+  /** The share sheet does not report a cancel, so sharing stays available afterwards. */
+  isShared: boolean;
+  onShare: () => void;
+}
+
+export function BackupResult({ file, isShared, onShare }: BackupResultProps): ReactNode {
+  const navigation = useNavigation();
+  const sessions = useAppSelector(selectSessions);
+
+  const actions = (
+    <>
+      <ActionBarButton
+        variant={isShared ? 'secondary' : 'primary'}
+        glyph={Share}
+        label="Save or share"
+        onPress={onShare}
+      />
+      {isShared && <ActionBarButton label="Done" onPress={() => navigation.goBack()} />}
+    </>
+  );
+
+  return (
+    <StepLayout title="Save your backup" actions={actions}>
+      <SummaryCard
+        title="Backup file ready"
+        subtitle={`${file.fileName} · ${formatFileSize(file.sizeBytes)}`}
+        description="Save it somewhere other than this phone, such as a cloud drive or a computer."
+      />
+      <UnreadableDataNotice />
+      {file.missingPhotoCount > 0 && (
+        <RowGroup>
+          <Row
+            glyph={ImageOff}
+            tone="warning"
+            title={`${formatCount(file.missingPhotoCount, 'photo')} left out`}
+            description="Not found on this phone"
+          />
+        </RowGroup>
+      )}
+      <CountGrid counts={file.counts} />
+      <LatestSessions hasPhotoFiles title="Latest in this backup" sessions={sessions} />
+    </StepLayout>
+  );
+}

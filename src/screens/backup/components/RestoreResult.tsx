@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { ActionBarButton } from '@/components/ActionBarButton';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { formatLeadingCount } from '@/lib/backup/recordCounts';
+import { formatCount } from '@/lib/count';
+import type { CompletedRestore } from '@/store/backup/restoreBackup';
+import { selectSessions } from '@/store/sessions/sessions.selectors';
+import { CountGrid } from './CountGrid';
+import { LatestSessions } from './LatestSessions';
+import { NotificationProblemRow } from './NotificationProblemRow';
+import { PhotoProblemList } from './PhotoProblemList';
+import { StepLayout } from './StepLayout';
+import { SummaryCard } from './SummaryCard';
+
+interface RestoreResultProps {
+  result: CompletedRestore;
+  onViewRecords: () => void;
+}
+
+export function RestoreResult({ result, onViewRecords }: RestoreResultProps): ReactNode {
+  const sessions = useAppSelector(selectSessions);
+  const { counts, photoProblems, notificationProblem } = result;
+
+  return (
+    <StepLayout
+      title="Restore finished"
+      actions={<ActionBarButton label="View records" onPress={onViewRecords} />}
+    >
+      <SummaryCard
+        title={formatLeadingCount(counts) === null ? 'Nothing restored' : 'Backup restored'}
+        subtitle={`Your records now hold ${formatCount(sessions.length, 'session')}`}
+      />
+      <CountGrid counts={counts} />
+      {notificationProblem && <NotificationProblemRow problem={notificationProblem} />}
+      <PhotoProblemList problems={photoProblems} />
+      <LatestSessions hasPhotoFiles title="Latest sessions" sessions={sessions} />
+    </StepLayout>
+  );
+}
