@@ -52,6 +52,13 @@ describe('header', () => {
       'Created 19 June 2027 Weeding report · Bed 3 Apr – Jun 2027 1 April 2027 – 30 June 2027',
     );
   });
+
+  it('does not repeat a date range that is the title', () => {
+    const periodLabel = '1 April 2027 – 30 June 2027';
+    const selection = buildSelection([buildSession()], { periodLabel });
+
+    expect(readText(formatHtml([], { selection })).match(/1 April 2027/g)).toHaveLength(1);
+  });
 });
 
 describe('page rule', () => {

@@ -7,11 +7,10 @@ import { renderPhotoSection, type EncodedPhotos } from './photoSection';
 import { renderHerbicideSection, renderSessionsSection } from './sessionSections';
 import { DOCUMENT_STYLES, renderPageRule } from './styles';
 import { renderRankings, renderTotals } from './summarySections';
+import { formatDateRange } from '../reports/dateRange';
 import { computeReport } from '../reports/report';
 import type { ReportSelection } from '../reports/reportSelection';
 import type { DateFormatter } from '../time/dateFormatter';
-import { formatDateSpan } from '../time/dateSpan';
-import { parseLocalDate } from '../time/dateTime';
 
 const CONTENT_SECURITY_POLICY = "default-src 'none'; img-src data:; style-src 'unsafe-inline'";
 
@@ -29,11 +28,7 @@ export interface ReportDocument {
 
 function renderHeader({ selection, formatter, createdAt }: ReportDocument): Html {
   const { subject, periodLabel, range } = selection;
-  const dates = formatDateSpan(
-    parseLocalDate(range.fromDate),
-    parseLocalDate(range.toDate),
-    formatter,
-  );
+  const dates = formatDateRange(range, formatter.formatFullDate);
 
   return html`<header>
     <div class="brand">
@@ -43,7 +38,7 @@ function renderHeader({ selection, formatter, createdAt }: ReportDocument): Html
     </div>
     <p class="subject">Weeding report ${subject !== null && html`· ${renderUserText(subject)}`}</p>
     <h1>${periodLabel}</h1>
-    <p class="muted">${dates}</p>
+    ${dates !== periodLabel && html`<p class="muted">${dates}</p>`}
   </header>`;
 }
 

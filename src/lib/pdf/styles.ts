@@ -53,7 +53,7 @@ export const DOCUMENT_STYLES = html`<style>
     font-weight: 700;
   }
   h1 {
-    font-size: 40px;
+    font-size: 36px;
     line-height: 1.2;
     letter-spacing: -0.03em;
   }

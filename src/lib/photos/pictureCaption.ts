@@ -1,11 +1,12 @@
 import { formatCount } from '../count';
 import type { Comparison } from './comparison';
+import { formatDateRange } from '../reports/dateRange';
 import { formatDuration, sumDurationMinutes } from '../sessions/duration';
 import { METHOD_LABELS } from '../sessions/method';
 import { groupSessionsByName } from '../sessions/nameGroups';
 import { MAX_NAME_LENGTH, type Session } from '../sessions/session';
 import type { DateFormatter } from '../time/dateFormatter';
-import { formatDateSpan } from '../time/dateSpan';
+import { formatIsoDate } from '../time/dateTime';
 
 const MAX_LISTED_WEED_COUNT = 3;
 
@@ -43,7 +44,9 @@ export function createPictureCaption(
   formatter: DateFormatter,
 ): PictureCaption {
   const { plot, weedType, method } = after.session;
-  const dates = formatDateSpan(before.session.startAt, after.session.startAt, formatter);
+  const fromDate = formatIsoDate(new Date(before.session.startAt));
+  const toDate = formatIsoDate(new Date(after.session.startAt));
+  const dates = formatDateRange({ fromDate, toDate }, formatter.formatFullDate);
   if (before.session.id === after.session.id) {
     return {
       plot,

@@ -16,8 +16,8 @@ async function setUpExport(sessionCount = 1) {
 
   async function createCsv(overrides?: Partial<ReportExportOptions>) {
     const result = store.dispatch(createReportCsv({ ...options, ...overrides }));
-    const [file] = await Promise.all([result, jest.advanceTimersByTimeAsync(100)]);
-    return file;
+    await Promise.allSettled([result, jest.advanceTimersByTimeAsync(100)]);
+    return result;
   }
 
   const readCsv = () => Buffer.from(disk.readFile(CSV_URI)).toString();
