@@ -4,13 +4,17 @@ import { playLightHaptic } from '@/feedback/haptics';
 import { showErrorToast } from '@/feedback/toast';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { isLongerThan24Hours } from '@/lib/sessions/duration';
+import { useCalendar } from '@/hooks/useCalendar';
+import { usePlotEntry } from '@/hooks/usePlotEntry';
+import { useUndoToast } from '@/hooks/useUndoToast';
+import { isLongRunning } from '@/lib/sessions/activeSession';
 import {
   END_TIME_MESSAGE,
   isValidTimeRange,
   type Session,
   type TimeRange,
 } from '@/lib/sessions/session';
+import { formatIsoDate, parseLocalDate } from '@/lib/time/dateTime';
 import { updateSession } from '@/store/sessions/sessions.thunks';
 import type { RootNavigation } from '@/types/routes';
 import { Button } from '../Button';
@@ -22,27 +26,39 @@ interface EndNowActionProps {
   onEnded?: () => void;
 }
 
-/** Ends a session at the current time, under the same rules as the form. */
+/** Ends a session at the current time, and offers Undo. From four hours, it asks first. */
 export function EndNowAction({ session, renderTrigger, onEnded }: EndNowActionProps): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useNavigation<RootNavigation>();
+  const { today, formatDate } = useCalendar();
+  const showUndoToast = useUndoToast();
+  const dueDate = usePlotEntry(session.plot)?.dueDate;
   const [rangeToConfirm, setRangeToConfirm] = useState<TimeRange | null>(null);
 
   function closeDialog(): void {
     setRangeToConfirm(null);
   }
 
+  function getEndedMessage(): string {
+    if (!dueDate || dueDate <= formatIsoDate(today)) return `Ended ${session.plot}`;
+    return `Ended ${session.plot}. Next round: ${formatDate(parseLocalDate(dueDate))}`;
+  }
+
   const { startAction: saveEndTime } = useAsyncAction(async ({ endAt }: TimeRange) => {
     closeDialog();
     await dispatch(updateSession(session.id, () => ({ endAt })));
     playLightHaptic();
+    showUndoToast(getEndedMessage(), () =>
+      dispatch(updateSession(session.id, () => ({ endAt: null }))),
+    );
     onEnded?.();
   });
 
   function endSession(): void {
-    const range = { startAt: session.startAt, endAt: new Date().toISOString() };
+    const now = new Date();
+    const range = { startAt: session.startAt, endAt: now.toISOString() };
     if (!isValidTimeRange(range)) showErrorToast(END_TIME_MESSAGE);
-    else if (isLongerThan24Hours(range)) setRangeToConfirm(range);
+    else if (isLongRunning(session.startAt, now)) setRangeToConfirm(range);
     else saveEndTime(range);
   }
 

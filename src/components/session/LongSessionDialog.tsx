@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { formatSessionDuration } from '@/lib/sessions/duration';
+import { formatSessionDuration, isLongerThan24Hours } from '@/lib/sessions/duration';
 import type { TimeRange } from '@/lib/sessions/session';
 import { Dialog } from '../Dialog';
 
@@ -15,7 +15,7 @@ export function LongSessionDialog({
 }: LongSessionDialogProps): ReactNode {
   return (
     <Dialog
-      title="Longer than 24 hours"
+      title={isLongerThan24Hours(timeRange) ? 'Longer than 24 hours' : 'Left the timer running?'}
       description={`This session would last ${formatSessionDuration(timeRange)}. Is that right?`}
       onClose={onClose}
     >

@@ -4,6 +4,11 @@ import type { PlotSchedule } from './plotSchedule';
 import type { Session } from '../sessions/session';
 import { formatIsoDate } from '../time/dateTime';
 
+/** Schedules resume on pausedUntil, a local date. */
+export function isPauseActive(pausedUntil: string | null, today: Date): boolean {
+  return pausedUntil !== null && pausedUntil > formatIsoDate(today);
+}
+
 /** Applies a snooze or a pause: returns earliestDate when dueDate precedes it. */
 export function postponeDueDate(
   dueDate: string | null,

@@ -1,4 +1,4 @@
-import { computeDueDateAfter, postponeDueDate } from './dueDate';
+import { computeDueDateAfter, isPauseActive, postponeDueDate } from './dueDate';
 import type { LastWeededEntry } from './lastWeeded';
 import { countLocalDays } from './localDays';
 import type { PlotSchedule } from './plotSchedule';
@@ -12,6 +12,8 @@ export interface PlotEntry extends LastWeededEntry {
   dueDate: string | null;
   /** Negative when the plot is overdue, and null when dueDate is null. */
   daysUntilDue: number | null;
+  /** True for a plot with a due date while all schedules are paused. */
+  isPaused: boolean;
 }
 
 function getSortKey({ daysUntilDue }: PlotEntry): number {
@@ -26,6 +28,7 @@ export function buildPlotEntries(
   today: Date,
 ): PlotEntry[] {
   const todayDate = formatIsoDate(today);
+  const hasPause = isPauseActive(pausedUntil, today);
   const schedulesByKey = new Map(schedules.map((schedule) => [schedule.plotKey, schedule]));
   return plots
     .map((plot) => {
@@ -34,9 +37,13 @@ export function buildPlotEntries(
         ? postponeDueDate(computeDueDateAfter(plot.lastWeededDate, schedule), pausedUntil)
         : null;
       const daysUntilDue = dueDate === null ? null : countLocalDays(todayDate, dueDate);
-      return { ...plot, schedule, dueDate, daysUntilDue };
+      return { ...plot, schedule, dueDate, daysUntilDue, isPaused: hasPause && dueDate !== null };
     })
     .sort((a, b) => getSortKey(a) - getSortKey(b));
+}
+
+export function getIntervalDays({ schedule }: PlotEntry): number | null {
+  return schedule?.intervalDays ?? null;
 }
 
 export function isArchivedPlot({ schedule }: PlotEntry): boolean {

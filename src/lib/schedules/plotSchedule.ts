@@ -5,10 +5,17 @@ import { getNameKey } from '../sessions/names';
 export const MIN_INTERVAL_DAYS = 1;
 export const MAX_INTERVAL_DAYS = 365;
 
+const INTERVAL_MESSAGE = `Enter a whole number from ${MIN_INTERVAL_DAYS} to ${MAX_INTERVAL_DAYS}.`;
+
+export const intervalDaysSchema = z
+  .int(INTERVAL_MESSAGE)
+  .min(MIN_INTERVAL_DAYS, INTERVAL_MESSAGE)
+  .max(MAX_INTERVAL_DAYS, INTERVAL_MESSAGE);
+
 export const plotScheduleSchema = z.object({
   /** The result of getNameKey for the plot's name. */
   plotKey: z.string().min(1),
-  intervalDays: z.int().min(MIN_INTERVAL_DAYS).max(MAX_INTERVAL_DAYS).nullable(),
+  intervalDays: intervalDaysSchema.nullable(),
   snoozedUntil: localDateSchema.nullable(),
   isArchived: z.boolean(),
   updatedAt: timestampSchema,

@@ -1,24 +1,30 @@
 import { buildSession } from '@test/builders';
-import { findActiveSession, formatElapsedTime } from './activeSession';
+import { findConflictingSession, formatElapsedTime, isLongRunning } from './activeSession';
 
 const NOW = new Date('2027-06-19T12:00:00Z');
 
-describe('findActiveSession', () => {
-  it('returns the latest session in progress', () => {
-    const sessions = [
-      buildSession({ id: 'finished', startAt: '2027-06-19T10:00Z' }),
-      buildSession({ id: 'latest', startAt: '2027-06-19T09:00Z', endAt: null }),
-      buildSession({ id: 'earlier', startAt: '2027-06-19T08:00Z', endAt: null }),
-    ];
+describe('findConflictingSession', () => {
+  const sessionsInProgress = [
+    buildSession({ id: 'future', plot: 'Bed 1', startAt: '2027-06-19T12:01Z', endAt: null }),
+    buildSession({ id: 'latest', plot: 'Bed 2', startAt: '2027-06-19T11:00Z', endAt: null }),
+    buildSession({ id: 'earliest', plot: 'Bed 3', startAt: '2026-06-19T08:00Z', endAt: null }),
+  ];
 
-    expect(findActiveSession(sessions, NOW)?.id).toBe('latest');
+  it('returns the latest session that has started', () => {
+    expect(findConflictingSession(sessionsInProgress, 'Bed 1', NOW)?.id).toBe('latest');
   });
 
+  it('prefers a running session on the same plot', () => {
+    expect(findConflictingSession(sessionsInProgress, 'bed 3', NOW)?.id).toBe('earliest');
+  });
+});
+
+describe('isLongRunning', () => {
   it.each([
-    ['more than 24 h ago', '2027-06-18T11:59Z'],
-    ['in the future', '2027-06-19T12:01Z'],
-  ])('ignores a session that starts %s', (_description, startAt) => {
-    expect(findActiveSession([buildSession({ startAt, endAt: null })], NOW)).toBeUndefined();
+    [false, '2027-06-19T08:00:01Z'],
+    [true, '2027-06-19T08:00:00Z'],
+  ])('returns %s at 12:00 for startAt %s', (expectedResult, startAt) => {
+    expect(isLongRunning(startAt, NOW)).toBe(expectedResult);
   });
 });
 
@@ -27,6 +33,8 @@ describe('formatElapsedTime', () => {
     ['2027-06-19T11:59:55Z', '00:05'],
     ['2027-06-19T11:35:42Z', '24:18'],
     ['2027-06-19T10:55:42Z', '1:04:18'],
+    ['2027-06-18T12:00:01Z', '23:59:59'],
+    ['2027-06-17T09:00:00Z', '2 d 3 h'],
   ])('formats the time since %s as %j', (startAt, expectedText) => {
     expect(formatElapsedTime(startAt, NOW)).toBe(expectedText);
   });

@@ -1,58 +1,58 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { NAME_FIELD_OPTIONS } from '@/components/schedule/nameFieldOptions';
 import { SearchField } from '@/components/SearchField';
-import { Text } from '@/components/Text';
+import { SegmentedControl } from '@/components/SegmentedControl';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { useCalendar } from '@/hooks/useCalendar';
-import { useContentStyle } from '@/hooks/useContentStyle';
 import { ScreenLayout } from '@/layouts/Screen.layout';
+import { ScrollContent } from '@/layouts/ScrollContent';
 import { StackHeader } from '@/layouts/StackHeader';
-import type { LastWeededEntry } from '@/lib/schedules/lastWeeded';
-import { searchNameGroups } from '@/lib/sessions/nameGroups';
-import { LastWeededRow } from '@/screens/stats/components/LastWeededRow';
-import { NameFieldChips } from '@/screens/stats/components/NameFieldChips';
-import { selectLastWeededEntries } from '@/store/sessions/sessions.selectors';
+import { selectSessionCount } from '@/store/sessions/sessions.selectors';
 import type { RootScreenProps } from '@/types/routes';
+import { PlotGrid } from './components/PlotGrid';
+import { WeedGrid } from './components/WeedGrid';
 
-export function PlotsScreen({ route }: RootScreenProps<'Plots'>): ReactNode {
-  const contentStyle = useContentStyle();
-  const { today } = useCalendar();
+export function PlotsScreen({ navigation, route }: RootScreenProps<'Plots'>): ReactNode {
   const [field, setField] = useState(route.params.field);
   const [query, setQuery] = useState('');
-  const entries = useAppSelector((state) => selectLastWeededEntries(state, field, today));
-  const listRef = useRef<FlashListRef<LastWeededEntry>>(null);
+  const sessionCount = useAppSelector(selectSessionCount);
+  const Grid = field === 'plot' ? PlotGrid : WeedGrid;
 
-  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [field, query]);
-
+  if (sessionCount === 0) {
+    return (
+      <ScreenLayout header={<StackHeader title="Plots" />}>
+        <ScrollContent>
+          <EmptyState
+            title="No plots yet"
+            description="Each plot you weed appears here, ready to schedule and to start in one tap."
+          >
+            <Button label="Log a session" onPress={() => navigation.navigate('SessionForm', {})} />
+          </EmptyState>
+        </ScrollContent>
+      </ScreenLayout>
+    );
+  }
   return (
     <ScreenLayout
       header={
         <>
-          <StackHeader title="Last weeded" />
+          <StackHeader title={field === 'plot' ? 'Plots' : 'Weeds'}>
+            <View className="w-1/2">
+              <SegmentedControl
+                accessibilityLabel="Group by"
+                options={NAME_FIELD_OPTIONS}
+                selectedValue={field}
+                onSelect={setField}
+              />
+            </View>
+          </StackHeader>
           <SearchField placeholder="Search by name" value={query} onChangeText={setQuery} />
         </>
       }
     >
-      <FlashList
-        ref={listRef}
-        data={searchNameGroups(entries, query)}
-        keyExtractor={({ key }) => key}
-        renderItem={({ item }) => (
-          <LastWeededRow field={field} entry={item} className="mb-2 rounded-3xl bg-surface" />
-        )}
-        ListHeaderComponent={
-          <View className="flex-row flex-wrap items-center justify-between gap-x-3 pb-2 pl-1.5">
-            <Text variant="caption">Longest ago first</Text>
-            <NameFieldChips field={field} onSelect={setField} />
-          </View>
-        }
-        ListEmptyComponent={<Text className="p-6 text-center text-muted">No names found.</Text>}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={contentStyle}
-      />
+      <Grid query={query.trim()} onClearSearch={() => setQuery('')} />
     </ScreenLayout>
   );
 }

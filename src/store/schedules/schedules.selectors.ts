@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import type { LastWeededEntry } from '@/lib/schedules/lastWeeded';
 import {
   buildPlotEntries,
   isArchivedPlot,
@@ -16,10 +17,14 @@ export function selectSchedulesPausedUntil(state: RootState): string | null {
   return state.settings.schedulesPausedUntil;
 }
 
+function selectAllLastWeededPlots(state: RootState, today: Date): LastWeededEntry[] {
+  return selectLastWeededEntries(state, 'plot', today);
+}
+
 // These selectors are memoized by the identity of today.
 const selectAllPlotEntries = createSelector(
   [
-    (state: RootState, today: Date) => selectLastWeededEntries(state, 'plot', today),
+    selectAllLastWeededPlots,
     selectPlotSchedules,
     selectSchedulesPausedUntil,
     (_state: RootState, today: Date) => today,
@@ -39,6 +44,15 @@ export const selectArchivedPlotEntries = createSelector([selectAllPlotEntries], 
 /** The plots that are overdue or due within three days, most overdue first. */
 export const selectDueNextPlots = createSelector([selectPlotEntries], (entries) =>
   entries.filter(isDueNext),
+);
+
+/** The unarchived plots, longest ago first. */
+export const selectLastWeededPlots = createSelector(
+  [selectAllLastWeededPlots, selectArchivedPlotEntries],
+  (plots, archivedEntries) => {
+    const archivedKeys = new Set(archivedEntries.map(({ key }) => key));
+    return plots.filter(({ key }) => !archivedKeys.has(key));
+  },
 );
 
 /** Also finds an archived plot. Returns undefined for a plot without sessions. */

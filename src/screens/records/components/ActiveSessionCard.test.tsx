@@ -5,9 +5,9 @@ import { readStoredData } from '@test/createTestStore';
 import { advanceTime, renderApp } from '@test/renderApp';
 import { openTab, pressButton, searchRecords } from '@test/userActions';
 
-function renderActiveSession() {
+function renderActiveSession(startAt = '2027-06-19T11:36+01:00') {
   return renderApp({
-    sessions: [buildSession({ startAt: '2027-06-19T11:36+01:00', endAt: null })],
+    sessions: [buildSession({ startAt, endAt: null })],
   });
 }
 
@@ -47,13 +47,13 @@ describe('timer card', () => {
     expect(screen.queryByText('Weeding now')).not.toBeOnTheScreen();
   });
 
-  it('is hidden once the session is more than 24 h old', async () => {
-    await renderActiveSession();
+  it.each([
+    ['an untimed session', { isUntimed: true }],
+    ['a session that starts in the future', { startAt: '2027-06-19T12:01+01:00' }],
+  ])('is absent for %s', async (_description, overrides) => {
+    await renderApp({ sessions: [buildSession({ endAt: null, ...overrides })] });
 
-    setNow('2027-06-20T11:36+01:00');
-    await advanceTime(1000);
-
-    expect(screen.queryByText('Weeding now')).not.toBeOnTheScreen();
+    expect(screen.queryByRole('timer')).not.toBeOnTheScreen();
   });
 
   it('ends the session in one tap', async () => {
@@ -66,11 +66,76 @@ describe('timer card', () => {
     ]);
   });
 
+  it('clears endAt after End now and Undo', async () => {
+    const services = await renderActiveSession();
+    await pressButton('End now');
+
+    await pressButton('Undo');
+
+    expect(readStoredData(services).sessions).toMatchObject([{ endAt: null }]);
+  });
+
   it.each(['Weeding now', 'End now'])('opens Session Detail after a tap on %j', async (name) => {
     await renderActiveSession();
 
     await pressButton(name);
 
     expect(screen.getByRole('button', { name: 'Delete session' })).toBeOnTheScreen();
+  });
+});
+
+describe('timer card with two running sessions', () => {
+  beforeEach(() =>
+    renderApp({
+      sessions: [
+        buildSession({ startAt: '2027-06-19T11:36+01:00', endAt: null }),
+        buildSession({ plot: 'Bed 7', startAt: '2027-06-16T10:00+01:00', endAt: null }),
+      ],
+    }),
+  );
+
+  it('shows only the latest timer initially', () => {
+    expect(screen.getByRole('timer')).toHaveTextContent('24:00');
+  });
+
+  it('shows a timer of three days after Next timer', async () => {
+    await pressButton('Next timer, showing 1 of 2');
+
+    expect(screen.getByRole('timer')).toHaveTextContent('3 d 2 h');
+  });
+
+  it('wraps from the last timer to the first', async () => {
+    await pressButton('Next timer, showing 1 of 2');
+    await pressButton('Next timer, showing 2 of 2');
+
+    expect(screen.getByRole('timer')).toHaveTextContent('24:00');
+  });
+});
+
+describe('timer card from four hours', () => {
+  it('changes its title when the session reaches four hours', async () => {
+    await renderActiveSession('2027-06-19T08:00:01+01:00');
+    expect(screen.getByText('Weeding now')).toBeOnTheScreen();
+
+    await advanceTime(1000);
+
+    expect(screen.getByText('Still weeding?')).toBeOnTheScreen();
+  });
+
+  it('opens the End picker after Set end time', async () => {
+    await renderActiveSession('2027-06-18T13:00+01:00');
+
+    await pressButton('Set end time');
+
+    expect(screen.getByLabelText('End time picker')).toBeOnTheScreen();
+  });
+
+  it('requires confirmation before End now saves 23 h', async () => {
+    const services = await renderActiveSession('2027-06-18T13:00+01:00');
+
+    await pressButton('End now');
+
+    expect(screen.getByText('This session would last 23 h. Is that right?')).toBeOnTheScreen();
+    expect(readStoredData(services).sessions).toMatchObject([{ endAt: null }]);
   });
 });

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { cn } from 'heroui-native/utils';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -14,10 +13,9 @@ import type { RootNavigation } from '@/types/routes';
 interface LastWeededRowProps {
   field: NameField;
   entry: LastWeededEntry;
-  className?: string;
 }
 
-export function LastWeededRow({ field, entry, className }: LastWeededRowProps): ReactNode {
+export function LastWeededRow({ field, entry }: LastWeededRowProps): ReactNode {
   const navigation = useNavigation<RootNavigation>();
   const daysAgoText = formatDaysAgo(entry.dayCount);
   const summary = formatSessionSummary(entry.sessions);
@@ -26,10 +24,7 @@ export function LastWeededRow({ field, entry, className }: LastWeededRowProps): 
     <Pressable
       role="button"
       aria-label={`${entry.name}, ${daysAgoText}, ${summary}`}
-      className={cn(
-        'flex-row items-center gap-2 py-3 pr-3 pl-4 active:bg-surface-secondary',
-        className,
-      )}
+      className="flex-row items-center gap-2 py-3 pr-3 pl-4 active:bg-surface-secondary"
       onPress={() => navigation.navigate('History', { field, name: entry.name })}
     >
       <View className="flex-1">

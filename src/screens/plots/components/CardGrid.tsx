@@ -1,0 +1,78 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { useContentStyle } from '@/hooks/useContentStyle';
+import { ScrollContent } from '@/layouts/ScrollContent';
+import { searchNameGroups, type NameGroup } from '@/lib/sessions/nameGroups';
+
+const MIN_TWO_COLUMN_WIDTH = 280;
+/** With the 5 points of padding around each cell, this equals the page padding. */
+const GRID_PADDING = 11;
+
+export interface SearchProps {
+  query: string;
+  onClearSearch: () => void;
+}
+
+interface CardGridProps<Group> extends SearchProps {
+  groups: readonly Group[];
+  renderCard: (group: Group) => ReactNode;
+  header?: ReactNode;
+  footer?: ReactNode;
+}
+
+function renderCell(content: ReactNode): ReactElement | null {
+  return content ? <View className="grow p-1.25">{content}</View> : null;
+}
+
+/** A virtualized grid of the groups whose name matches query. */
+export function CardGrid<Group extends NameGroup>({
+  groups,
+  query,
+  onClearSearch,
+  renderCard,
+  header,
+  footer,
+}: CardGridProps<Group>): ReactNode {
+  const contentStyle = useContentStyle();
+  const { width, fontScale } = useWindowDimensions();
+  const listRef = useRef<FlashListRef<Group>>(null);
+  const matchingGroups = searchNameGroups(groups, query);
+
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [query]);
+
+  if (query !== '' && matchingGroups.length === 0) {
+    return (
+      <ScrollContent>
+        {/* Aligned to the top, so that the keyboard does not cover Clear. */}
+        <View className="pt-6">
+          <EmptyState
+            glyph={SearchX}
+            title={`No names match '${query}'`}
+            description="Check the spelling, or try part of the name."
+          >
+            <Button label="Clear" className="px-8" onPress={onClearSearch} />
+          </EmptyState>
+        </View>
+      </ScrollContent>
+    );
+  }
+  return (
+    <FlashList
+      ref={listRef}
+      data={matchingGroups}
+      numColumns={width / fontScale < MIN_TWO_COLUMN_WIDTH ? 1 : 2}
+      keyExtractor={({ key }) => key}
+      renderItem={({ item }) => renderCell(renderCard(item))}
+      ListHeaderComponent={renderCell(header)}
+      ListFooterComponent={renderCell(footer)}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ ...contentStyle, paddingHorizontal: GRID_PADDING }}
+    />
+  );
+}
