@@ -2,13 +2,17 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import appConfig from '../app.json';
 
 const REPOSITORY_DIRECTORY = path.join(__dirname, '..');
+const APP_DELEGATE_PLUGIN_NAMES = ['expo-build-properties', './plugins/withICloudBackupExclusion'];
 const APP_CONFIG = {
   name: 'Tilth',
   slug: 'tilth',
   ios: { bundleIdentifier: 'app.tilth.journal' },
-  plugins: [path.join(__dirname, 'withICloudBackupExclusion.js')],
+  plugins: appConfig.expo.plugins.filter((plugin) =>
+    APP_DELEGATE_PLUGIN_NAMES.some((name) => name === [plugin].flat()[0]),
+  ),
 };
 
 let projectDirectory: string;
@@ -38,10 +42,9 @@ beforeEach(() => {
     path.join(REPOSITORY_DIRECTORY, 'package.json'),
     path.join(projectDirectory, 'package.json'),
   );
-  symlinkSync(
-    path.join(REPOSITORY_DIRECTORY, 'node_modules'),
-    path.join(projectDirectory, 'node_modules'),
-  );
+  for (const name of ['node_modules', 'plugins']) {
+    symlinkSync(path.join(REPOSITORY_DIRECTORY, name), path.join(projectDirectory, name));
+  }
   runPrebuild();
 });
 
@@ -50,8 +53,13 @@ afterEach(() => rmSync(projectDirectory, { recursive: true }));
 describe('withICloudBackupExclusion', () => {
   it('excludes the documents directory at launch, before React Native starts', () => {
     expect(readAppDelegate()).toMatch(
-      /didFinishLaunchingWithOptions.+\.documentDirectory.+isExcludedFromBackup = true.+setResourceValues.+startReactNative/s,
+      /didFinishLaunchingWithOptions.+\.documentDirectory.+isExcludedFromBackup = true.+setResourceValues.+ExpoReactNativeFactory\(/s,
     );
+  });
+
+  it('is compatible with the scene life cycle', () => {
+    expect(readAppDelegate()).toContain('ExpoAppDelegate, ExpoReactNativeFactoryProvider');
+    expect(readAppDelegate()).not.toContain('startReactNative');
   });
 
   it('leaves the AppDelegate unchanged on a second prebuild', () => {

@@ -59,6 +59,15 @@ describe('Android configuration', () => {
     });
   });
 
+  it.each(['fontScale', 'density', 'locale', 'layoutDirection', 'uiMode', 'screenSize'])(
+    'declares %s in the configChanges of the main activity',
+    (configChange) => {
+      const [activity] = application.activity;
+
+      expect(activity.$['android:configChanges'].split('|')).toContain(configChange);
+    },
+  );
+
   it('sets the notification icon', () => {
     expect(application['meta-data']).toContainEqual({
       $: {
@@ -86,6 +95,12 @@ describe('Android configuration', () => {
 });
 
 describe('iOS configuration', () => {
+  it("declares a scene with Expo's scene delegate", () => {
+    expect(ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+      UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+    });
+  });
+
   it('has no aps-environment entitlement', () => {
     expect(ios.entitlements).toEqual({});
   });
@@ -99,7 +114,7 @@ describe('iOS configuration', () => {
     ['NSPhotoLibraryUsageDescription', 'the photos you choose to a weeding session'],
     ['NSPhotoLibraryAddUsageDescription', 'when you share it and choose Save Image'],
     ['NSUserTrackingUsageDescription', 'Your weeding records and photos are never shared'],
-  ])('explains %s to a gardener', (key, expectedText) => {
+  ])('declares the purpose of %s', (key, expectedText) => {
     expect(ios.infoPlist[key]).toContain(expectedText);
   });
 
