@@ -1,0 +1,55 @@
+import { screen } from '@testing-library/react-native';
+import { buildSession } from '@test/builders';
+import { setNow } from '@test/clock';
+import { advanceTime, renderApp, restartApp, returnToForeground } from '@test/renderApp';
+import { pressButton } from '@test/userActions';
+
+function openRecords() {
+  return renderApp({ sessions: Array.from({ length: 20 }, () => buildSession()) });
+}
+
+function queryPrompt() {
+  return screen.queryByText("20 sessions aren't backed up");
+}
+
+describe('BackupPrompt', () => {
+  it('is hidden after a backup is shared', async () => {
+    await openRecords();
+    await pressButton('Back up');
+    await advanceTime(300);
+
+    await pressButton('Save or share');
+    await pressButton('Done');
+
+    expect(queryPrompt()).not.toBeOnTheScreen();
+  });
+
+  it('remains after a backup is discarded', async () => {
+    await openRecords();
+    await pressButton('Back up');
+    await advanceTime(300);
+
+    await pressButton('Back');
+
+    expect(queryPrompt()).toBeOnTheScreen();
+  });
+
+  it('stays hidden across a restart after Not now', async () => {
+    const services = await openRecords();
+
+    await pressButton('Not now');
+    await restartApp(services);
+
+    expect(queryPrompt()).not.toBeOnTheScreen();
+  });
+
+  it('is shown again 30 days after Not now', async () => {
+    await openRecords();
+    await pressButton('Not now');
+
+    setNow('2027-07-19T08:00+01:00');
+    await returnToForeground();
+
+    expect(queryPrompt()).toBeOnTheScreen();
+  });
+});
