@@ -2,12 +2,13 @@ import { createContext, use } from 'react';
 import type { TrackingStatus } from '@/lib/settings';
 
 interface AdConsent {
+  /** The status that ad requests use. After a failed write it can differ from the stored one. */
   status: TrackingStatus;
   /** True until the answer has been read or given at launch. */
   isPending: boolean;
   /** True once the ad provider has accepted the personalisation setting for status. */
   canRequestAds: boolean;
-  /** Applies status at once, then stores it. Rejects when the write fails. */
+  /** Stores and applies status. When the write fails, applies 'denied' and rejects. */
   changeStatus: (status: TrackingStatus) => Promise<void>;
 }
 

@@ -81,6 +81,26 @@ describe('DateTimePicker on Android', () => {
     expect(onValueChange).not.toHaveBeenCalled();
   });
 
+  it('passes a failure to open to onError', () => {
+    const onError = jest.fn();
+    render(buildPicker({ onError }));
+
+    getDialogOptions().onError(new Error('No activity'));
+
+    expect(onError.mock.calls).toEqual([[new Error('No activity')]]);
+  });
+
+  it('passes a failure to dismiss to onError', async () => {
+    const onError = jest.fn();
+    DateTimePickerAndroid.dismiss.mockRejectedValueOnce(new Error('No activity'));
+    render(buildPicker({ onError }));
+
+    screen.unmount();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(onError.mock.calls).toEqual([[new Error('No activity')]]);
+  });
+
   it('dismisses the dialog on unmount', () => {
     render(buildPicker());
 

@@ -8,12 +8,14 @@ export function DateTimePicker({
   value,
   onValueChange,
   onClose,
+  onError,
 }: DateTimePickerProps): ReactNode {
   const getValue = useEffectEvent(() => value);
   const handleResult = useEffectEvent((pickedValue: Date | null) => {
     if (pickedValue) onValueChange(pickedValue);
     onClose();
   });
+  const handleError = useEffectEvent((error: unknown) => onError?.(error));
 
   useEffect(() => {
     let isCurrent = true;
@@ -29,13 +31,16 @@ export function DateTimePicker({
       value: getValue(),
       onValueChange: (_event, pickedValue) => reportResult(pickedValue),
       onDismiss: () => reportResult(null),
-      onError: () => reportResult(null),
+      onError: (error) => {
+        handleError(error);
+        reportResult(null);
+      },
     });
 
     return () => {
       isCurrent = false;
       // dismiss() rejects when the activity has been destroyed, and the dialog with it.
-      DateTimePickerAndroid.dismiss(mode).catch(() => undefined);
+      DateTimePickerAndroid.dismiss(mode).catch(handleError);
     };
   }, [mode]);
 

@@ -9,4 +9,6 @@ export interface DateTimePickerProps {
   onValueChange: (value: Date) => void;
   /** Asks the parent to unmount the picker. */
   onClose: () => void;
+  /** Receives a failure to open or dismiss the system dialog. */
+  onError?: (error: unknown) => void;
 }

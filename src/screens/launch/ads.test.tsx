@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import type { FakeServices } from '@dev/fakes/createFakeServices';
 import type { FakeAdProvider } from '@dev/fakes/fakeAdProvider';
 import { createSeededServices } from '@test/createTestStore';
 import { advanceTime, launchApp, returnToForeground } from '@test/renderApp';
@@ -12,7 +13,12 @@ async function launchWithAds(overrides: Partial<FakeAdProvider> = {}) {
 }
 
 function throwProviderError(): never {
-  throw new Error('Ad provider failed');
+  throw Object.assign(new Error('Ad provider failed'), { code: 'ERR_AD_PROVIDER' });
+}
+
+function expectSilentProviderError({ errorLog }: FakeServices) {
+  expect(errorLog.readLog()).toContain('ERR_AD_PROVIDER');
+  expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
 }
 
 /** React logs each error that a boundary catches. */
@@ -87,19 +93,24 @@ describe('splash ad', () => {
     expect(showSplash).not.toHaveBeenCalled();
   });
 
-  it.each(['requestSplash', 'showSplash'])('opens Records when %s rejects', async (methodName) => {
-    await launchWithAds({ [methodName]: async () => throwProviderError() });
+  it.each(['requestSplash', 'showSplash'])(
+    'logs the error and opens Records when %s rejects',
+    async (methodName) => {
+      const services = await launchWithAds({ [methodName]: async () => throwProviderError() });
 
-    expect(queryRecordsHeading()).toBeOnTheScreen();
-  });
+      expectSilentProviderError(services);
+      expect(queryRecordsHeading()).toBeOnTheScreen();
+    },
+  );
 
   it.each(['setPersonalizationEnabled', 'requestSplash', 'showSplash', 'Splash'])(
-    'opens Records when %s throws',
+    'logs the error and opens Records when %s throws',
     async (memberName) => {
       allowConsoleErrors();
 
-      await launchWithAds({ [memberName]: throwProviderError });
+      const services = await launchWithAds({ [memberName]: throwProviderError });
 
+      expectSilentProviderError(services);
       expect(queryRecordsHeading()).toBeOnTheScreen();
     },
   );
@@ -156,12 +167,13 @@ describe('banner ad', () => {
   });
 
   it.each(['setPersonalizationEnabled', 'isBannerAvailable', 'Banner'])(
-    'collapses and leaves Records open when %s throws',
+    'logs the error and collapses when %s throws',
     async (memberName) => {
       allowConsoleErrors();
 
-      await openRecords({ [memberName]: throwProviderError });
+      const services = await openRecords({ [memberName]: throwProviderError });
 
+      expectSilentProviderError(services);
       expect(queryRecordsHeading()).toBeOnTheScreen();
       expect(screen.queryByLabelText('Advertisement')).not.toBeOnTheScreen();
     },

@@ -76,13 +76,14 @@ describe('system consent prompt', () => {
   );
 
   it.each(['getStatus', 'requestConsent'] as const)(
-    'opens Records when %s rejects',
+    'logs the error and opens Records when %s rejects',
     async (methodName) => {
       const services = createSeededServices();
       jest.spyOn(services.trackingConsent, methodName).mockRejectedValue(new Error('Unavailable'));
 
       await launchApp(services);
 
+      expect(services.errorLog.readLog()).toContain('requestTrackingStatus\nError');
       expect(screen.getByRole('heading', { name: 'Records' })).toBeOnTheScreen();
     },
   );
@@ -147,11 +148,11 @@ describe('consent dialog', () => {
     expect(screen.getByRole('heading', { name: 'Records' })).toBeOnTheScreen();
   });
 
-  it('opens Records when the answer cannot be stored', async () => {
+  it.each(['Allow', "Don't allow"])('opens Records when "%s" cannot be stored', async (label) => {
     const services = await launchWithoutSystemPrompt();
     services.disk.failWrites();
 
-    await pressButton("Don't allow");
+    await pressButton(label);
 
     expect(screen.getByRole('heading', { name: 'Records' })).toBeOnTheScreen();
   });

@@ -5,7 +5,7 @@ import { advanceTime, launchApp, renderApp, returnToForeground } from '@test/ren
 import { openTab, pressButton } from '@test/userActions';
 
 describe('privacy note', () => {
-  it('says where records stay and how to move them', async () => {
+  it('renders in Settings', async () => {
     await renderApp();
 
     await openTab('Settings');
@@ -115,6 +115,31 @@ describe('tracking status without a system prompt', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent("Couldn't save. Check free storage.");
   });
+
+  it.each([
+    ['granted', 'Allowed', true],
+    ['denied', 'Not allowed', false],
+  ] as const)('shows the stored answer %s after a failed write', async (status, label, checked) => {
+    const services = await openSettings(status);
+    services.disk.failWrites();
+
+    await toggleTracking();
+
+    expect(screen.getByText(label)).toBeOnTheScreen();
+    expect(screen.getByRole('switch', { name: 'Allow ad tracking', checked })).toBeOnTheScreen();
+  });
+
+  it.each(['granted', 'denied'] as const)(
+    'disables personalisation after a failed change from %s',
+    async (status) => {
+      const services = await openSettings(status);
+      services.disk.failWrites();
+
+      await toggleTracking();
+
+      expect(services.adProvider.isPersonalizationEnabled).toBe(false);
+    },
+  );
 
   it('keeps the stored answer on return to the foreground', async () => {
     await openSettings('granted');

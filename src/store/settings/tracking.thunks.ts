@@ -5,10 +5,11 @@ import { selectSettings, settingsChanged } from './settings.slice';
 
 /** Resolves with 'unknown' when the system call fails. */
 export function readSystemTrackingStatus(): AppThunk<Promise<TrackingStatus>> {
-  return async (_dispatch, _getState, { trackingConsent }) => {
+  return async (_dispatch, _getState, { errorLog, trackingConsent }) => {
     try {
       return await trackingConsent.getStatus();
-    } catch {
+    } catch (error) {
+      errorLog.reportError('readTrackingStatus', error);
       return 'unknown';
     }
   };
@@ -19,7 +20,7 @@ export function readSystemTrackingStatus(): AppThunk<Promise<TrackingStatus>> {
  * and with null when the app must ask in its own dialog.
  */
 export function requestTrackingStatus(): AppThunk<Promise<TrackingStatus | null>> {
-  return async (_dispatch, getState, { trackingConsent }) => {
+  return async (_dispatch, getState, { errorLog, trackingConsent }) => {
     if (!trackingConsent.hasSystemPrompt) {
       const { trackingStatus } = selectSettings(getState());
       return trackingStatus === 'unknown' ? null : trackingStatus;
@@ -27,7 +28,8 @@ export function requestTrackingStatus(): AppThunk<Promise<TrackingStatus | null>
     try {
       const status = await trackingConsent.getStatus();
       return status === 'unknown' ? await trackingConsent.requestConsent() : status;
-    } catch {
+    } catch (error) {
+      errorLog.reportError('requestTrackingStatus', error);
       return 'unknown';
     }
   };
@@ -35,11 +37,12 @@ export function requestTrackingStatus(): AppThunk<Promise<TrackingStatus | null>
 
 /** Returns false when the provider throws; its ads could then be personalised without consent. */
 export function configureAdPersonalization(status: TrackingStatus): AppThunk<boolean> {
-  return (_dispatch, _getState, { adProvider }) => {
+  return (_dispatch, _getState, { adProvider, errorLog }) => {
     try {
       adProvider.setPersonalizationEnabled(status === 'granted');
       return true;
-    } catch {
+    } catch (error) {
+      errorLog.reportError('setAdPersonalization', error);
       return false;
     }
   };

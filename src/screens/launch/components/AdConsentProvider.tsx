@@ -13,12 +13,12 @@ import {
 } from '@/store/settings/tracking.thunks';
 
 /**
- * Requests tracking consent on mount, and keeps ad personalisation in step with it. The status is
+ * Requests tracking consent on mount, and synchronizes ad personalisation with it. The status is
  * local state because a failed write resets the store, which would restore a withdrawn consent.
  */
 export function AdConsentProvider({ children }: PropsWithChildren): ReactNode {
   const dispatch = useAppDispatch();
-  const { hasSystemPrompt } = useServices().trackingConsent;
+  const { errorLog, trackingConsent } = useServices();
   const { trackingStatus: storedStatus } = useAppSelector(selectSettings);
   const [consent, setConsent] = useState({
     status: storedStatus,
@@ -26,15 +26,26 @@ export function AdConsentProvider({ children }: PropsWithChildren): ReactNode {
     canRequestAds: false,
   });
 
-  async function changeStatus(status: TrackingStatus): Promise<void> {
+  function applyStatus(status: TrackingStatus): void {
     const canRequestAds = dispatch(configureAdPersonalization(status));
     setConsent({ status, isPending: false, canRequestAds });
-    await dispatch(storeTrackingStatus(status));
+  }
+
+  async function changeStatus(status: TrackingStatus): Promise<void> {
+    await dispatch(storeTrackingStatus(status)).catch((error: unknown) => {
+      applyStatus('denied');
+      throw error;
+    });
+    applyStatus(status);
   }
 
   function handleStatusRead(status: TrackingStatus | null): void {
+    if (status === null) return;
+    applyStatus(status);
     // A failed write loses nothing, because the next launch reads the same status again.
-    if (status !== null) changeStatus(status).catch(() => undefined);
+    dispatch(storeTrackingStatus(status)).catch((error: unknown) => {
+      errorLog.reportError('storeTrackingStatus', error);
+    });
   }
 
   const requestConsent = useEffectEvent(() =>
@@ -46,7 +57,7 @@ export function AdConsentProvider({ children }: PropsWithChildren): ReactNode {
 
   useForegroundEffect(() => {
     // iOS also becomes active during launch, before the prompt has been answered.
-    if (!hasSystemPrompt || consent.isPending) return;
+    if (!trackingConsent.hasSystemPrompt || consent.isPending) return;
     void dispatch(readSystemTrackingStatus()).then(handleStatusRead);
   });
 

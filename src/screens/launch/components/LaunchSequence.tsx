@@ -11,15 +11,21 @@ const SYSTEM_PROMPT_TIMEOUT_MS = 8000;
 
 /** Waits for tracking consent, then runs the splash ad. Both appear over LaunchScreen. */
 export function LaunchSequence({ onFinished }: { onFinished: () => void }): ReactNode {
-  const { hasSystemPrompt } = useServices().trackingConsent;
+  const { errorLog, trackingConsent } = useServices();
+  const { hasSystemPrompt } = trackingConsent;
   const { status, isPending } = useAdConsent();
 
   useTimeout(onFinished, hasSystemPrompt && isPending ? SYSTEM_PROMPT_TIMEOUT_MS : null);
 
+  function handleAdError(error: unknown): void {
+    errorLog.reportError('renderSplashAd', error);
+    onFinished();
+  }
+
   if (!hasSystemPrompt && status === 'unknown') return <ConsentDialog />;
   if (isPending) return null;
   return (
-    <ErrorBoundary fallback={null} onError={onFinished}>
+    <ErrorBoundary fallback={null} onError={handleAdError}>
       <SplashAd onFinished={onFinished} />
     </ErrorBoundary>
   );

@@ -10,10 +10,14 @@ const SPLASH_AD_TIMEOUT_MS = 3000;
  * time; the caller must then unmount, so that an ad that loads later is never shown.
  */
 export function useSplashAd(onFinished: () => void): { isLoaded: boolean } {
-  const { adProvider } = useServices();
+  const { adProvider, errorLog } = useServices();
   const { canRequestAds } = useAdConsent();
   const [isLoaded, setIsLoaded] = useState(false);
   const finishAd = useEffectEvent(onFinished);
+  const handleError = useEffectEvent((error: unknown) => {
+    errorLog.reportError('runSplashAd', error);
+    onFinished();
+  });
 
   useTimeout(onFinished, isLoaded ? null : SPLASH_AD_TIMEOUT_MS);
 
@@ -22,14 +26,13 @@ export function useSplashAd(onFinished: () => void): { isLoaded: boolean } {
       finishAd();
       return;
     }
-    adProvider.requestSplash(SPLASH_AD_TIMEOUT_MS).then(
-      (result) => (result === 'loaded' ? setIsLoaded(true) : finishAd()),
-      () => finishAd(),
-    );
+    adProvider
+      .requestSplash(SPLASH_AD_TIMEOUT_MS)
+      .then((result) => (result === 'loaded' ? setIsLoaded(true) : finishAd()), handleError);
   }, [adProvider, canRequestAds]);
 
   useEffect(() => {
-    if (isLoaded) void Promise.allSettled([adProvider.showSplash()]).then(() => finishAd());
+    if (isLoaded) adProvider.showSplash().then(() => finishAd(), handleError);
   }, [adProvider, isLoaded]);
 
   return { isLoaded };

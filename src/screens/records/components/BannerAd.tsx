@@ -5,21 +5,18 @@ import { useAdConsent } from '@/hooks/useAdConsent';
 import { BAR_OVERLAP } from '@/hooks/useContentStyle';
 import { useForegroundEffect } from '@/hooks/useForegroundEffect';
 import { useServices } from '@/hooks/useServices';
-import type { AdProvider } from '@/services/adProvider.service';
+import type { Services } from '@/services/services';
 
-function isBannerAvailable(adProvider: AdProvider): boolean {
-  try {
-    return adProvider.isBannerAvailable();
-  } catch {
-    return false;
-  }
+function isBannerAvailable({ adProvider, errorLog }: Services): boolean {
+  return errorLog.tryOperation('isBannerAvailable', () => adProvider.isBannerAvailable()) ?? false;
 }
 
 function BannerSlot(): ReactNode {
-  const { adProvider } = useServices();
-  const [isAvailable, setIsAvailable] = useState(() => isBannerAvailable(adProvider));
+  const services = useServices();
+  const { Banner } = services.adProvider;
+  const [isAvailable, setIsAvailable] = useState(() => isBannerAvailable(services));
 
-  useForegroundEffect(() => setIsAvailable(isBannerAvailable(adProvider)));
+  useForegroundEffect(() => setIsAvailable(isBannerAvailable(services)));
 
   if (!isAvailable) return null;
   // The slot overlaps the content as the tab bar would, and the tab bar overlaps its padding.
@@ -29,7 +26,7 @@ function BannerSlot(): ReactNode {
       style={{ marginTop: -BAR_OVERLAP, paddingBottom: BAR_OVERLAP }}
     >
       <View role="group" aria-label="Advertisement" className="py-2">
-        <adProvider.Banner />
+        <Banner />
       </View>
     </View>
   );
@@ -37,12 +34,17 @@ function BannerSlot(): ReactNode {
 
 /** A ScreenLayout footer that takes no space when there is no ad or the provider fails. */
 export function BannerAd(): ReactNode {
+  const { errorLog } = useServices();
   const { status, canRequestAds } = useAdConsent();
 
   if (!canRequestAds) return null;
   // The key replaces an ad that was requested under a previous status.
   return (
-    <ErrorBoundary key={status} fallback={null}>
+    <ErrorBoundary
+      key={status}
+      fallback={null}
+      onError={(error) => errorLog.reportError('renderBannerAd', error)}
+    >
       <BannerSlot />
     </ErrorBoundary>
   );

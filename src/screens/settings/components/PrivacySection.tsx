@@ -5,8 +5,10 @@ import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { useAdConsent } from '@/hooks/useAdConsent';
 import { useAppSettingsLink } from '@/hooks/useAppSettingsLink';
+import { useAppSelector } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
 import type { TrackingStatus } from '@/lib/settings';
+import { selectSettings } from '@/store/settings/settings.slice';
 import { TrackingSwitch } from './TrackingSwitch';
 
 const STATUS_LABELS: Record<TrackingStatus, string> = {
@@ -21,7 +23,10 @@ const PRIVACY_NOTE =
 
 export function PrivacySection(): ReactNode {
   const { hasSystemPrompt } = useServices().trackingConsent;
-  const { status } = useAdConsent();
+  const { status: appliedStatus } = useAdConsent();
+  const { trackingStatus: storedStatus } = useAppSelector(selectSettings);
+  // The row shows what the next launch will read: the system's answer, or else the stored one.
+  const status = hasSystemPrompt ? appliedStatus : storedStatus;
   const openAppSettings = useAppSettingsLink();
   const hasSystemSetting = hasSystemPrompt && (status === 'granted' || status === 'denied');
 
@@ -29,7 +34,7 @@ export function PrivacySection(): ReactNode {
     <RowGroup title="Privacy" footnote={PRIVACY_NOTE}>
       <Row glyph={ShieldCheck} title="Ad tracking" description={STATUS_LABELS[status]}>
         {hasSystemSetting && <Chip label="Open Settings" onPress={openAppSettings} />}
-        {!hasSystemPrompt && <TrackingSwitch />}
+        {!hasSystemPrompt && <TrackingSwitch isSelected={status === 'granted'} />}
       </Row>
     </RowGroup>
   );

@@ -7,8 +7,8 @@ import { useColor } from '@/hooks/useColor';
 /** Extends the 24-point switch to a 44-point touch target. */
 const HIT_SLOP = 10;
 
-export function TrackingSwitch(): ReactNode {
-  const { status, changeStatus } = useAdConsent();
+export function TrackingSwitch({ isSelected }: { isSelected: boolean }): ReactNode {
+  const { changeStatus } = useAdConsent();
   const { startAction: saveStatus } = useAsyncAction(changeStatus);
   // The default track has too little contrast on a card while the switch is off.
   const offColor = useColor('muted');
@@ -19,7 +19,7 @@ export function TrackingSwitch(): ReactNode {
       aria-label="Allow ad tracking"
       hitSlop={HIT_SLOP}
       animation={{ backgroundColor: { value: [offColor, onColor] } }}
-      isSelected={status === 'granted'}
+      isSelected={isSelected}
       onSelectedChange={(isAllowed) => saveStatus(isAllowed ? 'granted' : 'denied')}
     />
   );
