@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
+import { FailureStep } from '@/layouts/steps/FailureStep';
+import { ProgressStep } from '@/layouts/steps/ProgressStep';
 import { BackupResult } from './components/BackupResult';
-import { FailureStep } from './components/FailureStep';
-import { ProgressStep } from './components/ProgressStep';
 import { useBackupFlow } from './hooks/useBackupFlow';
 
 const TITLE = 'Back up';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
+import { FailureStep } from '@/layouts/steps/FailureStep';
+import { ProgressStep } from '@/layouts/steps/ProgressStep';
 import { formatCount, formatNumber } from '@/lib/count';
 import { getErrorMessage } from '@/lib/errors/userFacingError';
 import { formatFileSize } from '@/lib/transfer/fileSize';
 import type { InterruptedRestore } from '@/store/backup/restoreBackup';
 import type { RootScreenProps } from '@/types/routes';
-import { FailureStep } from './components/FailureStep';
-import { ProgressStep } from './components/ProgressStep';
 import { RestorePreview } from './components/RestorePreview';
 import { RestoreResult } from './components/RestoreResult';
 import { useRestoreFlow } from './hooks/useRestoreFlow';

@@ -5,16 +5,16 @@ import type { ReactNode } from 'react';
 import { ActionBarButton } from '@/components/ActionBarButton';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
+import { SummaryCard } from '@/components/transfer/SummaryCard';
 import { UnreadableDataNotice } from '@/components/unreadableData/UnreadableDataNotice';
 import { useAppSelector } from '@/hooks/useAppStore';
+import { StepLayout } from '@/layouts/steps/StepLayout';
 import { formatCount } from '@/lib/count';
 import { formatFileSize } from '@/lib/transfer/fileSize';
 import type { BackupFile } from '@/store/backup/createBackup';
 import { selectSessions } from '@/store/sessions/sessions.selectors';
 import { CountGrid } from './CountGrid';
 import { LatestSessions } from './LatestSessions';
-import { StepLayout } from './StepLayout';
-import { SummaryCard } from './SummaryCard';
 
 interface BackupResultProps {
   file: BackupFile;

@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 import { ActionBarButton } from '@/components/ActionBarButton';
 import { Text } from '@/components/Text';
 import { ProblemList } from '@/components/transfer/ProblemList';
+import { SummaryCard } from '@/components/transfer/SummaryCard';
 import { useCalendar } from '@/hooks/useCalendar';
+import { StepLayout } from '@/layouts/steps/StepLayout';
 import { formatLeadingCount } from '@/lib/backup/recordCounts';
 import { formatCount } from '@/lib/count';
 import type { RestorePlan } from '@/store/backup/planRestore';
@@ -11,8 +13,6 @@ import { CountGrid } from './CountGrid';
 import { LatestSessions } from './LatestSessions';
 import { PhotoProblemList } from './PhotoProblemList';
 import { PlanDetails } from './PlanDetails';
-import { StepLayout } from './StepLayout';
-import { SummaryCard } from './SummaryCard';
 
 interface RestorePreviewProps {
   /** The file's name and size. */

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { ActionBarButton } from '@/components/ActionBarButton';
+import { SummaryCard } from '@/components/transfer/SummaryCard';
 import { useAppSelector } from '@/hooks/useAppStore';
+import { StepLayout } from '@/layouts/steps/StepLayout';
 import { formatLeadingCount } from '@/lib/backup/recordCounts';
 import { formatCount } from '@/lib/count';
 import type { CompletedRestore } from '@/store/backup/restoreBackup';
@@ -9,8 +11,6 @@ import { CountGrid } from './CountGrid';
 import { LatestSessions } from './LatestSessions';
 import { NotificationProblemRow } from './NotificationProblemRow';
 import { PhotoProblemList } from './PhotoProblemList';
-import { StepLayout } from './StepLayout';
-import { SummaryCard } from './SummaryCard';
 
 interface RestoreResultProps {
   result: CompletedRestore;

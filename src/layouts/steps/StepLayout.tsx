@@ -2,10 +2,10 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { ActionBar } from '@/layouts/ActionBar';
-import { ScreenLayout } from '@/layouts/Screen.layout';
-import { ScrollContent } from '@/layouts/ScrollContent';
-import { StackHeader } from '@/layouts/StackHeader';
+import { ActionBar } from '../ActionBar';
+import { ScreenLayout } from '../Screen.layout';
+import { ScrollContent } from '../ScrollContent';
+import { StackHeader } from '../StackHeader';
 
 interface StepLayoutProps extends PropsWithChildren {
   title: string;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ActionBarButton } from '@/components/ActionBarButton';
 import { Text } from '@/components/Text';
-import { ProgressRing } from './ProgressRing';
+import { ProgressRing } from '@/components/transfer/ProgressRing';
 import { StepLayout } from './StepLayout';
 
 interface ProgressStepProps {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Text } from '@/components/Text';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
+import { Text } from '../Text';
 
 interface SummaryCardProps {
   title: string;

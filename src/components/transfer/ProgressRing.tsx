@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { Text } from '@/components/Text';
 import { useColor } from '@/hooks/useColor';
+import { Text } from '../Text';
 
 const SIZE = 168;
 const STROKE_WIDTH = 12;
