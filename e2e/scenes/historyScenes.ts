@@ -167,7 +167,7 @@ export const HISTORY_SCENES: Scene[] = [
     name: 'rename-too-long',
     runSteps: async (app) => {
       await openWeedHistory(app);
-      await submitRename(app, 'Field bindweed (Convolvulus arvensis), the pink one');
+      await submitRename(app, 'Field bindweed (Convolvulus arvensis) with pink flowers');
     },
     expectedText: /^The weeds of 1 session/,
   },

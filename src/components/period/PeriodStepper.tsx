@@ -51,7 +51,7 @@ export function PeriodStepper({
           className="min-h-11 flex-1 flex-row items-center justify-center gap-1 active:opacity-60"
           onPress={onEditDates}
         >
-          <Text className="shrink text-center font-display text-lg text-accent">
+          <Text variant="subheading" className="shrink text-center text-lg text-accent">
             {formatDateRange(period, calendar.formatDate)}
           </Text>
           <Icon glyph={ChevronDown} color="accent" size={18} />

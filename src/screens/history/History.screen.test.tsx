@@ -1,39 +1,39 @@
 import { screen } from '@testing-library/react-native';
-import type { FakeServices } from '@dev/fakes/createFakeServices';
-import { buildSession } from '@test/builders';
+import type { StoredData } from '@/store/persistence/storageFormat';
+import { buildPlotSchedule, buildSession } from '@test/builders';
 import { readStoredData } from '@test/createTestStore';
 import { getLabels, getSessionRowLabels } from '@test/queries';
 import { renderApp } from '@test/renderApp';
-import {
-  enterText,
-  openTab,
-  pressButton,
-  requestRowDeletion,
-  selectOption,
-} from '@test/userActions';
+import { openTab, pressButton, requestRowDeletion, selectOption } from '@test/userActions';
 
 const SESSIONS = [
-  buildSession({ plot: 'Bed 30', weedType: 'Dock', startAt: '2027-06-18T09:00+01:00' }),
-  buildSession({ plot: 'Bed 3', startAt: '2027-06-15T09:00+01:00' }),
+  buildSession({
+    plot: 'Bed 30',
+    weedType: 'Dock',
+    startAt: '2027-06-18T09:00+01:00',
+    photoKinds: ['after'],
+  }),
+  buildSession({ plot: 'Bed 3', startAt: '2027-06-15T09:00+01:00', photoKinds: ['after'] }),
   buildSession({ plot: 'bed 3', method: 'mowing', startAt: '2027-05-10T09:00+01:00' }),
-  buildSession({ plot: 'Bed 3', weedType: 'Dock', startAt: '2026-09-01T09:00+01:00' }),
+  buildSession({
+    plot: 'Bed 3',
+    weedType: 'Dock',
+    startAt: '2026-09-01T09:00+01:00',
+    photoKinds: ['before'],
+  }),
 ];
 
-async function openPlotHistory(plot = 'Bed 3') {
-  const services = await renderApp({ sessions: SESSIONS });
-  await openTab('Stats');
-  await pressButton(new RegExp(`^${plot},`));
+async function openPlotHistory(data: Partial<StoredData> = {}, rowName = /^Bed 3, .* 15 Jun,/) {
+  const services = await renderApp({ sessions: SESSIONS, ...data });
+  await pressButton(rowName);
+  await pressButton(/^Plot history/);
   return services;
 }
 
-async function submitRename(newName: string) {
-  await pressButton('Rename Bed 3');
-  await enterText('Name', newName);
-  await pressButton('Rename');
-}
-
-function getStoredPlots(services: FakeServices) {
-  return readStoredData(services).sessions.map(({ plot }) => plot);
+async function deleteOnlySession() {
+  await openPlotHistory({}, /^Bed 30,/);
+  await requestRowDeletion(/^Bed 30,/);
+  await pressButton('Delete');
 }
 
 describe('History', () => {
@@ -47,10 +47,10 @@ describe('History', () => {
     ]);
   });
 
-  it('shows the days since the last session', async () => {
+  it('summarizes all sessions under the title', async () => {
     await openPlotHistory();
 
-    expect(screen.getByText('Last weeded: 4 days ago')).toBeOnTheScreen();
+    expect(screen.getByText('Last weeded 4 days ago · 3 sessions · 4 h 15 min')).toBeOnTheScreen();
   });
 
   it('shows only the methods that were used', async () => {
@@ -62,47 +62,41 @@ describe('History', () => {
   it('totals the selected period', async () => {
     await openPlotHistory();
 
-    await selectOption('This year');
+    await selectOption('Year');
 
     expect(getLabels('summary')).toEqual(['Sessions: 2', 'Time spent: 2 h 50 min']);
   });
 
   it('says when the period has no sessions', async () => {
-    await openPlotHistory('Bed 30');
+    await openPlotHistory();
 
-    await selectOption('Last month');
+    await selectOption('Quarter');
+    await pressButton('Previous quarter');
 
     expect(screen.getByText('No sessions in this period.')).toBeOnTheScreen();
   });
 
   it('shows an empty state after its last session is deleted', async () => {
-    await openPlotHistory('Bed 30');
-
-    await requestRowDeletion(/^Bed 30,/);
-    await pressButton('Delete');
+    await deleteOnlySession();
 
     expect(screen.getByText('No sessions left')).toBeOnTheScreen();
   });
 
-  it('opens for a weed type from Session Detail', async () => {
-    await renderApp({ sessions: SESSIONS });
-
-    await pressButton(/^Bed 30,/);
-    await pressButton(/^Weed history/);
-
-    expect(screen.getByLabelText('Sessions: 2')).toBeOnTheScreen();
-  });
-
   it('skips the Session Detail of a session that it deleted on Back', async () => {
-    await renderApp({ sessions: SESSIONS });
-    await pressButton(/^Bed 30,/);
-    await pressButton(/^Plot history/);
-    await requestRowDeletion(/^Bed 30,/);
-    await pressButton('Delete');
+    await deleteOnlySession();
 
     await pressButton('Back');
 
     expect(screen.getByRole('heading', { name: 'Records' })).toBeOnTheScreen();
+  });
+
+  it("opens for a method from the method's bar on Stats", async () => {
+    await renderApp({ sessions: SESSIONS });
+    await openTab('Stats');
+
+    await pressButton(/^Mowing:/);
+
+    expect(getSessionRowLabels()).toEqual(['bed 3, Bindweed, Mowing, 10 May, 09:00, 1 h 25 min']);
   });
 
   it('fills Log again from the latest session', async () => {
@@ -112,81 +106,133 @@ describe('History', () => {
 
     expect(screen.getByLabelText('Weed type')).toHaveDisplayValue('Bindweed');
   });
+
+  it('stores a running session on Start now', async () => {
+    const services = await openPlotHistory();
+
+    await pressButton('Start now');
+
+    expect(readStoredData(services).sessions[0]).toMatchObject({ plot: 'Bed 3', endAt: null });
+  });
 });
 
-describe('Rename', () => {
-  it('changes every spelling of the name', async () => {
-    const services = await openPlotHistory();
-
-    await submitRename(' Salad bed ');
-
-    expect(getStoredPlots(services)).toEqual(['Bed 30', 'Salad bed', 'Salad bed', 'Salad bed']);
+describe('History of a weed', () => {
+  beforeEach(async () => {
+    await renderApp({ sessions: SESSIONS });
+    await pressButton(/^Bed 30,/);
+    await pressButton(/^Weed history/);
   });
 
-  it('keeps the screen on the renamed plot', async () => {
+  it('counts the sessions of every plot', () => {
+    expect(screen.getByLabelText('Sessions: 2')).toBeOnTheScreen();
+  });
+
+  it('offers no photo comparison', () => {
+    expect(screen.queryByText('Compare first and latest')).not.toBeOnTheScreen();
+  });
+});
+
+describe('Minutes per session', () => {
+  it.each([
+    [25, 1, 'The last 3 averaged 25 min, down from 40 min'],
+    [42, 1, 'The last 3 averaged 42 min, about the same as the 3 before (40 min)'],
+    [25, 2, 'The last 3 averaged 50 person-min, up from 40 person-min'],
+  ])(
+    'describes three sessions of %i minutes with peopleCount %i',
+    async (minutes, peopleCount, expectedText) => {
+      const recentSessions = [15, 14, 13].map((day) =>
+        buildSession({
+          startAt: `2027-06-${day}T09:00Z`,
+          endAt: `2027-06-${day}T09:${minutes}Z`,
+          peopleCount,
+        }),
+      );
+      const previousSessions = [12, 11, 10].map((day) =>
+        buildSession({ startAt: `2027-06-${day}T09:00Z`, endAt: `2027-06-${day}T09:40Z` }),
+      );
+
+      await openPlotHistory({ sessions: [...recentSessions, ...previousSessions] });
+
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    },
+  );
+
+  it("opens a bar's session", async () => {
     await openPlotHistory();
 
-    await submitRename('Salad bed');
+    await pressButton('10 May: 85 minutes');
 
-    expect(screen.getByRole('heading', { name: 'Salad bed' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'bed 3' })).toBeOnTheScreen();
   });
+});
 
-  it('changes only the case without a merge confirmation', async () => {
-    const services = await openPlotHistory();
-
-    await submitRename('BED 3');
-
-    expect(getStoredPlots(services)).toEqual(['Bed 30', 'BED 3', 'BED 3', 'BED 3']);
-  });
-
-  it('rejects a blank name', async () => {
+describe('Photo timeline', () => {
+  it('lists dated photos, latest first', async () => {
     await openPlotHistory();
 
-    await submitRename(' ');
-
-    expect(screen.getByRole('alert')).toHaveTextContent('Enter a plot.');
+    expect(getLabels('button', / photo of /)).toEqual([
+      'After photo of Bed 3, 15 Jun',
+      'Before photo of Bed 3, 1 Sept 2026',
+    ]);
   });
 
-  it('gives the session count before a merge', async () => {
+  it('shows the days between the first and latest photos', async () => {
     await openPlotHistory();
 
-    await submitRename('bed 30');
+    await pressButton('Compare first and latest');
 
-    expect(
-      screen.getByText(
-        "Bed 30 already exists. 3 sessions will move to it from Bed 3. This can't be undone.",
-      ),
-    ).toBeOnTheScreen();
+    expect(screen.getByText('287 days apart')).toBeOnTheScreen();
   });
 
-  it('merges into the existing spelling after confirmation', async () => {
+  it('opens the picture sheet from the comparison', async () => {
+    await openPlotHistory();
+    await pressButton('Compare first and latest');
+
+    await pressButton('Share before and after');
+
+    expect(screen.getByRole('button', { name: 'Share picture' })).toBeOnTheScreen();
+  });
+});
+
+describe('Archive', () => {
+  async function selectMenuItem(name: RegExp) {
+    await pressButton('Plot options');
+    await pressButton(name);
+  }
+
+  it('sets isArchived', async () => {
     const services = await openPlotHistory();
 
-    await submitRename('bed 30');
-    await pressButton('Merge');
+    await selectMenuItem(/^Archive/);
 
-    expect(getStoredPlots(services)).toEqual(['Bed 30', 'Bed 30', 'Bed 30', 'Bed 30']);
+    expect(readStoredData(services).plotSchedules).toMatchObject([{ isArchived: true }]);
   });
 
-  it('says how many sessions were renamed before a failed write', async () => {
+  it('clears isArchived on Undo', async () => {
     const services = await openPlotHistory();
-    services.disk.failWrites(1);
+    await selectMenuItem(/^Archive/);
 
-    await submitRename('Salad bed');
+    await pressButton('Undo');
 
-    expect(screen.getByRole('alert')).toHaveTextContent(
-      "Couldn't save. Check free storage. 1 of 3 sessions renamed; tap Rename to finish the rest.",
-    );
+    expect(readStoredData(services).plotSchedules).toMatchObject([{ isArchived: false }]);
   });
 
-  it('renames the rest on retry', async () => {
+  it('clears isArchived on Unarchive', async () => {
+    const services = await openPlotHistory({
+      plotSchedules: [buildPlotSchedule({ isArchived: true })],
+    });
+
+    await selectMenuItem(/Show it with your plots again/);
+
+    expect(readStoredData(services).plotSchedules).toMatchObject([{ isArchived: false }]);
+  });
+
+  it('reports a failed write', async () => {
     const services = await openPlotHistory();
-    services.disk.failWrites(1);
-    await submitRename('Salad bed');
-    services.disk.allowWrites();
+    services.disk.failWrites();
 
-    await pressButton('Rename');
+    await selectMenuItem(/^Archive/);
 
-    expect(getStoredPlots(services)).toEqual(['Bed 30', 'Salad bed', 'Salad bed', 'Salad bed']);
+    expect(screen.getByText("Couldn't save. Check free storage.")).toBeOnTheScreen();
   });
 });

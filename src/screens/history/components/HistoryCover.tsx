@@ -15,8 +15,8 @@ import { formatSessionSummary } from '@/lib/sessions/sessionSummary';
 
 // The heights are measured from the status bar to the title.
 const PHOTO_HEIGHT = 156;
-const NARROW_PHOTO_HEIGHT = 108;
-const ILLUSTRATION_HEIGHT = 108;
+const NARROW_PHOTO_HEIGHT = 128;
+const ILLUSTRATION_HEIGHT = 120;
 const MAX_LARGE_TITLE_LENGTH = 20;
 
 function formatLastSession(field: HistorySubject['field'], dayCount: number | null): string {
@@ -42,14 +42,24 @@ export function HistoryCover({ field, group, photo }: HistoryCoverProps): ReactN
     formatLastSession(field, countDaysSinceLastSession(sessions, today)),
     formatSessionSummary(sessions),
   ];
-  const image = <CoverImage photo={photo} session={sessions[0]} className="absolute inset-0" />;
 
   return (
     <View className="bg-surface">
-      {photo && image}
-      <View style={{ height: insets.top + (photo ? photoHeight : ILLUSTRATION_HEIGHT) }}>
-        {!photo && image}
-      </View>
+      {photo ? (
+        <>
+          <CoverImage photo={photo} session={sessions[0]} className="absolute inset-0" />
+          <View style={{ height: insets.top + photoHeight }} />
+        </>
+      ) : (
+        // Cropping the bottom of the illustration keeps the tops of its seedlings visible.
+        <View className="overflow-hidden" style={{ height: insets.top + ILLUSTRATION_HEIGHT }}>
+          <CoverImage
+            photo={undefined}
+            session={sessions[0]}
+            className="absolute inset-x-0 top-0 -bottom-9"
+          />
+        </View>
+      )}
       <View>
         {/* The text stays within the scrim's darker half, however many lines it has. */}
         {photo && <Scrim edge="bottom" height="200%" />}

@@ -20,7 +20,7 @@ import { setPlotArchived } from '@/store/schedules/schedules.thunks';
 const ARCHIVE_ROW = {
   glyph: Archive,
   title: 'Archive',
-  description: 'Hide it from your plots. Its sessions and totals stay.',
+  description: 'Hide it from your plots, and keep its sessions and totals',
 };
 const UNARCHIVE_ROW = {
   glyph: ArchiveRestore,

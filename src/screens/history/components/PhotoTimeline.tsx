@@ -41,7 +41,7 @@ function PhotoTile({ photo, session, hasPlotCaption }: PhotoTileProps): ReactNod
         {dateText}
       </Text>
       <Text variant="caption" numberOfLines={1} className="px-1">
-        {hasPlotCaption ? session.plot : kindLabel}
+        {hasPlotCaption ? `${kindLabel} · ${session.plot}` : kindLabel}
       </Text>
     </Pressable>
   );

@@ -9,8 +9,9 @@ import { useCalendar } from '@/hooks/useCalendar';
 import { formatCount } from '@/lib/count';
 import { MEAN_POINT_COUNT, MIN_CHANGE_POINT_COUNT, type TrendPoint } from '@/lib/reports/trend';
 import type { RootNavigation } from '@/types/routes';
+import { EdgeFade } from './EdgeFade';
 
-const MAX_BAR_HEIGHT = 76;
+const MAX_BAR_HEIGHT = 88;
 /** The minimum touch target. */
 const MIN_COLUMN_WIDTH = 44;
 const PAGE_PADDING = 16;
@@ -59,40 +60,44 @@ export function TrendChart({ points, unit }: TrendChartProps): ReactNode {
   const maxMinutes = Math.max(...points.map(({ personMinutes }) => personMinutes));
 
   return (
-    <ScrollView
-      ref={scrollRef}
-      horizontal
-      alwaysBounceHorizontal={false}
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={{ paddingHorizontal: EDGE_PADDING }}
-      onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
-    >
-      {points.map(({ session, personMinutes }, index) => (
-        <Pressable
-          key={session.id}
-          role="button"
-          aria-label={`${formatDate(session.startAt)}: ${formatCount(personMinutes, unit)}`}
-          className="justify-end gap-1.5 px-0.75 active:opacity-60"
-          style={{ width: columnWidth }}
-          onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}
-        >
-          <VerticalBar
-            value={personMinutes}
-            maxValue={maxMinutes}
-            maxHeight={MAX_BAR_HEIGHT}
-            isHighlighted={index >= points.length - MEAN_POINT_COUNT}
-          />
-          <DateLabel startAt={session.startAt} />
-        </Pressable>
-      ))}
-      {Array.from({ length: columnCount - points.length }, (_, index) => (
-        <View key={index} className="px-0.75 pt-5.5" style={{ width: columnWidth }}>
-          <View
-            className="rounded-[10px] border border-dashed border-muted/40"
-            style={{ height: MAX_BAR_HEIGHT }}
-          />
-        </View>
-      ))}
-    </ScrollView>
+    <View>
+      <ScrollView
+        ref={scrollRef}
+        horizontal
+        alwaysBounceHorizontal={false}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={{ paddingHorizontal: EDGE_PADDING }}
+        onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
+      >
+        {points.map(({ session, personMinutes }, index) => (
+          <Pressable
+            key={session.id}
+            role="button"
+            aria-label={`${formatDate(session.startAt)}: ${formatCount(personMinutes, unit)}`}
+            className="justify-end gap-1.5 px-0.75 active:opacity-60"
+            style={{ width: columnWidth }}
+            onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}
+          >
+            <VerticalBar
+              value={personMinutes}
+              maxValue={maxMinutes}
+              maxHeight={MAX_BAR_HEIGHT}
+              isHighlighted={index >= points.length - MEAN_POINT_COUNT}
+            />
+            <DateLabel startAt={session.startAt} />
+          </Pressable>
+        ))}
+        {Array.from({ length: columnCount - points.length }, (_, index) => (
+          <View key={index} className="px-0.75 pt-6" style={{ width: columnWidth }}>
+            <View
+              className="rounded-[10px] border border-dashed border-muted/40"
+              style={{ height: MAX_BAR_HEIGHT }}
+            />
+          </View>
+        ))}
+      </ScrollView>
+      <EdgeFade edge="left" />
+      <EdgeFade edge="right" />
+    </View>
   );
 }

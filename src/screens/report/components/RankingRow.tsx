@@ -56,11 +56,11 @@ export function RankingRow({
   const countText = formatCount(totals.sessionCount, 'session');
 
   return (
-    <View className={cn('bg-surface', isLast && 'rounded-b-3xl pb-2.5')}>
+    <View className={cn('bg-surface', isLast && 'rounded-b-3xl pb-2')}>
       <Pressable
         role="button"
         aria-label={`${name}, ${durationText}, ${countText}`}
-        className="flex-row items-center gap-3 px-4 py-1.5 active:opacity-60"
+        className="flex-row items-center gap-3 px-4 py-2 active:opacity-60"
         onPress={onPress}
       >
         <SubjectThumbnail subject={subject} />

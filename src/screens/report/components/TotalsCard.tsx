@@ -11,6 +11,8 @@ import { compareWithPreviousYear, formatYearComparison } from '@/lib/reports/yea
 import { formatDuration } from '@/lib/sessions/duration';
 import type { Session } from '@/lib/sessions/session';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 function Caption({ text }: { text: string }): ReactNode {
   return (
     <Text variant="caption" className="text-highlight-foreground opacity-80">
@@ -35,7 +37,9 @@ function formatTotals({ durationMinutes, sessionCount, plots }: Report): string 
     formatDuration(durationMinutes),
     formatCount(sessionCount, 'session'),
     formatCount(plots.length, 'plot'),
-  ].join(' · ');
+  ]
+    .map((text) => text.replaceAll(' ', NO_BREAK_SPACE))
+    .join(' · ');
 }
 
 interface TotalsCardProps {
