@@ -1,4 +1,3 @@
-import { parseISO } from 'date-fns/parseISO';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
@@ -9,14 +8,15 @@ import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { useCalendar } from '@/hooks/useCalendar';
 import { formatCount } from '@/lib/count';
-import { formatIsoDate, parseLocalDate } from '@/lib/time/dateTime';
+import { parseLocalDate } from '@/lib/time/dateTime';
+import { parseTimeOfDay } from '@/lib/time/systemClock';
 import type { RestorePlan } from '@/store/backup/planRestore';
 
 const RESTORED_SETTING_TEXT = 'As set when this backup was made';
 
 /** The parts of plan that its counts do not show: existing sessions, and settings. */
 export function PlanDetails({ plan }: { plan: RestorePlan }): ReactNode {
-  const { today, formatDate, formatTime } = useCalendar();
+  const { formatDate, formatTime } = useCalendar();
   const { updatedSessions, unchangedSessions } = plan;
   const { dueNotificationTime, schedulesPausedUntil } = plan.settings;
   const rows: ComponentProps<typeof Row>[] = [];
@@ -44,10 +44,9 @@ export function PlanDetails({ plan }: { plan: RestorePlan }): ReactNode {
     });
   }
   if (dueNotificationTime) {
-    const time = parseISO(`${formatIsoDate(today)}T${dueNotificationTime}`);
     rows.push({
       glyph: Clock,
-      title: `Due notifications at ${formatTime(time)}`,
+      title: `Due notifications at ${formatTime(parseTimeOfDay(dueNotificationTime))}`,
       description: RESTORED_SETTING_TEXT,
     });
   }
