@@ -60,7 +60,10 @@ describe('createBackup', () => {
     const device = await createDevice();
     device.services.photoStorage.deleteFiles(['photos/p1.jpg']);
 
-    expect(await runBackup(device)).toMatchObject({ photoCount: 1, missingPhotoCount: 1 });
+    expect(await runBackup(device)).toMatchObject({
+      counts: { photoCount: 1 },
+      missingPhotoCount: 1,
+    });
   });
 
   it('rejects before any write when the photos would not fit', async () => {
