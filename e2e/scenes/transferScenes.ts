@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { corruptEntries } from '@test/archiveEdits';
-import { buildSession } from '@test/builders';
+import { buildPhoto, buildSession } from '@test/builders';
 import type { AppDriver } from '../AppDriver';
 import type { Scene } from './scene';
 
@@ -47,7 +47,13 @@ export const TRANSFER_SCENES: Scene[] = [
   },
   { name: 'backup-ready', runSteps: startBackup, expectedText: 'Save or share' },
   {
-    name: 'backup-missing-photos',
+    name: 'backup-omitted-data',
+    data: {
+      sessions: [
+        buildSession({ plot: '' }),
+        buildSession({ id: 'a', photos: [buildPhoto({ id: 'chard-before', sessionId: 'a' })] }),
+      ],
+    },
     runSteps: async (app) => {
       await app.openTab('Settings');
       await app.page.evaluate(() => window.previewServices.photoStorage.deleteAllFiles());

@@ -55,7 +55,7 @@ describe('Back up with photos', () => {
 
     await startTask();
 
-    expect(getLabels('summary')).toEqual(['Sessions: 1', 'Photos: 2']);
+    expect(getLabels('summary')).toEqual(['Session: 1', 'Photos: 2']);
   });
 
   it('reports missing photo files', async () => {
@@ -64,7 +64,7 @@ describe('Back up with photos', () => {
 
     await startTask();
 
-    expect(screen.getByText('2 photos left out')).toBeOnTheScreen();
+    expect(screen.getByText("2 photos couldn't be found")).toBeOnTheScreen();
   });
 
   it('reports unreadable records', async () => {
@@ -75,7 +75,7 @@ describe('Back up with photos', () => {
 
     await startTask();
 
-    expect(screen.getByText('Backup file ready')).toBeOnTheScreen();
+    expect(screen.getByText('Not in this backup')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: "1 record couldn't be read" })).toBeOnTheScreen();
   });
 

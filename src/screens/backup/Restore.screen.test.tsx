@@ -40,7 +40,7 @@ function buildFullBackup(overrides: Partial<StoredData> = {}) {
   });
 }
 
-const FULL_BACKUP_COUNTS = ['Sessions: 2', 'Photos: 1', 'Plot schedules: 1', 'Reminders: 1'];
+const FULL_BACKUP_COUNTS = ['Sessions: 2', 'Photo: 1', 'Plot schedule: 1', 'Reminder: 1'];
 
 describe('reading an archive', () => {
   it('shows progress before the read starts', async () => {
@@ -198,7 +198,7 @@ describe('a running restore', () => {
       await startCommit();
 
       expect(screen.getByRole('progressbar', { name: 'Saving your records' })).toBeOnTheScreen();
-      expect(getLabels('button')).toEqual([]);
+      expect(screen.queryByRole('button')).not.toBeOnTheScreen();
     });
 
     it('blocks navigation from a notification tap', async () => {

@@ -1,12 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import ImageOff from 'lucide-react-native/icons/image-off';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { ActionBarButton } from '@/components/ActionBarButton';
-import { Row } from '@/components/Row';
-import { RowGroup } from '@/components/RowGroup';
 import { SummaryCard } from '@/components/transfer/SummaryCard';
-import { UnreadableDataNotice } from '@/components/unreadableData/UnreadableDataNotice';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { StepLayout } from '@/layouts/steps/StepLayout';
 import { formatCount } from '@/lib/count';
@@ -15,6 +11,7 @@ import type { BackupFile } from '@/store/backup/createBackup';
 import { selectSessions } from '@/store/sessions/sessions.selectors';
 import { CountGrid } from './CountGrid';
 import { LatestSessions } from './LatestSessions';
+import { OmittedData } from './OmittedData';
 
 interface BackupResultProps {
   file: BackupFile;
@@ -46,19 +43,9 @@ export function BackupResult({ file, isShared, onShare }: BackupResultProps): Re
         subtitle={`${file.fileName} · ${formatFileSize(file.sizeBytes)}`}
         description="Save it somewhere other than this phone, such as a cloud drive or a computer."
       />
-      <UnreadableDataNotice />
-      {file.missingPhotoCount > 0 && (
-        <RowGroup>
-          <Row
-            glyph={ImageOff}
-            tone="warning"
-            title={`${formatCount(file.missingPhotoCount, 'photo')} left out`}
-            description="Not found on this phone"
-          />
-        </RowGroup>
-      )}
-      <CountGrid counts={file.counts} />
-      <LatestSessions hasPhotoFiles title="Latest in this backup" sessions={sessions} />
+      <OmittedData missingPhotoCount={file.missingPhotoCount} />
+      <CountGrid title="In this backup" counts={file.counts} />
+      <LatestSessions hasPhotoFiles title="Latest sessions" sessions={sessions} />
     </StepLayout>
   );
 }

@@ -56,16 +56,16 @@ export function RestorePreview({
           description="The newer copy of each record is kept, and nothing is deleted."
         />
       )}
-      <CountGrid counts={plan.counts} />
       <PlanDetails plan={plan} />
       <ProblemList
         title={`${formatCount(backup.rejections.length, 'record')} left out`}
         problems={backup.rejections}
       />
       <PhotoProblemList problems={plan.photoProblems} />
+      <CountGrid title="To restore" counts={plan.counts} />
       <LatestSessions
-        title="Latest new sessions"
-        sessions={plan.newSessions}
+        title="Latest in this backup"
+        sessions={backup.sessions}
         hasPhotoFiles={false}
       />
     </StepLayout>

@@ -30,9 +30,9 @@ export function RestoreResult({ result, onViewRecords }: RestoreResultProps): Re
         title={formatLeadingCount(counts) === null ? 'Nothing restored' : 'Backup restored'}
         subtitle={`Your records now hold ${formatCount(sessions.length, 'session')}`}
       />
-      <CountGrid counts={counts} />
       {notificationProblem && <NotificationProblemRow problem={notificationProblem} />}
       <PhotoProblemList problems={photoProblems} />
+      <CountGrid title="Restored" counts={counts} />
       <LatestSessions hasPhotoFiles title="Latest sessions" sessions={sessions} />
     </StepLayout>
   );

@@ -9,7 +9,7 @@ function openRecords() {
 }
 
 function queryPrompt() {
-  return screen.queryByText("20 sessions aren't backed up");
+  return screen.queryByLabelText('20 sessions not backed up');
 }
 
 describe('BackupPrompt', () => {
