@@ -16,12 +16,6 @@ function getTemporaryUri(fileName: string): string {
   return `${TEMPORARY_DIRECTORY_URI}/${fileName}`;
 }
 
-function inflateEntry(archiveBytes: Uint8Array, entryName: string): Uint8Array<ArrayBuffer> {
-  const bytes = unzipSync(archiveBytes, { filter: ({ name }) => name === entryName })[entryName];
-  if (!bytes) throw new Error(`Missing entry ${entryName}`);
-  return bytes;
-}
-
 export function createFakeBackupArchive(disk: FakeDisk): FakeBackupArchive {
   const archive: FakeBackupArchive = {
     entryDelayMs: 0,
@@ -55,13 +49,13 @@ export function createFakeBackupArchive(disk: FakeDisk): FakeBackupArchive {
     },
     extractEntries: async (archiveUri, entryNames) => {
       const archiveBytes = disk.readFile(archiveUri);
-      for (const [entryName, checksum] of readChecksums(archiveBytes)) {
-        if (!entryNames.includes(entryName)) continue;
+      const checksums = readChecksums(archiveBytes);
+      const entries = unzipSync(archiveBytes, { filter: ({ name }) => entryNames.includes(name) });
+      for (const [entryName, bytes] of Object.entries(entries)) {
         await waitForDelay(archive.entryDelayMs);
-        const bytes = inflateEntry(archiveBytes, entryName);
         // As on iOS, the file is written before the check, and a mismatch does not delete it.
         disk.writeFile(getTemporaryUri(entryName), bytes);
-        if (computeChecksum(bytes) !== checksum) {
+        if (computeChecksum(bytes) !== checksums.get(entryName)) {
           throw Object.assign(new Error('CRC mismatch'), { code: 'ERR_CORRUPT_ARCHIVE' });
         }
       }

@@ -44,9 +44,14 @@ async function prepareRestore(sessions = [STORED_ONLY, STORED_VERSION]) {
   return { ...device, archive, backup: await openBackup(device, archive) };
 }
 
-function expectConsistentPhotoFiles(services: FakeServices) {
+/** Returns the fileUris that have a file but no record, or the reverse. UNREFERENCED_URI must exist. */
+function findInconsistentFileUris(services: FakeServices) {
   const { records, files } = getPhotoUris(services);
-  expect(new Set(files)).toEqual(new Set([...records, UNREFERENCED_URI]));
+  const expectedUris = [...records, UNREFERENCED_URI];
+  return [
+    ...files.filter((fileUri) => !expectedUris.includes(fileUri)),
+    ...expectedUris.filter((fileUri) => !files.includes(fileUri)),
+  ];
 }
 
 async function restoreUntilDiskFills(successfulWriteCount: number) {
@@ -95,7 +100,7 @@ describe.each([
   it('leaves exactly the referenced and the pre-existing photo files', async () => {
     const { services } = await restoreUntilDiskFills(writeCount);
 
-    expectConsistentPhotoFiles(services);
+    expect(findInconsistentFileUris(services)).toEqual([]);
   });
 
   it('leaves no extracted file', async () => {
@@ -111,7 +116,7 @@ describe.each([
     await runRestore(device, device.backup);
 
     expect(readStoredData(device.services)).toMatchObject(RESTORED_DATA);
-    expectConsistentPhotoFiles(device.services);
+    expect(findInconsistentFileUris(device.services)).toEqual([]);
   });
 });
 
@@ -127,7 +132,7 @@ describe('a process end at each write of a restore', () => {
   it('leaves exactly the referenced and the pre-existing photo files', async () => {
     const { launches } = await interruptRestore();
 
-    for (const { services } of launches) expectConsistentPhotoFiles(services);
+    expect(launches.flatMap(({ services }) => findInconsistentFileUris(services))).toEqual([]);
   });
 
   it('leaves no cached file', async () => {
@@ -143,7 +148,7 @@ describe('a process end at each write of a restore', () => {
       await importFile(device, archive);
 
       expect(readStoredData(device.services)).toMatchObject(RESTORED_DATA);
-      expectConsistentPhotoFiles(device.services);
+      expect(findInconsistentFileUris(device.services)).toEqual([]);
     }
   });
 

@@ -5,7 +5,6 @@ import { ActionBarButton } from '@/components/ActionBarButton';
 import { SummaryCard } from '@/components/transfer/SummaryCard';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { StepLayout } from '@/layouts/steps/StepLayout';
-import { formatCount } from '@/lib/count';
 import { formatFileSize } from '@/lib/transfer/fileSize';
 import type { BackupFile } from '@/store/backup/createBackup';
 import { selectSessions } from '@/store/sessions/sessions.selectors';
