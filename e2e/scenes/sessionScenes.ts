@@ -43,7 +43,14 @@ export const SESSION_SCENES: Scene[] = [
     expectedText: 'Weeding now',
   },
   { name: 'detail', runSteps: openSampleSession, expectedText: 'Log again' },
-  { name: 'detail-scrolled', runSteps: openSampleSession, expectedText: 'Weed history' },
+  {
+    name: 'detail-scrolled',
+    data: buildSessionData(['portrait-before', 'portrait-after'], {
+      notes: 'Roots run in under the fence. '.repeat(8),
+    }),
+    runSteps: openSampleSession,
+    expectedText: 'Weed history',
+  },
   {
     name: 'detail-long-text',
     query: 'data=long',

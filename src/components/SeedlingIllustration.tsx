@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import Svg, { G, Path, Rect } from 'react-native-svg';
+import { useId, type ReactNode } from 'react';
+import Svg, { Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { useColor } from '@/hooks/useColor';
 import type { WeedingMethod } from '@/lib/sessions/method';
 import { getNameKey } from '@/lib/sessions/names';
@@ -24,7 +24,7 @@ const PLANTINGS = [
   [[52, 0.6, 1], [87, 0.8, -1], [120, 0.85, 1], [154, 0.75, -1], [188, 0.55, 1]],
 ] as const;
 
-const ROOT_Y = 72;
+const ROOT_Y = 77;
 const HASH_MULTIPLIER = 31;
 const HASH_MODULUS = 1_000_003;
 
@@ -44,6 +44,7 @@ interface SeedlingIllustrationProps {
 /** Fills its parent with seedlings in the method's colour. */
 export function SeedlingIllustration({ method, plot }: SeedlingIllustrationProps): ReactNode {
   const color = useColor(METHOD_STYLES[method].color);
+  const skyGradientId = useId();
   const hash = hashText(getNameKey(plot));
   const hills = HILLS[hash % HILLS.length] ?? HILLS[0];
   const seedlings = PLANTINGS[hash % PLANTINGS.length] ?? PLANTINGS[0];
@@ -56,8 +57,16 @@ export function SeedlingIllustration({ method, plot }: SeedlingIllustrationProps
       preserveAspectRatio="xMidYMax slice"
       fill={color}
     >
-      <Rect width={240} height={100} opacity={0.12} />
-      <Path d={hills.back} opacity={0.14} />
+      <Defs>
+        {/* The deeper top gives contrast to a header's buttons. */}
+        <LinearGradient id={skyGradientId} x1={0} x2={0} y1={0} y2={1}>
+          <Stop offset={0} stopColor={color} stopOpacity={0.3} />
+          <Stop offset={0.4} stopColor={color} stopOpacity={0.2} />
+          <Stop offset={0.8} stopColor={color} stopOpacity={0.07} />
+        </LinearGradient>
+      </Defs>
+      <Rect width={240} height={100} fill={`url(#${skyGradientId})`} />
+      <Path d={hills.back} opacity={0.18} />
       <Path d={hills.front} opacity={0.22} />
       {seedlings.map(([x, scale, direction]) => (
         <G key={x} transform={`translate(${x} ${ROOT_Y}) scale(${scale * direction} ${scale})`}>

@@ -10,18 +10,18 @@ const ROW_WIDTH_PERCENTAGE = 99.9;
 
 interface PhotoStripProps {
   kind: PhotoKind;
-  columnCount?: number;
+  columnCount: number;
   photos: Photo[];
   photoImports: PhotoImport[];
   /** position starts at 1 for each kind. */
   renderPhoto: (photo: Photo, position: number) => ReactNode;
-  addTile?: ReactNode;
+  addTile: ReactNode;
 }
 
 /** Shows the photos and photoImports of one kind. The tiles wrap, to keep addTile visible. */
 export function PhotoStrip({
   kind,
-  columnCount = 4,
+  columnCount,
   photos,
   photoImports,
   renderPhoto,
@@ -33,7 +33,6 @@ export function PhotoStrip({
   const placeholders = filterByKind(photoImports, kind);
   const photoCount = stripPhotos.length + placeholders.length;
 
-  if (photoCount === 0 && !addTile) return null;
   return (
     <View>
       <Text role="heading" variant="caption" className="p-1">

@@ -35,7 +35,7 @@ export function DeletePhotoDialog({
       onClose={onClose}
     >
       <View accessible role="img" aria-label="Photo to delete" className="-mt-2 mb-3">
-        <PhotoImage photo={photo} className="h-44 rounded-2xl" />
+        <PhotoImage photo={photo} className="aspect-2/1 rounded-2xl" />
       </View>
       <Button variant="danger" label="Delete" onPress={confirmDelete} />
       <Button variant="secondary" label="Cancel" onPress={onClose} />

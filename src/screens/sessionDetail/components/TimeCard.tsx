@@ -1,5 +1,6 @@
 import { Card } from 'heroui-native/card';
 import { Separator } from 'heroui-native/separator';
+import { cn } from 'heroui-native/utils';
 import Users from 'lucide-react-native/icons/users';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
@@ -10,9 +11,14 @@ import { useCalendar } from '@/hooks/useCalendar';
 import { formatDuration, formatSessionDuration, getPersonMinutes } from '@/lib/sessions/duration';
 import { isInProgress, type Session } from '@/lib/sessions/session';
 
-function Figure({ label, children }: PropsWithChildren<{ label: string }>): ReactNode {
+interface FigureProps extends PropsWithChildren {
+  label: string;
+  isTrailing?: boolean;
+}
+
+function Figure({ label, isTrailing = false, children }: FigureProps): ReactNode {
   return (
-    <View accessible className="shrink">
+    <View accessible className={cn('shrink', isTrailing && 'items-end')}>
       {children}
       <Text variant="caption">{label}</Text>
     </View>
@@ -34,13 +40,13 @@ function DurationFigure({ session }: { session: Session }): ReactNode {
 
   if (isInProgress(session)) {
     return (
-      <Figure label={durationText}>
-        <ElapsedTime startAt={session.startAt} className="text-xl text-accent" />
+      <Figure isTrailing label={durationText}>
+        <ElapsedTime startAt={session.startAt} className="text-accent" />
       </Figure>
     );
   }
   return (
-    <Figure label="Duration">
+    <Figure isTrailing label="Duration">
       <Text variant="subheading" className={session.isUntimed ? 'text-muted' : 'text-accent'}>
         {durationText}
       </Text>
@@ -56,7 +62,7 @@ function PeopleRow({ session }: { session: Session }): ReactNode {
       <IconTile glyph={Users} />
       <Text className="grow font-medium">{`${session.peopleCount} people`}</Text>
       {personMinutes !== null && (
-        <Figure label="Person-hours">
+        <Figure isTrailing label="Person-hours">
           <Text variant="subheading" className="text-accent">
             {formatDuration(personMinutes)}
           </Text>
