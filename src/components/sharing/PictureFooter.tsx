@@ -14,10 +14,10 @@ export function PictureFooter({ caption }: { caption: PictureCaption }): ReactNo
 
   return (
     <View style={{ paddingHorizontal: convertToPoints(16), paddingVertical: convertToPoints(12) }}>
-      <PictureText size={plot.length > MAX_LARGE_TITLE_LENGTH ? 15 : 22} className="font-display">
+      <PictureText size={plot.length > MAX_LARGE_TITLE_LENGTH ? 15 : 22} variant="heading">
         {plot}
       </PictureText>
-      <PictureText size={12} className="font-semibold text-highlight-accent">
+      <PictureText size={12} variant="label" className="text-highlight-accent">
         {weeds}
       </PictureText>
       <View className="flex-row items-center" style={{ marginTop: convertToPoints(4) }}>
@@ -26,7 +26,7 @@ export function PictureFooter({ caption }: { caption: PictureCaption }): ReactNo
           <PictureText size={11}>{work}</PictureText>
         </View>
         <SvgXml xml={APP_MARK.markup} width={markSize} height={markSize} />
-        <PictureText size={15} className="font-display text-highlight-accent">
+        <PictureText size={15} variant="heading" className="text-highlight-accent">
           Tilth
         </PictureText>
       </View>

@@ -25,6 +25,7 @@ export function PictureFrame({
   const maxWidth = useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION * aspectRatio;
   const [displayWidth, setDisplayWidth] = useState(maxWidth);
   const width = convertToPoints(PICTURE_WIDTH_UNITS);
+  const height = width / aspectRatio;
 
   return (
     <View
@@ -32,18 +33,19 @@ export function PictureFrame({
       role="img"
       aria-label={accessibilityLabel}
       className="w-full items-center justify-center self-center overflow-hidden rounded-2xl"
-      style={{ aspectRatio, maxWidth }}
+      // With aspectRatio, Yoga would compute the height before it applies maxWidth.
+      style={{ maxWidth, height: displayWidth / aspectRatio }}
       onLayout={({ nativeEvent }) => setDisplayWidth(nativeEvent.layout.width)}
     >
       <View
         className="absolute"
-        style={{ width, height: width / aspectRatio, transform: [{ scale: displayWidth / width }] }}
+        style={{ width, height, transform: [{ scale: displayWidth / width }] }}
       >
         <View
           ref={captureRef}
           collapsable={false}
           className="bg-highlight"
-          style={{ width, aspectRatio }}
+          style={{ width, height }}
         >
           {children}
         </View>

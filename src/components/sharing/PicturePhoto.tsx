@@ -16,7 +16,7 @@ export function PicturePhoto({ kind, uri, onDisplay, onError }: PicturePhotoProp
   const label = PHOTO_KIND_LABELS[kind];
 
   return (
-    <View className="flex-1 items-start overflow-hidden">
+    <View className="flex-1 items-start overflow-hidden bg-highlight">
       {/* The image has no transition, because a capture would include a partial fade. */}
       <Image
         source={{ uri }}
@@ -36,7 +36,7 @@ export function PicturePhoto({ kind, uri, onDisplay, onError }: PicturePhotoProp
           borderRadius: convertToPoints(12),
         }}
       >
-        <PictureText size={12} className="font-semibold">
+        <PictureText size={12} variant="label">
           {label}
         </PictureText>
       </View>

@@ -8,16 +8,18 @@ const LINE_HEIGHT_RATIO = 1.3;
 interface PictureTextProps {
   /** In picture units. */
   size: number;
+  variant?: 'heading' | 'label';
   className?: string;
   children: string;
 }
 
 /** Text that ignores the theme and the phone's text size. */
-export function PictureText({ size, className, children }: PictureTextProps): ReactNode {
+export function PictureText({ size, variant, className, children }: PictureTextProps): ReactNode {
   const fontSize = convertToPoints(size);
 
   return (
     <Text
+      variant={variant}
       allowFontScaling={false}
       className={cn('text-highlight-foreground', className)}
       style={{ fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO }}

@@ -7,16 +7,21 @@ import { formatSessionSummary } from '@/lib/sessions/sessionSummary';
 import type { ReportFormat } from '@/store/export/exportFile';
 import { Text } from '../Text';
 
+/** Returns three dashes at the coordinate y. */
+function createCellRowPath(y: number): string {
+  return `M10 ${y}h7m7.5 0h7m7.5 0h7`;
+}
+
 const FORMAT_STYLES = {
   pdf: {
     description: 'A document to print or send',
     accentPath: 'M10 13h18M10 38h36M10 46h26M10 54h17M10 62h9',
-    mutedPath: 'M10 24h7m7.5 0h7m7.5 0h7M10 46h36M10 54h36M10 62h36',
+    mutedPath: `${createCellRowPath(24)}M10 46h36M10 54h36M10 62h36`,
   },
   csv: {
     description: 'Every session, for a spreadsheet',
     accentPath: 'M10 13h36',
-    mutedPath: [23, 33, 43, 53, 63].map((y) => `M10 ${y}h7m7.5 0h7m7.5 0h7`).join(''),
+    mutedPath: [23, 33, 43, 53, 63].map(createCellRowPath).join(''),
   },
 } satisfies Record<ReportFormat, object>;
 

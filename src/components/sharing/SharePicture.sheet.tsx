@@ -67,7 +67,10 @@ export function SharePictureSheet({ control, comparison }: SharePictureSheetProp
             aspectRatio={aspectRatio}
             accessibilityLabel={`Picture of ${caption.plot} before and after, ${caption.weeds}, ${caption.dates}, ${caption.work}`}
           >
-            <View className="flex-1" style={{ flexDirection, gap: convertToPoints(2) }}>
+            <View
+              className="flex-1 bg-highlight-foreground"
+              style={{ flexDirection, gap: convertToPoints(2) }}
+            >
               {images.map(({ kind, uri }) => (
                 <PicturePhoto
                   key={kind}

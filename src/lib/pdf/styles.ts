@@ -29,6 +29,8 @@ export const DOCUMENT_STYLES = html`<style>
       Arial,
       sans-serif;
     overflow-wrap: anywhere;
+    orphans: 1;
+    widows: 1;
     -webkit-text-size-adjust: none;
   }
   .brand {
@@ -144,6 +146,7 @@ export const DOCUMENT_STYLES = html`<style>
   .notes bdi {
     white-space: pre-wrap;
   }
+  /* An inline box stays on one page even where break-inside is ignored. */
   figure {
     display: inline-flex;
     align-items: flex-start;

@@ -1,7 +1,12 @@
 import { formatCount, formatNumber } from '../count';
 import { renderSection, renderTable, renderUserText, type Column } from './elements';
 import { html, type Html } from './html';
-import type { Report, ReportGroup, ReportTotals } from '../reports/report';
+import {
+  hasOverlappingWeeds,
+  type Report,
+  type ReportGroup,
+  type ReportTotals,
+} from '../reports/report';
 import { formatDuration } from '../sessions/duration';
 import { METHOD_LABELS } from '../sessions/method';
 import type { Session } from '../sessions/session';
@@ -48,7 +53,11 @@ function renderBar(fraction: number): Html {
   return html`<div class="bar"><div style="width: ${(fraction * 100).toFixed(1)}%"></div></div>`;
 }
 
-function renderRanking(heading: string, groups: readonly ReportGroup[], report: Report): Html {
+function renderRanking(
+  heading: 'Plot' | 'Weed' | 'Method',
+  groups: readonly ReportGroup[],
+  report: Report,
+): Html {
   const noun = heading.toLowerCase();
   const maxMinutes = Math.max(groups[0]?.durationMinutes ?? 0, 1);
   const columns: Column<ReportGroup>[] = [
@@ -70,8 +79,7 @@ function renderRanking(heading: string, groups: readonly ReportGroup[], report: 
   ];
 
   const sentences: string[] = [];
-  const groupedCount = groups.reduce((sum, { sessionCount }) => sum + sessionCount, 0);
-  if (groupedCount > report.sessionCount) sentences.push(WEED_OVERLAP_TEXT);
+  if (heading === 'Weed' && hasOverlappingWeeds(report)) sentences.push(WEED_OVERLAP_TEXT);
   if (groups.length > MAX_GROUP_ROW_COUNT) {
     sentences.push(
       `Showing the top ${MAX_GROUP_ROW_COUNT} of ${formatCount(groups.length, noun)}. The totals cover all of them.`,
