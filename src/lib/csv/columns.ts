@@ -20,5 +20,3 @@ export const DETAILED_CSV_COLUMNS = [
 ] as const;
 
 export type CsvColumn = (typeof DETAILED_CSV_COLUMNS)[number];
-
-export const REQUIRED_COLUMNS: readonly CsvColumn[] = ['plot', 'weed_type', 'start'];

@@ -14,9 +14,10 @@ export function decodeCsv(bytes: Uint8Array): string {
     throw new UserFacingError('This file is empty. Copy or download it again.');
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
+  } catch (error) {
     throw new UserFacingError(
       "Tilth can't read the text in this file. A spreadsheet must be saved as “CSV UTF-8”.",
+      { cause: error },
     );
   }
 }

@@ -1,83 +1,101 @@
-import { isExistingDate, matchYearLastDate, type DateMatch, type DateOrder } from './dateText';
+import { DATE_ORDERS, isExistingDate, matchUnorderedDate, type DateOrder } from './dateText';
 import { quoteValue, type CsvFileError } from './errors';
-import { getCell, type CsvHeader } from './header';
-import type { CsvRecord } from './records';
+import type { RowValues } from './rowValues';
 import { createTimestamp, LOCAL_NOON } from './timeText';
 
-const DATE_COLUMNS = ['start', 'end'] as const;
+const DATE_FIELDS = ['date', 'startTime', 'endDate', 'endTime'] as const;
+const FULL_YEAR_PATTERN = /\d{4}/;
 
-/** One cell's date, read in both orders. */
-interface DateSample extends Record<DateOrder, DateMatch> {
+/** A date whose meaning depends on the date order. */
+export interface DateSample {
+  /** As the file spells it, without its time. */
+  dateText: string;
   rowNumber: number;
 }
 
-type SampleKind = DateOrder | 'ambiguous' | 'orderIndependent';
+type SampleKind = 'dmy' | 'mdy' | 'ambiguous' | 'neutral';
 
-function swapDayAndMonth(date: DateMatch): DateMatch {
-  return { ...date, monthIndex: date.day - 1, day: date.monthIndex + 1 };
+export interface DateOrderError extends CsvFileError {
+  sample: DateSample;
 }
 
-function getSampleKind({ dmy, mdy }: DateSample): SampleKind {
-  if (dmy.day === mdy.day) return 'orderIndependent';
-  if (isExistingDate(dmy)) return isExistingDate(mdy) ? 'ambiguous' : 'dmy';
-  return isExistingDate(mdy) ? 'mdy' : 'orderIndependent';
+export interface ResolvedDateOrder {
+  dateOrder: DateOrder;
+  /** undefined when no date depends on dateOrder. */
+  dateSample: DateSample | undefined;
 }
 
-function findFirstSamples(
-  records: readonly CsvRecord[],
-  header: CsvHeader,
-): Partial<Record<SampleKind, DateSample>> {
-  const samplesByKind: Partial<Record<SampleKind, DateSample>> = {};
+/** Returns the timestamp of local noon, or null when the date does not exist in dateOrder. */
+export function parseSample({ dateText }: DateSample, dateOrder: DateOrder): string | null {
+  const date = matchUnorderedDate(dateText, dateOrder);
+  return date && isExistingDate(date) ? createTimestamp(date, LOCAL_NOON) : null;
+}
+
+/** Omits year first when the year is evidently last. */
+export function listDateOrders({ dateText }: DateSample): DateOrder[] {
+  return DATE_ORDERS.filter((order) => order !== 'ymd' || !FULL_YEAR_PATTERN.test(dateText));
+}
+
+function getSampleKind(sample: DateSample): SampleKind {
+  const dmyTimestamp = parseSample(sample, 'dmy');
+  const mdyTimestamp = parseSample(sample, 'mdy');
+  if (dmyTimestamp === mdyTimestamp) return 'neutral';
+  if (dmyTimestamp === null) return 'mdy';
+  return mdyTimestamp === null ? 'dmy' : 'ambiguous';
+}
+
+/** Returns the distinct dates of each kind, in file order. */
+function collectSamples(rows: readonly RowValues[]): Record<SampleKind, DateSample[]> {
+  const samples: Record<SampleKind, DateSample[]> = {
+    dmy: [],
+    mdy: [],
+    ambiguous: [],
+    neutral: [],
+  };
   const seenDateTexts = new Set<string>();
-  for (const { rowNumber, cells } of records) {
-    for (const column of DATE_COLUMNS) {
-      const text = getCell(cells, header, column).trim();
-      const dmy = matchYearLastDate(text, 'dmy');
-      if (!dmy || seenDateTexts.has(dmy.dateText)) continue;
-      seenDateTexts.add(dmy.dateText);
-      const sample = { rowNumber, dmy, mdy: swapDayAndMonth(dmy) };
-      samplesByKind[getSampleKind(sample)] ??= sample;
+  for (const values of rows) {
+    for (const field of DATE_FIELDS) {
+      const dateText = values[field] && matchUnorderedDate(values[field], 'dmy')?.dateText;
+      if (!dateText || seenDateTexts.has(dateText)) continue;
+      seenDateTexts.add(dateText);
+      const sample = { dateText, rowNumber: values.rowNumber };
+      samples[getSampleKind(sample)].push(sample);
     }
   }
-  return samplesByKind;
+  return samples;
 }
 
-function describeSample({ rowNumber, dmy }: DateSample): string {
-  return `${quoteValue(dmy.dateText)} in row ${rowNumber}`;
+function describeSample({ rowNumber, dateText }: DateSample): string {
+  return `${quoteValue(dateText)} in row ${rowNumber}`;
 }
 
-function createConflictError(dayFirst: DateSample, monthFirst: DateSample): CsvFileError {
-  return {
-    code: 'conflicting_date_order',
-    rowNumber: Math.max(dayFirst.rowNumber, monthFirst.rowNumber),
-    message: `${describeSample(dayFirst)} has the day first, but ${describeSample(monthFirst)} has the month first. Write all the dates the same way.`,
-  };
-}
-
-function createAmbiguityError(sample: DateSample): CsvFileError {
-  return {
-    code: 'ambiguous_date_order',
-    rowNumber: sample.rowNumber,
-    message: `${describeSample(sample)} can be read two ways. Choose whether the day or the month comes first.`,
-    dateText: sample.dmy.dateText,
-    readings: {
-      dmy: createTimestamp(sample.dmy, LOCAL_NOON),
-      mdy: createTimestamp(sample.mdy, LOCAL_NOON),
-    },
-  };
-}
-
-/** selectedOrder applies only when the dates in records do not settle on one order. */
+/** selectedOrder always wins over the order that the dates suggest. */
 export function resolveDateOrder(
-  records: readonly CsvRecord[],
-  header: CsvHeader,
-  selectedOrder?: DateOrder,
-): DateOrder | CsvFileError {
-  const { dmy, mdy, ambiguous } = findFirstSamples(records, header);
-  if (dmy && mdy) return selectedOrder ?? createConflictError(dmy, mdy);
-  if (dmy) return 'dmy';
-  if (mdy) return 'mdy';
-  if (ambiguous) return selectedOrder ?? createAmbiguityError(ambiguous);
-  // Both orders give the same result.
-  return 'dmy';
+  rows: readonly RowValues[],
+  selectedOrder: DateOrder | undefined,
+): ResolvedDateOrder | DateOrderError {
+  const { dmy, mdy, ambiguous, neutral } = collectSamples(rows);
+  const dateSample = ambiguous[0] ?? dmy[0] ?? mdy[0] ?? neutral[0];
+  if (selectedOrder || !dateSample) return { dateOrder: selectedOrder ?? 'dmy', dateSample };
+
+  if (dmy[0] && mdy[0]) {
+    return {
+      code: 'conflicting_date_order',
+      rowNumber: Math.max(dmy[0].rowNumber, mdy[0].rowNumber),
+      message: `${describeSample(dmy[0])} has the day first, but ${describeSample(mdy[0])} has the month first. Choose one order, or write all the dates the same way.`,
+      sample: dateSample,
+    };
+  }
+
+  // A single decisive date can be a typing error, so it decides for at most one other date.
+  const decisiveCount = dmy.length + mdy.length;
+  if (decisiveCount <= 1 && ambiguous.length > decisiveCount) {
+    return {
+      code: 'ambiguous_date_order',
+      rowNumber: dateSample.rowNumber,
+      message: `${describeSample(dateSample)} can be read two ways. Choose whether the day or the month comes first.`,
+      sample: dateSample,
+    };
+  }
+  return { dateOrder: mdy.length > 0 ? 'mdy' : 'dmy', dateSample };
 }

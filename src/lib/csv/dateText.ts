@@ -1,12 +1,21 @@
 import { isExists } from 'date-fns/isExists';
 
+const WEEKDAY_PATTERN = /(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,]*\s+)?/;
+
+function createDatePattern({ source }: RegExp): RegExp {
+  return new RegExp(`^${WEEKDAY_PATTERN.source}${source}(?=$|[t,\\s])`, 'i');
+}
+
 // date-fns parse and parseISO are too slow to call for every cell on Hermes, which has no JIT.
-const YEAR_FIRST_PATTERN = /^([12]\d{3})[/.-](\d\d?)[/.-](\d\d?)(?=$|[t,\s])/i;
-const YEAR_LAST_PATTERN = /^(\d\d?)[/.-] ?(\d\d?)[/.-] ?([12]\d{3}|\d\d)(?=$|[t,\s])/i;
-const DAY_MONTH_NAME_PATTERN =
-  /^(?:[a-z]+,?\s+)?(\d\d?)(?:st|nd|rd|th)?[\s/.-]+([a-z]{3,})[\s,/.-]+([12]\d{3}|\d\d)(?=$|[,\s])/i;
-const MONTH_NAME_DAY_PATTERN =
-  /^(?:[a-z]+,?\s+)?([a-z]{3,})[\s/.-]+(\d\d?)(?:st|nd|rd|th)?[\s,/.-]+([12]\d{3}|\d\d)(?=$|[,\s])/i;
+const YEAR_FIRST_PATTERN = createDatePattern(/([12]\d{3})[/.-](\d\d?)[/.-](\d\d?)/);
+const COMPACT_PATTERN = createDatePattern(/((?:19|20)\d\d)([01]\d)([0-3]\d)/);
+const UNORDERED_PATTERN = createDatePattern(/(\d\d?)[/.-] ?(\d\d?)[/.-] ?([12]\d{3}|\d\d)/);
+const DAY_MONTH_NAME_PATTERN = createDatePattern(
+  /(\d\d?)(?:st|nd|rd|th)?[\s/.-]*([a-z]{3,9})[\s,/.-]*([12]\d{3}|\d\d)/,
+);
+const MONTH_NAME_DAY_PATTERN = createDatePattern(
+  /([a-z]{3,9})[\s/.-]+(\d\d?)(?:st|nd|rd|th)?[\s,/.-]+([12]\d{3}|\d\d)/,
+);
 const TIME_SEPARATOR_PATTERN = /^(?:t|[,\s]+(?:at\s+)?)/i;
 
 /** As in POSIX strptime, 69 is 1969 and 68 is 2068. */
@@ -27,7 +36,8 @@ const MONTH_NAMES = [
   'december',
 ];
 
-export type DateOrder = 'dmy' | 'mdy';
+export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
 
 export interface CalendarDate {
   year: number;
@@ -35,7 +45,7 @@ export interface CalendarDate {
   day: number;
 }
 
-export interface DateMatch extends CalendarDate {
+interface DateMatch extends CalendarDate {
   /** The start of the cell, up to the end of the date. */
   dateText: string;
 }
@@ -46,21 +56,21 @@ function parseYear(yearText = ''): number {
   return year + (year < TWO_DIGIT_YEAR_PIVOT ? 2000 : 1900);
 }
 
-function matchYearFirstDate(text: string): DateMatch | null {
-  const match = YEAR_FIRST_PATTERN.exec(text);
+/** The groups of pattern capture the day, month and year in dateOrder. */
+function matchNumericDate(text: string, pattern: RegExp, dateOrder: DateOrder): DateMatch | null {
+  const match = pattern.exec(text);
   if (!match) return null;
-  const [dateText, year, month, day] = match;
-  return { dateText, year: Number(year), monthIndex: Number(month) - 1, day: Number(day) };
+  return {
+    dateText: match[0],
+    year: parseYear(match[dateOrder.indexOf('y') + 1]),
+    monthIndex: Number(match[dateOrder.indexOf('m') + 1]) - 1,
+    day: Number(match[dateOrder.indexOf('d') + 1]),
+  };
 }
 
 /** Matches the only form whose meaning depends on dateOrder. */
-export function matchYearLastDate(text: string, dateOrder: DateOrder): DateMatch | null {
-  const match = YEAR_LAST_PATTERN.exec(text);
-  if (!match) return null;
-  const [dateText, firstNumber, secondNumber, year] = match;
-  const day = dateOrder === 'dmy' ? firstNumber : secondNumber;
-  const month = dateOrder === 'dmy' ? secondNumber : firstNumber;
-  return { dateText, year: parseYear(year), monthIndex: Number(month) - 1, day: Number(day) };
+export function matchUnorderedDate(text: string, dateOrder: DateOrder): DateMatch | null {
+  return matchNumericDate(text, UNORDERED_PATTERN, dateOrder);
 }
 
 function matchMonthNameDate(text: string): DateMatch | null {
@@ -77,7 +87,16 @@ function matchMonthNameDate(text: string): DateMatch | null {
 
 /** Matches a date at the start of text, whether or not it is in the calendar. */
 export function matchDate(text: string, dateOrder: DateOrder): DateMatch | null {
-  return matchYearFirstDate(text) ?? matchYearLastDate(text, dateOrder) ?? matchMonthNameDate(text);
+  return (
+    matchNumericDate(text, YEAR_FIRST_PATTERN, 'ymd') ??
+    matchUnorderedDate(text, dateOrder) ??
+    matchMonthNameDate(text) ??
+    matchNumericDate(text, COMPACT_PATTERN, 'ymd')
+  );
+}
+
+export function startsWithDate(cell: string): boolean {
+  return matchDate(cell.trim(), 'dmy') !== null;
 }
 
 /** Returns what follows the date in text, or '' when text is only a date. */
@@ -87,4 +106,8 @@ export function getTimeText(text: string, { dateText }: DateMatch): string {
 
 export function isExistingDate({ year, monthIndex, day }: CalendarDate): boolean {
   return isExists(year, monthIndex, day);
+}
+
+export function isSameDate(a: CalendarDate, b: CalendarDate): boolean {
+  return a.year === b.year && a.monthIndex === b.monthIndex && a.day === b.day;
 }

@@ -1,6 +1,4 @@
-import type { DateOrder } from './dateText';
-
-const MAX_QUOTED_LENGTH = 40;
+const MAX_EXCERPT_LENGTH = 40;
 
 interface BaseError {
   /** The 1-based row number that a spreadsheet shows. */
@@ -10,7 +8,7 @@ interface BaseError {
 }
 
 /** One row is rejected. message does not repeat rowNumber. */
-interface CsvRowError extends BaseError {
+export interface CsvRowError extends BaseError {
   code:
     | 'unclosed_quote'
     | 'extra_cells'
@@ -19,44 +17,38 @@ interface CsvRowError extends BaseError {
     | 'unknown_method'
     | 'invalid_date'
     | 'impossible_date'
+    | 'date_out_of_range'
+    | 'missing_start_time'
     | 'invalid_duration'
+    | 'invalid_people_count'
     | 'end_not_after_start';
 }
 
-export interface AmbiguousDateOrderError extends BaseError {
-  code: 'ambiguous_date_order';
-  /** The date as the file spells it, without its time. */
-  dateText: string;
-  /** ISO timestamps of local noon on each date that dateText can mean. */
-  readings: Record<DateOrder, string>;
+/** No row can be converted until the user changes the file or the mapping. */
+export interface CsvFileError extends BaseError {
+  code:
+    | 'row_too_long'
+    | 'too_many_rows'
+    | 'too_many_cells'
+    | 'no_header'
+    | 'missing_column'
+    | 'ambiguous_duration_unit'
+    | 'conflicting_date_order'
+    | 'ambiguous_date_order';
 }
 
-const FILE_ERROR_CODES = [
-  'no_header',
-  'missing_column',
-  'duplicate_column',
-  'too_many_rows',
-  'conflicting_date_order',
-  'ambiguous_date_order',
-] as const;
-
-interface InvalidFileError extends BaseError {
-  code: Exclude<(typeof FILE_ERROR_CODES)[number], AmbiguousDateOrderError['code']>;
-}
-
-/** The whole file is refused. */
-export type CsvFileError = InvalidFileError | AmbiguousDateOrderError;
 export type CsvError = CsvFileError | CsvRowError;
 
 export type RowRejection = Omit<CsvRowError, 'rowNumber'>;
 
-export function isFileError(error: CsvError): error is CsvFileError {
-  return FILE_ERROR_CODES.some((code) => code === error.code);
+/** Returns text on one line, truncated. */
+export function formatExcerpt(text: string): string {
+  const codePoints = Array.from(text.trim().replace(/\s+/g, ' '));
+  const ellipsis = codePoints.length > MAX_EXCERPT_LENGTH ? '…' : '';
+  return codePoints.slice(0, MAX_EXCERPT_LENGTH).join('') + ellipsis;
 }
 
-/** Formats a cell for a message: quoted, on one line and truncated. */
+/** Formats a cell for a message. */
 export function quoteValue(text: string): string {
-  const codePoints = Array.from(text.trim().replace(/\s+/g, ' '));
-  const ellipsis = codePoints.length > MAX_QUOTED_LENGTH ? '…' : '';
-  return `“${codePoints.slice(0, MAX_QUOTED_LENGTH).join('')}${ellipsis}”`;
+  return `“${formatExcerpt(text)}”`;
 }

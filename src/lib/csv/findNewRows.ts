@@ -1,4 +1,5 @@
 import type { CsvRow } from './row';
+import { isDerivedId } from './rowId';
 import type { Session, SessionFields } from '../sessions/session';
 
 const MINUTE_PRECISION_LENGTH = 'YYYY-MM-DDTHH:mm'.length;
@@ -10,44 +11,47 @@ function getFieldsKey({ plot, weedType, method, startAt, endAt, notes }: Session
   return JSON.stringify([plot, weedType, method, startMinute, endMinute, notes]);
 }
 
-/** A row that was copied and edited in a spreadsheet keeps the id of its original. */
-function clearAmbiguousIds(rows: readonly CsvRow[]): CsvRow[] {
-  const firstRowsById = new Map<string, CsvRow>();
-  const ambiguousIds = new Set<string | null>();
-  for (const row of rows) {
-    if (row.id === null) continue;
-    const firstRow = firstRowsById.get(row.id);
-    if (!firstRow) firstRowsById.set(row.id, row);
-    else if (getFieldsKey(firstRow) !== getFieldsKey(row)) ambiguousIds.add(row.id);
+/** Returns session ids by fields key. Omits the sessions that equal the row with their id. */
+function indexUnmatchedSessions(
+  sessions: readonly Session[],
+  rowsById: ReadonlyMap<string, CsvRow>,
+): Map<string, string[]> {
+  const idsByKey = new Map<string, string[]>();
+  for (const session of sessions) {
+    const key = getFieldsKey(session);
+    const row = rowsById.get(session.id);
+    if (row && getFieldsKey(row) === key) continue;
+    const ids = idsByKey.get(key);
+    if (ids) ids.push(session.id);
+    else idsByKey.set(key, [session.id]);
   }
-  return rows.map((row) => (ambiguousIds.has(row.id) ? { ...row, id: null } : row));
-}
-
-function countByFieldsKey(sessions: readonly Session[]): Map<string, number> {
-  const counts = new Map<string, number>();
-  for (const key of sessions.map(getFieldsKey)) counts.set(key, (counts.get(key) ?? 0) + 1);
-  return counts;
+  return idsByKey;
 }
 
 /**
- * Returns the rows that storedSessions lacks. A row matches by id, or by its fields when it has no
- * id. A stored session matches the fields of only one row, because a file with dates but no times
- * shows two rounds on one day as identical rows.
+ * Returns the rows that storedSessions lacks. A row matches by id, and also by its fields when its
+ * id is derived. A stored session matches only one row, because a file with dates but no times
+ * shows two sessions on one day as identical rows.
  */
 export function findNewRows(storedSessions: readonly Session[], rows: readonly CsvRow[]): CsvRow[] {
-  const usedIds = new Set(storedSessions.map(({ id }) => id));
-  const unmatchedCounts = countByFieldsKey(storedSessions);
+  const storedIds = new Set(storedSessions.map(({ id }) => id));
+  const rowsById = new Map(rows.map((row) => [row.id, row]));
+  const candidateRows = [...rowsById.values()].filter(({ id }) => !storedIds.has(id));
+  if (storedIds.size === 0 || !candidateRows.some(({ id }) => isDerivedId(id)))
+    return candidateRows;
+
+  const sessionIdsByKey = indexUnmatchedSessions(storedSessions, rowsById);
   const newRows: CsvRow[] = [];
-  for (const row of clearAmbiguousIds(rows)) {
-    if (row.id !== null) {
-      if (!usedIds.has(row.id)) newRows.push(row);
-      usedIds.add(row.id);
-      continue;
+  for (const candidateRow of candidateRows) {
+    // A row inserted above others with the same plot, weed and start shifts their derived ids. The
+    // row that now has the id of the matched session is then the next candidate.
+    let row: CsvRow | undefined = candidateRow;
+    while (row && isDerivedId(row.id)) {
+      const sessionId: string | undefined = sessionIdsByKey.get(getFieldsKey(row))?.pop();
+      if (sessionId === undefined) break;
+      row = isDerivedId(sessionId) ? rowsById.get(sessionId) : undefined;
     }
-    const key = getFieldsKey(row);
-    const unmatchedCount = unmatchedCounts.get(key) ?? 0;
-    if (unmatchedCount === 0) newRows.push(row);
-    else unmatchedCounts.set(key, unmatchedCount - 1);
+    if (row) newRows.push({ ...row, id: candidateRow.id });
   }
   return newRows;
 }

@@ -2,9 +2,9 @@ import { formatISO } from 'date-fns/formatISO';
 import Papa from 'papaparse';
 import { splitIntoBatches } from '../batches';
 import { CSV_COLUMNS, DETAILED_CSV_COLUMNS, type CsvColumn } from './columns';
-import { FORMULA_PATTERN } from './formulaEscaping';
+import { escapeText } from './textEscaping';
 import { getDurationMinutes } from '../sessions/duration';
-import type { Session } from '../sessions/session';
+import { HERBICIDE_FIELDS, type Session } from '../sessions/session';
 import { formatIsoDate } from '../time/dateTime';
 
 const LINE_ENDING = '\r\n';
@@ -18,19 +18,19 @@ function formatTimestamp(timestamp: string): string {
 function formatCells(session: Session, columns: readonly CsvColumn[]): (string | number)[] {
   // A missing value is '', because papaparse leaves null unquoted.
   const cellsByColumn: Record<CsvColumn, string | number> = {
-    id: session.id,
-    plot: session.plot,
-    weed_type: session.weedType,
+    id: escapeText(session.id),
+    plot: escapeText(session.plot),
+    weed_type: escapeText(session.weedType),
     method: session.method,
     start: formatTimestamp(session.startAt),
     end: session.endAt === null ? '' : formatTimestamp(session.endAt),
     duration_minutes: getDurationMinutes(session) ?? '',
-    notes: session.notes,
+    notes: escapeText(session.notes),
     photo_count: session.photos.length,
     people: session.peopleCount,
-    herbicide_product: session.herbicideProduct,
-    herbicide_rate: session.herbicideRate,
-    treated_area: session.treatedArea,
+    herbicide_product: escapeText(session.herbicideProduct),
+    herbicide_rate: escapeText(session.herbicideRate),
+    treated_area: escapeText(session.treatedArea),
     untimed: String(session.isUntimed),
   };
   return columns.map((column) => cellsByColumn[column]);
@@ -38,11 +38,7 @@ function formatCells(session: Session, columns: readonly CsvColumn[]): (string |
 
 /** Ends every row, including the last, with LINE_ENDING. */
 function formatRows(rows: (readonly (string | number)[])[]): string {
-  const csv = Papa.unparse(rows, {
-    quotes: true,
-    newline: LINE_ENDING,
-    escapeFormulae: FORMULA_PATTERN,
-  });
+  const csv = Papa.unparse(rows, { quotes: true, newline: LINE_ENDING });
   return [csv, LINE_ENDING].join('');
 }
 
@@ -62,6 +58,19 @@ export function formatDetailedSessionsCsv(sessions: readonly Session[]): string 
   return formatCsv(sessions, DETAILED_CSV_COLUMNS);
 }
 
+/** True when the nine standard columns would omit some of session's data. */
+export function hasDetailedFields(session: Session): boolean {
+  return (
+    session.peopleCount > 1 ||
+    session.isUntimed ||
+    HERBICIDE_FIELDS.some((field) => session[field] !== '')
+  );
+}
+
 export function getCsvFileName(now: Date): string {
   return `weeding-sessions-${formatIsoDate(now)}.csv`;
+}
+
+export function getDetailedCsvFileName(now: Date): string {
+  return `weeding-sessions-detailed-${formatIsoDate(now)}.csv`;
 }

@@ -1,52 +1,96 @@
 import Papa from 'papaparse';
+import { formatNumber } from '../count';
+import type { CsvFileError } from './errors';
+import { repairQuotes, type CsvDialect } from './quoteRepair';
 
-/** Replaces an unclosed opening quote. Decoded UTF-8 never starts a cell with a low surrogate. */
-export const UNCLOSED_QUOTE_MARKER = '\udc00';
+/** papaparse holds the rows of one chunk at a time. A row that spans a whole chunk is rejected. */
+const CHUNK_LENGTH = 500_000;
+const MAX_COLUMN_COUNT = 300;
+const MAX_CELL_COUNT = 4_000_000;
 
-const CR_LINE_ENDING_PATTERN = /^[^\r\n]*\r+[^\r\n]/;
+const LINE_ENDING_PATTERN = /\r[^\r\n]|\n/;
 const TRAILING_CR_PATTERN = /\r{1,2}$/;
-const PADDED_QUOTE_PATTERN = /[,;\t|\r\n] +"(?!"\w)/;
-const QUOTED_CELL_PATTERN = /"[^"]*(?:""[^"]*)*"/;
 
 export interface CsvRecord {
   rowNumber: number;
+  /** Ends with the last cell that has text. */
   cells: string[];
+  /** Includes the empty cells at the end. */
+  cellCount: number;
 }
 
 export function hasText(cell: string): boolean {
   return cell.trim() !== '';
 }
 
+/** papaparse takes one line ending. LF also splits CRLF, so the two can be mixed in a file. */
+function detectNewline(text: string): '\r' | '\n' {
+  return LINE_ENDING_PATTERN.exec(text)?.[0].startsWith('\r') ? '\r' : '\n';
+}
+
+function trimRow(row: readonly string[]): string[] {
+  const cells = row.slice(0, row.findLastIndex(hasText) + 1);
+  const lastCell = cells[row.length - 1];
+  if (lastCell?.endsWith('\r')) cells[row.length - 1] = lastCell.replace(TRAILING_CR_PATTERN, '');
+  return cells;
+}
+
+function createRowLengthError(rowNumber: number): CsvFileError {
+  return {
+    code: 'row_too_long',
+    rowNumber,
+    message: `Row ${rowNumber} is too long to read. Check that this is a CSV file with one session on each row, and at most ${MAX_COLUMN_COUNT} columns.`,
+  };
+}
+
+function createCellCountError(rowNumber: number): CsvFileError {
+  return {
+    code: 'too_many_cells',
+    rowNumber,
+    message: `This file has more than ${formatNumber(MAX_CELL_COUNT)} cells. Remove the columns you don't need, or split it into smaller files.`,
+  };
+}
+
 /**
- * Removes the padding around quoted cells, whose quotes papaparse would read as text, and marks
- * unclosed quotes, after which it would read the following rows into one cell.
+ * Stops after maxRecordCount records, or at the first error. Omits rows without text, which still
+ * count towards rowNumber.
  */
-function repairQuotes(text: string, delimiter: string): string {
-  const boundary = `[${delimiter}\\r\\n]`;
-  const closedCell = `(${QUOTED_CELL_PATTERN.source}) *(?=${boundary}|$)`;
-  return text.replace(
-    new RegExp(`(^|${boundary}) *(?:${closedCell}|")`, 'g'),
-    (_match, prefix: string, quotedCell?: string) => prefix + (quotedCell ?? UNCLOSED_QUOTE_MARKER),
-  );
-}
+export function readRecords(
+  text: string,
+  dialect: CsvDialect,
+  maxRecordCount: number,
+): { records: CsvRecord[]; error: CsvFileError | null } {
+  const records: CsvRecord[] = [];
+  let error: CsvFileError | null = null;
+  let rowNumber = 0;
+  let totalCellCount = 0;
 
-function splitRows(text: string, delimiter: string): string[][] {
-  // papaparse takes one line ending. LF also splits CRLF, so the two can be mixed in a file.
-  const newline = CR_LINE_ENDING_PATTERN.test(text) ? '\r' : '\n';
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline });
-  if (errors.length === 0 && !PADDED_QUOTE_PATTERN.test(text)) return data;
-  return Papa.parse<string[]>(repairQuotes(text, delimiter), { delimiter, newline }).data;
-}
+  function appendRows(rows: readonly string[][]): CsvFileError | null {
+    if (rows.length === 0) return createRowLengthError(rowNumber + 1);
+    for (const row of rows) {
+      if (records.length === maxRecordCount) break;
+      rowNumber += 1;
+      const cells = trimRow(row);
+      totalCellCount += cells.length;
+      if (cells.length > MAX_COLUMN_COUNT) return createRowLengthError(rowNumber);
+      if (totalCellCount > MAX_CELL_COUNT) return createCellCountError(rowNumber);
+      if (cells.length > 0) records.push({ rowNumber, cells, cellCount: row.length });
+    }
+    return null;
+  }
 
-function removeTrailingCarriageReturn(cells: string[]): string[] {
-  const lastCell = cells.at(-1);
-  if (!lastCell?.endsWith('\r')) return cells;
-  return cells.slice(0, -1).concat(lastCell.replace(TRAILING_CR_PATTERN, ''));
-}
-
-/** Omits rows without text, which still count towards rowNumber. */
-export function parseRecords(text: string, delimiter: string): CsvRecord[] {
-  return splitRows(text, delimiter)
-    .map((cells, index) => ({ rowNumber: index + 1, cells: removeTrailingCarriageReturn(cells) }))
-    .filter(({ cells }) => cells.some(hasText));
+  const newline = detectNewline(text);
+  // Not inlined, because the type definitions omit the chunk options for string input.
+  const config = {
+    delimiter: dialect.delimiter,
+    newline,
+    chunkSize: CHUNK_LENGTH,
+    chunk: ({ data }: Papa.ParseResult<string[]>, parser: Papa.Parser): void => {
+      error = appendRows(data);
+      if (error || records.length === maxRecordCount) parser.abort();
+    },
+  };
+  // papaparse accepts spaces after a closing quote only before a delimiter or a newline.
+  Papa.parse(repairQuotes(text, dialect) + newline, config);
+  return { records, error };
 }

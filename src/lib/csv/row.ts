@@ -1,94 +1,143 @@
 import { z } from 'zod';
-import type { CsvColumn } from './columns';
-import type { DateOrder } from './dateText';
+import type { Assumption } from './assumptions';
+import type { ColumnMapping } from './columnMapping';
 import { quoteValue, type RowRejection } from './errors';
-import { unescapeFormula } from './formulaEscaping';
-import { getCell, isPaddedRow, type CsvHeader } from './header';
-import { normalizeKeyword } from './keyword';
-import { parseTimeRange } from './timeRange';
+import { parseMethod } from './methodText';
+import { parseUuid } from './rowId';
+import { appendNote, type RowValues } from './rowValues';
+import { TRUE_SYNONYMS } from './synonyms';
+import { parseTimeRange, type TimeFormat } from './timeRange';
+import { isLongerThan24Hours } from '../sessions/duration';
+import { METHOD_LABELS } from '../sessions/method';
 import {
-  DEFAULT_METHOD,
-  METHOD_LABELS,
-  WEEDING_METHODS,
-  type WeedingMethod,
-} from '../sessions/method';
-import { storedFieldsSchema, type SessionFields } from '../sessions/session';
+  clearUnusedHerbicideFields,
+  HERBICIDE_FIELD_LABELS,
+  HERBICIDE_FIELDS,
+  NAME_FIELD_LABELS,
+  NAME_FIELDS,
+  OPTIONAL_FIELD_DEFAULTS,
+  sessionFieldsSchema,
+  storedFieldsSchema,
+  type SessionFields,
+  type TimeRange,
+} from '../sessions/session';
 
-const METHODS_BY_KEYWORD = new Map<string, WeedingMethod>([
-  ['', DEFAULT_METHOD],
-  ...WEEDING_METHODS.map((method) => [normalizeKeyword(method), method] as const),
-  ...WEEDING_METHODS.map((method) => [normalizeKeyword(METHOD_LABELS[method]), method] as const),
-]);
+const MIN_YEAR = 1950;
+const WHOLE_NUMBER_PATTERN = /^\d+(?:[.,]00?)?$/;
 
-const TEXT_FIELDS: { name: keyof SessionFields; column: CsvColumn; label: string }[] = [
-  { name: 'plot', column: 'plot', label: 'Plot' },
-  { name: 'weedType', column: 'weed_type', label: 'Weed type' },
-  { name: 'notes', column: 'notes', label: 'Notes' },
-];
-
-const compiledFieldsSchema = z.compile(storedFieldsSchema);
+const exportedRowSchema = z.compile(storedFieldsSchema);
+const foreignRowSchema = z.compile(sessionFieldsSchema);
 
 export interface CsvRow extends SessionFields {
-  /** null when the row has no UUID. */
-  id: string | null;
+  /** The UUID in the row's id cell, or a derived one. */
+  id: string;
 }
 
-/** Lowercases the id, because a spreadsheet can change its case. */
-function parseId(cell: string): string | null {
-  const id = cell.trim().toLowerCase();
-  return z.regexes.guid.test(id) ? id : null;
+interface RowOptions extends TimeFormat {
+  mapping: ColumnMapping;
+  /** A later start or end is rejected, unless Tilth exported the row. */
+  maxTimestamp: string;
 }
 
-function describeSchemaError(
-  error: z.ZodError,
-  cells: readonly string[],
-  header: CsvHeader,
-): RowRejection {
-  for (const { name, column, label } of TEXT_FIELDS) {
-    const issue = error.issues.find(({ path }) => path[0] === name);
-    if (!issue) continue;
-    if (issue.code === 'too_small') {
-      return { code: 'missing_value', message: `${label} is empty. ${issue.message}` };
-    }
-    const value = quoteValue(getCell(cells, header, column));
-    return { code: 'text_too_long', message: `${value} is too long. ${issue.message}` };
+function checkDateLimits({ startAt, endAt }: TimeRange, maxTimestamp: string): RowRejection | null {
+  const startYear = new Date(startAt).getFullYear();
+  if (startYear < MIN_YEAR) {
+    const message = `The year ${startYear} is before ${MIN_YEAR}. Check the date.`;
+    return { code: 'date_out_of_range', message };
   }
+  const lastTimestamp = endAt ?? startAt;
+  if (lastTimestamp <= maxTimestamp) return null;
+  const message = `This date in ${new Date(lastTimestamp).getFullYear()} is more than a year from now. Check the year.`;
+  return { code: 'date_out_of_range', message };
+}
 
-  // method and the timestamps are well-formed once parsed, so only the range rule is left.
-  const start = quoteValue(getCell(cells, header, 'start'));
-  const end = quoteValue(getCell(cells, header, 'end'));
-  return {
-    code: 'end_not_after_start',
-    message: `End ${end} must be after start ${start}. Check both dates and times.`,
-  };
+/** Returns NaN, which the schema rejects, when text is not a whole number. */
+function parsePeopleCount(text: string): number {
+  if (text === '') return OPTIONAL_FIELD_DEFAULTS.peopleCount;
+  return WHOLE_NUMBER_PATTERN.test(text) ? Number.parseInt(text, 10) : NaN;
+}
+
+/** Only a herbicide session shows these fields, and an edit of any other would clear them. */
+function hasUnusedHerbicideText(fields: SessionFields): boolean {
+  return fields.method !== 'herbicide' && HERBICIDE_FIELDS.some((field) => fields[field] !== '');
+}
+
+function moveHerbicideTextToNotes(fields: SessionFields): SessionFields {
+  const notes = HERBICIDE_FIELDS.reduce(
+    (text, field) => appendNote(text, HERBICIDE_FIELD_LABELS[field], fields[field]),
+    fields.notes,
+  );
+  return { ...clearUnusedHerbicideFields(fields), notes };
+}
+
+/** The method and the time range are valid once parsed, so only text or peopleCount can fail. */
+function describeIssue(
+  { path, code, message }: z.core.$ZodIssue,
+  fields: SessionFields,
+  values: RowValues,
+): RowRejection {
+  const field = path[0] as keyof SessionFields;
+  if (field === 'peopleCount') {
+    const value = quoteValue(values.peopleCount);
+    return { code: 'invalid_people_count', message: `${value} can't be used. ${message}` };
+  }
+  const nameField = NAME_FIELDS.find((name) => name === field);
+  if (nameField && code !== 'too_big') {
+    const label = NAME_FIELD_LABELS[nameField];
+    return { code: 'missing_value', message: `${label} is empty. ${message}` };
+  }
+  const value = quoteValue(String(fields[field]));
+  return { code: 'text_too_long', message: `${value} is too long. ${message}` };
 }
 
 export function parseRow(
-  cells: readonly string[],
-  header: CsvHeader,
-  dateOrder: DateOrder,
-): CsvRow | RowRejection {
-  const timeRange = parseTimeRange(cells, header, dateOrder);
+  values: RowValues,
+  options: RowOptions,
+): { fields: SessionFields; assumptions: Assumption[] } | RowRejection {
+  const { isExported } = values;
+  const timeRange = parseTimeRange(values, options);
   if ('code' in timeRange) return timeRange;
+  const limitRejection = isExported ? null : checkDateLimits(timeRange, options.maxTimestamp);
+  if (limitRejection) return limitRejection;
 
-  const methodCell = getCell(cells, header, 'method');
-  const method = METHODS_BY_KEYWORD.get(normalizeKeyword(methodCell));
+  const method = parseMethod(values.method, options.mapping);
   if (!method) {
     return {
       code: 'unknown_method',
-      message: `${quoteValue(methodCell)} isn't a method in Tilth. Use one of these: ${Object.values(METHOD_LABELS).join(', ')}.`,
+      message: `${quoteValue(values.method)} isn't a method in Tilth. Use one of these: ${Object.values(METHOD_LABELS).join(', ')}.`,
     };
   }
 
-  const notesCell = getCell(cells, header, 'notes');
-  const result = compiledFieldsSchema.safeParse({
-    plot: unescapeFormula(getCell(cells, header, 'plot').trim()),
-    weedType: unescapeFormula(getCell(cells, header, 'weed_type').trim()),
+  const { startAt, endAt, assumptions } = timeRange;
+  const isUntimed =
+    endAt === null &&
+    (parseUuid(values.id) === null || TRUE_SYNONYMS.includes(values.isUntimed.toLowerCase()));
+  let fields: SessionFields = {
+    plot: values.plot || options.mapping.defaultNames.plot,
+    weedType: values.weedType || options.mapping.defaultNames.weedType,
     method,
-    startAt: timeRange.startAt,
-    endAt: timeRange.endAt,
-    notes: unescapeFormula(isPaddedRow(cells, header) ? notesCell.trim() : notesCell),
-  });
-  if (!result.success) return describeSchemaError(result.error, cells, header);
-  return { id: parseId(getCell(cells, header, 'id')), ...result.data };
+    startAt,
+    endAt,
+    notes: values.notes,
+    peopleCount: parsePeopleCount(values.peopleCount),
+    herbicideProduct: values.herbicideProduct,
+    herbicideRate: values.herbicideRate,
+    treatedArea: values.treatedArea,
+    isUntimed,
+  };
+  if (!isExported && hasUnusedHerbicideText(fields)) {
+    fields = moveHerbicideTextToNotes(fields);
+    assumptions.push('herbicide_in_notes');
+  }
+
+  const result = (isExported ? exportedRowSchema : foreignRowSchema).safeParse(fields);
+  if (!result.success)
+    return describeIssue(result.error.issues[0] as z.core.$ZodIssue, fields, values);
+
+  if (endAt === null) assumptions.push(isUntimed ? 'untimed' : 'in_progress');
+  if (isLongerThan24Hours(timeRange)) assumptions.push('longer_than_day');
+  if (values.plot === '') assumptions.push('default_plot');
+  if (values.weedType === '') assumptions.push('default_weed_type');
+  if (values.method === '') assumptions.push('default_method');
+  return { fields: result.data, assumptions };
 }

@@ -1,80 +1,78 @@
-import { REQUIRED_COLUMNS, type CsvColumn } from './columns';
-import { matchDate } from './dateText';
+import { getCell } from './cells';
+import type { ColumnMapping, ImportField } from './columnMapping';
 import { quoteValue, type RowRejection } from './errors';
-import { getCell, isPaddedRow, type CsvHeader } from './header';
-import { hasText, UNCLOSED_QUOTE_MARKER } from './records';
+import { UNCLOSED_QUOTE_MARKER } from './quoteRepair';
+import { hasText, type CsvRecord } from './records';
+import type { CsvTable } from './table';
 
-const LINE_BREAK_PATTERN = /[\r\n]/;
-const NON_NUMERIC_PATTERN = /[^\d\s.,]/;
+/** Text that shifts into one of these fields fails to parse, so it cannot go unnoticed. */
+const TYPED_FIELDS: ImportField[] = [
+  'date',
+  'startTime',
+  'endDate',
+  'endTime',
+  'duration',
+  'method',
+];
 
-/** Text that shifts into one of these columns fails to parse, so it cannot go unnoticed. */
-const TYPED_COLUMNS = new Set<CsvColumn | undefined>(['method', 'start', 'end', 'photo_count']);
-
-function isRowLike(line: string, header: CsvHeader): boolean {
-  const cells = line.split(header.delimiter);
-  return (
-    REQUIRED_COLUMNS.every((column) => hasText(getCell(cells, header, column))) &&
-    matchDate(getCell(cells, header, 'start').trim(), 'dmy') !== null
-  );
-}
-
-function containsRows(cell: string, header: CsvHeader): boolean {
-  if (!LINE_BREAK_PATTERN.test(cell)) return false;
-  const continuationLines = cell.split(LINE_BREAK_PATTERN).slice(1);
-  return continuationLines.some((line) => isRowLike(line, header));
-}
-
-function findUnclosedCell(cells: readonly string[], header: CsvHeader): string | undefined {
-  const markedCell = cells.find((cell) => cell.startsWith(UNCLOSED_QUOTE_MARKER));
-  if (markedCell) return markedCell.slice(UNCLOSED_QUOTE_MARKER.length);
-  // When every cell is quoted, each unclosed quote is marked, and notes can hold any text.
-  if (header.hasExportQuoting) return undefined;
-  // A quote in a later row, such as the inch mark in 6", can close the cell and give valid CSV.
-  return cells.find((cell) => containsRows(cell, header));
+/** Judges by the date cell, because spaces around a date are never the user's own text. */
+export function isPaddedRow(cells: readonly string[], mapping: ColumnMapping): boolean {
+  const dateCell = getCell(cells, mapping.columnIndexes.date);
+  return dateCell !== dateCell.trim();
 }
 
 /**
  * For a row whose surplus cells are empty: it has either a trailing delimiter or a delimiter inside
  * unquoted text. A space after a delimiter, or text that no typed cell follows, suggests the latter.
  */
-function findSplitCell(cells: readonly string[], header: CsvHeader): string | undefined {
+function findSplitCell(cells: readonly string[], mapping: ColumnMapping): string | undefined {
   const spacedCell = cells.find((cell) => cell.startsWith(' ') && hasText(cell));
-  if (spacedCell && !isPaddedRow(cells, header)) return spacedCell;
+  if (spacedCell && !isPaddedRow(cells, mapping)) return spacedCell;
 
+  const typedIndexes = TYPED_FIELDS.map((field) => mapping.columnIndexes[field]);
   const lastTypedIndex = cells.findLastIndex(
-    (cell, index) => hasText(cell) && TYPED_COLUMNS.has(header.columns[index]),
+    (cell, index) => hasText(cell) && typedIndexes.includes(index),
   );
   const uncheckedCells = cells.slice(lastTypedIndex + 1).filter(hasText);
   return uncheckedCells.length > 1 ? uncheckedCells.at(-1) : undefined;
 }
 
-function findShiftedCell(cells: readonly string[], header: CsvHeader): string | undefined {
-  // Import ignores photo_count, so text that shifted there from notes would be lost.
-  const photoCountCell = getCell(cells, header, 'photo_count');
-  if (NON_NUMERIC_PATTERN.test(photoCountCell)) return photoCountCell;
-  const surplusCell = cells.slice(header.namedColumnCount).find(hasText);
-  if (surplusCell) return surplusCell;
-  return cells.length > header.columns.length ? findSplitCell(cells, header) : undefined;
+function hasUnclosedQuote(cell: string): boolean {
+  return cell[0] === UNCLOSED_QUOTE_MARKER;
 }
 
-/** Returns null when each of cells can be trusted to belong to its column. */
-export function checkRowStructure(
-  cells: readonly string[],
-  header: CsvHeader,
-): RowRejection | null {
-  const unclosedCell = findUnclosedCell(cells, header);
-  if (unclosedCell !== undefined) {
-    return {
-      code: 'unclosed_quote',
-      message: `The quotation mark before ${quoteValue(unclosedCell)} isn't closed at the end of its cell. Close it there, or remove it.`,
-    };
+/** The returned function returns null when each cell can be trusted to belong to its column. */
+export function createStructureCheck(
+  { dialect, headingRecord, dataRecords }: CsvTable,
+  mapping: ColumnMapping,
+): (record: CsvRecord) => RowRejection | null {
+  const columnCount = headingRecord?.cellCount ?? Infinity;
+  const delimiterName = dialect.delimiter === '\t' ? 'tab' : quoteValue(dialect.delimiter);
+  const hasUniformRows =
+    dataRecords.length > 1 &&
+    dataRecords.every(({ cellCount }) => cellCount === dataRecords[0]?.cellCount);
+
+  function findShiftedCell({ cells, cellCount }: CsvRecord): string | undefined {
+    if (cells.length > columnCount) return cells.slice(columnCount).find(hasText);
+    return cellCount > columnCount && !hasUniformRows ? findSplitCell(cells, mapping) : undefined;
   }
 
-  const shiftedCell = findShiftedCell(cells, header);
-  if (shiftedCell === undefined) return null;
-  const delimiterName = header.delimiter === '\t' ? 'tab' : quoteValue(header.delimiter);
-  return {
-    code: 'extra_cells',
-    message: `${quoteValue(shiftedCell)} doesn't line up with the headings. Move it under the right heading, and put quotation marks around any text that contains a ${delimiterName}.`,
+  return (record) => {
+    const unclosedText = record.cells.find(hasUnclosedQuote)?.slice(UNCLOSED_QUOTE_MARKER.length);
+    if (unclosedText !== undefined) {
+      return {
+        code: 'unclosed_quote',
+        message: hasText(unclosedText)
+          ? `The quotation mark before ${quoteValue(unclosedText)} isn't closed at the end of its cell. Close it there, or remove it.`
+          : 'A cell holds only a quotation mark. Write the text that it stands for.',
+      };
+    }
+
+    const shiftedCell = findShiftedCell(record);
+    if (shiftedCell === undefined) return null;
+    return {
+      code: 'extra_cells',
+      message: `${quoteValue(shiftedCell)} doesn't line up with the headings. Move it under the right heading, and put quotation marks around any text that contains a ${delimiterName}.`,
+    };
   };
 }

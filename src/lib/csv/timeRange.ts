@@ -1,106 +1,146 @@
-import { addMinutes } from 'date-fns/addMinutes';
-import { minutesInHour } from 'date-fns/constants';
-import {
-  getTimeText,
-  isExistingDate,
-  matchDate,
-  type CalendarDate,
-  type DateOrder,
-} from './dateText';
+import { millisecondsInHour, millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
+import type { Assumption } from './assumptions';
+import { isSameDate, type DateOrder } from './dateText';
+import { hasDate, parseDateCell, parseTimeCell, type DateTime } from './dateTimeText';
+import { parseDurationSeconds } from './durationText';
 import { quoteValue, type RowRejection } from './errors';
-import { getCell, type CsvHeader } from './header';
-import { createTimestamp, LOCAL_NOON, parseTime, type TimeOfDay } from './timeText';
+import type { RowValues } from './rowValues';
+import type { DurationUnit } from './synonyms';
+import { createTimestamp, LOCAL_NOON } from './timeText';
 import type { TimeRange } from '../sessions/session';
 
-// Exactly three decimals do not match, because the separator in 1,500 or 1.500 can mark thousands.
-const DURATION_PATTERN = /^\d{1,6}(?:[.,](?:\d{1,2}|\d{4,}))?(?:\s*min(?:ute)?s?)?$/i;
-const HYPHENATED_TIMES_PATTERN = /\s\d\d?[:.]\d\d\s*-[\d:]+$/;
+const OVERNIGHT_LIMIT_MS = 6 * millisecondsInHour;
 
-interface DateTime {
-  date: CalendarDate;
-  time: TimeOfDay | null;
+export interface TimeFormat {
+  dateOrder: DateOrder;
+  durationUnit: DurationUnit | undefined;
 }
 
-/** In "18 Jun 2027 09:00-10:00", what parses as a UTC offset is more likely the end time. */
-function resemblesTimeRange(text: string, { hours, minutes, offsetMinutes }: TimeOfDay): boolean {
-  if (offsetMinutes === null) return false;
-  return -offsetMinutes > hours * minutesInHour + minutes && HYPHENATED_TIMES_PATTERN.test(text);
+interface ParsedTimeRange extends TimeRange {
+  assumptions: Assumption[];
 }
 
-function parseDateTime(
-  text: string,
+function quoteStart({ date, startTime }: RowValues): string {
+  return quoteValue(`${date} ${startTime}`);
+}
+
+function quoteEnd({ endDate, endTime }: RowValues): string {
+  return quoteValue(`${endDate} ${endTime}`);
+}
+
+/** A non-empty timeCell replaces any time in dateCell. */
+function parseCellPair(
+  dateCell: string,
+  timeCell: string,
   label: 'Start' | 'End',
   dateOrder: DateOrder,
 ): DateTime | RowRejection {
-  const date = matchDate(text, dateOrder);
-  if (!date) {
-    return {
-      code: 'invalid_date',
-      message: `${label} ${quoteValue(text)} can't be read as a date. Write it like 2027-06-18 09:00.`,
-    };
-  }
-  if (!isExistingDate(date)) {
-    return {
-      code: 'impossible_date',
-      message: `${label} date ${quoteValue(date.dateText)} isn't in the calendar. Check the day and the month.`,
-    };
-  }
-
-  const timeText = getTimeText(text, date);
-  if (timeText === '') return { date, time: null };
-  const time = parseTime(timeText);
-  if (time && !resemblesTimeRange(text, time)) return { date, time };
+  const datePart = parseDateCell(dateCell, label, dateOrder);
+  if ('code' in datePart || timeCell === '') return datePart;
+  const timePart = parseTimeCell(timeCell, label, dateOrder, datePart.date);
+  if ('code' in timePart || isSameDate(datePart.date, timePart.date)) return timePart;
   return {
     code: 'invalid_date',
-    message: `${label} time ${quoteValue(timeText)} can't be read. Write one time, like 14:30 or 2:30 PM.`,
+    message: `${label} time ${quoteValue(timeCell)} isn't on ${quoteValue(dateCell)}. Check both dates.`,
   };
 }
 
-function parseEnd(text: string, start: DateTime, dateOrder: DateOrder): string | RowRejection {
-  const time = parseTime(text);
-  if (time) {
-    const offsetMinutes = time.offsetMinutes ?? start.time?.offsetMinutes ?? null;
-    return createTimestamp(start.date, { ...time, offsetMinutes });
-  }
-
-  const end = parseDateTime(text, 'End', dateOrder);
-  if ('code' in end) return end;
-  if (end.time) return createTimestamp(end.date, end.time);
-  return {
-    code: 'invalid_date',
-    message: `End ${quoteValue(text)} has no time. Add the time you finished, or leave the end empty.`,
-  };
+/** An empty end has the date of start, and no time. */
+function parseEnd(
+  values: RowValues,
+  start: DateTime,
+  dateOrder: DateOrder,
+): DateTime | RowRejection {
+  const { endDate, endTime } = values;
+  if (endDate !== '') return parseCellPair(endDate, endTime, 'End', dateOrder);
+  if (endTime !== '') return parseTimeCell(endTime, 'End', dateOrder, start.date);
+  return { date: start.date, time: null };
 }
 
-function addDuration(startAt: string, durationText: string): string | RowRejection {
-  const durationMinutes = Number.parseFloat(durationText.replace(',', '.'));
-  if (DURATION_PATTERN.test(durationText) && durationMinutes > 0) {
-    return addMinutes(startAt, durationMinutes).toISOString();
+function createRangeFromDuration(
+  values: RowValues,
+  start: DateTime,
+  { durationUnit }: TimeFormat,
+): ParsedTimeRange | RowRejection {
+  const startAt = createTimestamp(start.date, start.time ?? LOCAL_NOON);
+  const assumptions: Assumption[] = start.time ? [] : ['noon_start'];
+  if (values.duration === '') return { startAt, endAt: null, assumptions };
+
+  const durationMs = parseDurationSeconds(values.duration, durationUnit) * millisecondsInSecond;
+  if (durationMs > 0) {
+    const endAt = new Date(Date.parse(startAt) + durationMs).toISOString();
+    return { startAt, endAt, assumptions };
   }
   return {
     code: 'invalid_duration',
-    message: `Duration ${quoteValue(durationText)} can't be used. Write the minutes as a plain number above 0, like 85.`,
+    message: `Duration ${quoteValue(values.duration)} can't be used. Write a time above 0, like 85 min or 1 h 25 min, or leave it empty.`,
   };
 }
 
-/** Does not check that endAt is after startAt; sessionFieldsSchema does. */
+function checkRange(
+  values: RowValues,
+  range: { startAt: string; endAt: string; isOvernight: boolean },
+  { durationUnit }: TimeFormat,
+): ParsedTimeRange | RowRejection {
+  const { startAt, endAt, isOvernight } = range;
+  const elapsedMs = Date.parse(endAt) - Date.parse(startAt);
+  if (elapsedMs <= 0 || (isOvernight && elapsedMs >= OVERNIGHT_LIMIT_MS)) {
+    return {
+      code: 'end_not_after_start',
+      message: `End ${quoteEnd(values)} must be after start ${quoteStart(values)}. Check both dates and times.`,
+    };
+  }
+
+  const assumptions: Assumption[] = isOvernight ? ['overnight'] : [];
+  if (values.duration !== '') {
+    const durationMs = parseDurationSeconds(values.duration, durationUnit) * millisecondsInSecond;
+    if (Math.abs(durationMs - elapsedMs) > millisecondsInMinute)
+      assumptions.push('duration_mismatch');
+  }
+  return { startAt, endAt, assumptions };
+}
+
+/** An end time takes precedence over a duration. */
 export function parseTimeRange(
-  cells: readonly string[],
-  header: CsvHeader,
-  dateOrder: DateOrder,
-): TimeRange | RowRejection {
-  const startText = getCell(cells, header, 'start').trim();
-  if (startText === '') {
+  values: RowValues,
+  format: TimeFormat,
+): ParsedTimeRange | RowRejection {
+  if (values.date === '') {
     return { code: 'missing_value', message: 'Start is empty. Enter the date you weeded.' };
   }
-  const start = parseDateTime(startText, 'Start', dateOrder);
+  const start = parseCellPair(values.date, values.startTime, 'Start', format.dateOrder);
   if ('code' in start) return start;
-  const startAt = createTimestamp(start.date, start.time ?? LOCAL_NOON);
+  const end = parseEnd(values, start, format.dateOrder);
+  if ('code' in end) return end;
 
-  const endText = getCell(cells, header, 'end').trim();
-  const durationText = getCell(cells, header, 'duration_minutes').trim();
-  if (endText === '' && durationText === '') return { startAt, endAt: null };
-  const endAt =
-    endText === '' ? addDuration(startAt, durationText) : parseEnd(endText, start, dateOrder);
-  return typeof endAt === 'string' ? { startAt, endAt } : endAt;
+  if (!end.time) {
+    const hasEndCell = values.endDate !== '' || values.endTime !== '';
+    const repeatsStart = !start.time && isSameDate(start.date, end.date);
+    if (!hasEndCell || repeatsStart || values.duration !== '')
+      return createRangeFromDuration(values, start, format);
+    return {
+      code: 'invalid_date',
+      message: `End ${quoteEnd(values)} has no time. Add the time you finished, or leave the end empty.`,
+    };
+  }
+  if (!start.time) {
+    return {
+      code: 'missing_start_time',
+      message: `There is an end time, but start ${quoteStart(values)} has no time. Add the time you started, or leave the end empty.`,
+    };
+  }
+
+  const startAt = createTimestamp(start.date, start.time);
+  if (values.endDate !== '' || hasDate(values.endTime)) {
+    const endAt = createTimestamp(end.date, end.time);
+    return checkRange(values, { startAt, endAt, isOvernight: false }, format);
+  }
+
+  // A time without a date takes the offset of the start, and can fall on the next day.
+  const offsetMinutes = end.time.offsetMinutes ?? start.time.offsetMinutes;
+  const endTime = { ...end.time, offsetMinutes };
+  const isOvernight = createTimestamp(start.date, endTime) < startAt;
+  const endDate = isOvernight ? { ...start.date, day: start.date.day + 1 } : start.date;
+  const endAt = createTimestamp(endDate, endTime);
+  return checkRange(values, { startAt, endAt, isOvernight }, format);
 }

@@ -1,7 +1,7 @@
 import { millisecondsInMinute, minutesInHour } from 'date-fns/constants';
 import type { CalendarDate } from './dateText';
 
-const CLOCK_PATTERN = /([01]?\d|2[0-3])(?:[:.]([0-5]\d)(?:[:.]([0-5]\d)(?:[.,](\d{1,3})\d*)?)?)?/;
+const CLOCK_PATTERN = /([01]?\d|2[0-3])(?:[:.h]([0-5]\d)(?:[:.]([0-5]\d)(?:[.,](\d{1,3})\d*)?)?)?/;
 const MERIDIEM_PATTERN = /(?:\s*([ap])\.?m\.?)?/;
 const OFFSET_PATTERN = /(?:\s*(z|utc|([+-])([01]\d)(?::?([0-5]\d))?))?/;
 const TIME_PATTERN = new RegExp(
