@@ -4,7 +4,12 @@ import { quoteValue, type CsvFileError } from './errors';
 import type { DurationUnit, HEADING_SYNONYMS } from './synonyms';
 import type { CsvTable } from './table';
 import type { WeedingMethod } from '../sessions/method';
-import { NAME_FIELD_LABELS, NAME_FIELDS, type NameField } from '../sessions/session';
+import {
+  NAME_FIELD_LABELS,
+  NAME_FIELDS,
+  sessionFieldsSchema,
+  type NameField,
+} from '../sessions/session';
 
 export type ImportField = keyof typeof HEADING_SYNONYMS;
 
@@ -23,8 +28,8 @@ export interface ColumnMapping {
   noteColumnIndexes: readonly number[];
 }
 
-export interface MappingError extends Omit<CsvFileError, 'rowNumber'> {
-  field: ImportField;
+interface MappingError extends Omit<CsvFileError, 'rowNumber'> {
+  field: NameField | 'date' | 'duration';
 }
 
 /** Returns the indexes of the columns that no field reads. */
@@ -37,27 +42,35 @@ export function listUnmappedColumns(
 }
 
 /** Returns the first duration that has no unit of its own. */
-export function findBareDuration(table: CsvTable, mapping: ColumnMapping): string | undefined {
-  const columnIndex = mapping.columnIndexes.duration;
+export function findBareDuration(
+  table: CsvTable,
+  columnIndex: number | undefined,
+): string | undefined {
   if (columnIndex === undefined) return undefined;
   const record = table.dataRecords.find(({ cells }) => isBareNumber(getValue(cells, columnIndex)));
   return record && getValue(record.cells, columnIndex);
 }
 
+export function findNameError(mapping: ColumnMapping, field: NameField): MappingError | undefined {
+  const defaultName = mapping.defaultNames[field].trim();
+  if (defaultName !== '') {
+    const issue = sessionFieldsSchema.shape[field].safeParse(defaultName).error?.issues[0];
+    return issue && { field, code: 'invalid_default', message: issue.message };
+  }
+  if (mapping.columnIndexes[field] !== undefined) return undefined;
+  const message = `Choose the column with the ${NAME_FIELD_LABELS[field].toLowerCase()}, or enter one for all rows.`;
+  return { field, code: 'missing_column', message };
+}
+
 /** Returns the choices that the user must make before the rows can be converted. */
 export function findMappingErrors(table: CsvTable, mapping: ColumnMapping): MappingError[] {
-  const { columnIndexes, defaultNames, durationUnit } = mapping;
-  const errors: MappingError[] = [];
-  for (const field of NAME_FIELDS) {
-    if (columnIndexes[field] !== undefined || defaultNames[field].trim() !== '') continue;
-    const message = `Choose the column with the ${NAME_FIELD_LABELS[field].toLowerCase()}, or enter one for all rows.`;
-    errors.push({ field, code: 'missing_column', message });
-  }
+  const { columnIndexes, durationUnit } = mapping;
+  const errors = NAME_FIELDS.flatMap((field) => findNameError(mapping, field) ?? []);
   if (columnIndexes.date === undefined) {
     const message = 'Choose the column with the date.';
     errors.push({ field: 'date', code: 'missing_column', message });
   }
-  const bareDuration = durationUnit ? undefined : findBareDuration(table, mapping);
+  const bareDuration = durationUnit ? undefined : findBareDuration(table, columnIndexes.duration);
   if (bareDuration !== undefined) {
     const message = `Choose whether the duration ${quoteValue(bareDuration)} is in hours, minutes or seconds.`;
     errors.push({ field: 'duration', code: 'ambiguous_duration_unit', message });

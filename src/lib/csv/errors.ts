@@ -1,3 +1,5 @@
+import { restoreQuote } from './quoteRepair';
+
 const MAX_EXCERPT_LENGTH = 40;
 
 interface BaseError {
@@ -32,6 +34,7 @@ export interface CsvFileError extends BaseError {
     | 'too_many_cells'
     | 'no_header'
     | 'missing_column'
+    | 'invalid_default'
     | 'ambiguous_duration_unit'
     | 'conflicting_date_order'
     | 'ambiguous_date_order';
@@ -43,7 +46,7 @@ export type RowRejection = Omit<CsvRowError, 'rowNumber'>;
 
 /** Returns text on one line, truncated. */
 export function formatExcerpt(text: string): string {
-  const codePoints = Array.from(text.trim().replace(/\s+/g, ' '));
+  const codePoints = Array.from(restoreQuote(text).trim().replace(/\s+/g, ' '));
   const ellipsis = codePoints.length > MAX_EXCERPT_LENGTH ? '…' : '';
   return codePoints.slice(0, MAX_EXCERPT_LENGTH).join('') + ellipsis;
 }

@@ -16,6 +16,15 @@ export interface CsvDialect {
   hasExportQuoting: boolean;
 }
 
+export function hasUnclosedQuote(cell: string): boolean {
+  return cell[0] === UNCLOSED_QUOTE_MARKER;
+}
+
+/** Returns cell as the file spells it. */
+export function restoreQuote(cell: string): string {
+  return hasUnclosedQuote(cell) ? `"${cell.slice(1)}` : cell;
+}
+
 /** character is undefined beyond either end of the text. */
 function isCellBoundary(character: string | undefined, delimiter: string): boolean {
   return (

@@ -1,7 +1,7 @@
 import { getCell } from './cells';
 import type { ColumnMapping, ImportField } from './columnMapping';
 import { quoteValue, type RowRejection } from './errors';
-import { UNCLOSED_QUOTE_MARKER } from './quoteRepair';
+import { hasUnclosedQuote } from './quoteRepair';
 import { hasText, type CsvRecord } from './records';
 import type { CsvTable } from './table';
 
@@ -37,10 +37,6 @@ function findSplitCell(cells: readonly string[], mapping: ColumnMapping): string
   return uncheckedCells.length > 1 ? uncheckedCells.at(-1) : undefined;
 }
 
-function hasUnclosedQuote(cell: string): boolean {
-  return cell[0] === UNCLOSED_QUOTE_MARKER;
-}
-
 /** The returned function returns null when each cell can be trusted to belong to its column. */
 export function createStructureCheck(
   { dialect, headingRecord, dataRecords }: CsvTable,
@@ -58,7 +54,7 @@ export function createStructureCheck(
   }
 
   return (record) => {
-    const unclosedText = record.cells.find(hasUnclosedQuote)?.slice(UNCLOSED_QUOTE_MARKER.length);
+    const unclosedText = record.cells.find(hasUnclosedQuote)?.slice(1);
     if (unclosedText !== undefined) {
       return {
         code: 'unclosed_quote',

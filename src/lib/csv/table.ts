@@ -1,7 +1,7 @@
 import { formatNumber } from '../count';
 import { CSV_COLUMNS, DETAILED_CSV_COLUMNS } from './columns';
 import { formatExcerpt, type CsvFileError } from './errors';
-import type { CsvDialect } from './quoteRepair';
+import { restoreQuote, type CsvDialect } from './quoteRepair';
 import { readRecords, type CsvRecord } from './records';
 import { detectDelimiter, findHeadingRecord, LAYOUT_RECORD_COUNT } from './tableLayout';
 import { MAX_SESSIONS_PER_FILE } from '../transfer/transferLimits';
@@ -76,7 +76,7 @@ export function setHasHeadings({ records, dialect }: CsvTable, hasHeadings: bool
 
 /** Returns '' for a column without a heading. */
 export function getHeading({ headingRecord }: CsvTable, columnIndex: number): string {
-  return headingRecord?.cells[columnIndex]?.trim() ?? '';
+  return restoreQuote(headingRecord?.cells[columnIndex] ?? '').trim();
 }
 
 /** Returns user-facing text. */
