@@ -1,24 +1,28 @@
 import fc from 'fast-check';
 import { WEEDING_METHODS } from '@/lib/sessions/method';
-import { OPTIONAL_FIELD_DEFAULTS } from '@/lib/sessions/session';
+import { MAX_PEOPLE_COUNT, OPTIONAL_FIELD_DEFAULTS } from '@/lib/sessions/session';
 
 export const SEED = 20270618;
 const SYNTAX_FRAGMENTS = ['"', ',', ', "', ';', '|', '\t', ' ', '\ufeff', 'sep=;'];
 const LINE_BREAKS = ['\n', '\r', '\r\n', '\u0085', '\u2028', '\u2029'];
 const FORMULA_FRAGMENTS = ["'", "''", '=', '+', '-', '@', '=1+1'];
+const NUMERIC_FRAGMENTS = ['0', '3', '007', '.', '(3)', '%', 'May', 'true', 'NA'];
 
 const textArbitrary = fc.string({
   unit: fc.oneof(
     fc.constantFrom(...SYNTAX_FRAGMENTS),
     fc.constantFrom(...LINE_BREAKS),
     fc.constantFrom(...FORMULA_FRAGMENTS),
+    fc.constantFrom(...NUMERIC_FRAGMENTS),
     fc.constantFrom('dock', 'スギナ', 'Łąka', '👩‍🌾'),
     fc.string({ unit: 'binary', maxLength: 2 }),
   ),
   maxLength: 10,
 });
 
-export const nameArbitrary = textArbitrary.map((text) => text.trim()).filter((name) => name !== '');
+const trimmedTextArbitrary = textArbitrary.map((text) => text.trim());
+
+export const nameArbitrary = trimmedTextArbitrary.filter((name) => name !== '');
 
 // A CSV file holds whole seconds.
 const timeRangeArbitrary = fc
@@ -44,3 +48,19 @@ export const rowArbitrary = fc
     notes: textArbitrary,
   })
   .map(({ timeRange, ...fields }) => ({ ...OPTIONAL_FIELD_DEFAULTS, ...fields, ...timeRange }));
+
+/** Also varies the fields that only the detailed CSV holds. */
+export const detailedRowArbitrary = fc
+  .record({
+    row: rowArbitrary,
+    peopleCount: fc.integer({ min: 1, max: MAX_PEOPLE_COUNT }),
+    herbicideProduct: trimmedTextArbitrary,
+    herbicideRate: trimmedTextArbitrary,
+    treatedArea: trimmedTextArbitrary,
+    isUntimed: fc.boolean(),
+  })
+  .map(({ row, isUntimed, ...fields }) => ({
+    ...row,
+    ...fields,
+    isUntimed: isUntimed && row.endAt === null,
+  }));

@@ -2,12 +2,14 @@ import { buildSession } from '@test/builders';
 import { findNewRows } from './findNewRows';
 import type { CsvRow } from './row';
 
+const FIRST_ID = '00000000-0000-8000-a000-000000000001';
+const SECOND_ID = '00000000-0000-8000-a000-000000000002';
+
 function buildRow(overrides: Partial<CsvRow> = {}): CsvRow {
-  const { plot, weedType, method, startAt, endAt, notes } = buildSession();
-  return { id: null, plot, weedType, method, startAt, endAt, notes, ...overrides };
+  return buildSession({ id: FIRST_ID, ...overrides });
 }
 
-describe('a row with an id', () => {
+describe('a row with its own id', () => {
   it('is not new when its id is stored, even with other fields', () => {
     const row = buildRow({ id: 'a', plot: 'Path' });
 
@@ -25,17 +27,9 @@ describe('a row with an id', () => {
 
     expect(findNewRows([], [row, row])).toEqual([row]);
   });
-
-  it('is matched by its fields when a different row has the same id', () => {
-    const rows = [buildRow({ id: 'a', plot: 'Path' }), buildRow({ id: 'a' })];
-
-    expect(findNewRows([buildSession({ id: 'a' })], rows)).toMatchObject([
-      { id: null, plot: 'Path' },
-    ]);
-  });
 });
 
-describe('a row without an id', () => {
+describe('a row with a derived id', () => {
   it("is not new when its fields equal a stored session's to the minute", () => {
     const session = buildSession({
       startAt: '2027-06-18T08:00:59.900Z',
@@ -57,11 +51,31 @@ describe('a row without an id', () => {
     expect(findNewRows([buildSession()], [buildRow(overrides)])).toHaveLength(1);
   });
 
+  it('is not new when its id is stored with other fields', () => {
+    expect(findNewRows([buildSession({ id: FIRST_ID, plot: 'Roses' })], [buildRow()])).toEqual([]);
+  });
+
+  it('is new when the equal stored session matches another row by id', () => {
+    const rows = [buildRow(), buildRow({ id: SECOND_ID })];
+
+    expect(findNewRows([buildSession({ id: FIRST_ID })], rows)).toMatchObject([{ id: SECOND_ID }]);
+  });
+
+  it('is new when it was inserted above an imported row and took its id', () => {
+    const rows = [buildRow({ notes: 'Inserted' }), buildRow({ id: SECOND_ID })];
+
+    expect(findNewRows([buildSession({ id: FIRST_ID })], rows)).toMatchObject([
+      { id: SECOND_ID, notes: 'Inserted' },
+    ]);
+  });
+
   it('is new when it equals only another row', () => {
-    expect(findNewRows([], [buildRow(), buildRow()])).toHaveLength(2);
+    expect(findNewRows([], [buildRow(), buildRow({ id: SECOND_ID })])).toHaveLength(2);
   });
 
   it('is new when an identical row has matched the only stored copy', () => {
-    expect(findNewRows([buildSession()], [buildRow(), buildRow()])).toHaveLength(1);
+    expect(findNewRows([buildSession()], [buildRow(), buildRow({ id: SECOND_ID })])).toHaveLength(
+      1,
+    );
   });
 });

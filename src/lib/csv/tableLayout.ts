@@ -1,4 +1,4 @@
-import { startsWithDate } from './dateText';
+import { hasDate } from './dateTimeText';
 import { isKnownHeading } from './headings';
 import { hasText, readRecords, type CsvRecord } from './records';
 
@@ -22,7 +22,7 @@ function findBestItem<Item>(
 }
 
 function hasDateCell({ cells }: CsvRecord): boolean {
-  return cells.some(startsWithDate);
+  return cells.some(hasDate);
 }
 
 function countFilledCells({ cells }: CsvRecord): number {

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildSession } from '@test/builders';
 import { renderApp } from '@test/renderApp';
+import { decodeText } from '@test/transfer';
 import { openTab, pressButton } from '@test/userActions';
 
 const ROW_NAME = /^Export CSV/;
@@ -12,7 +13,7 @@ async function openSettings(sessions = [buildSession()]) {
 }
 
 describe('Export CSV', () => {
-  it('is disabled without sessions, and says why', async () => {
+  it('is disabled without sessions', async () => {
     await openSettings([]);
 
     expect(screen.getByRole('button', { name: 'No sessions to export yet' })).toBeDisabled();
@@ -42,5 +43,25 @@ describe('Export CSV', () => {
     await pressButton(ROW_NAME);
 
     expect(screen.getByRole('alert')).toHaveTextContent("Couldn't export. Check free storage.");
+  });
+});
+
+describe('Export detailed CSV', () => {
+  it('is absent while no session has a detailed field', async () => {
+    await openSettings();
+
+    expect(screen.queryByRole('button', { name: /^Export detailed CSV/ })).not.toBeOnTheScreen();
+  });
+
+  it.each([
+    [/^Export detailed CSV/, 'weeding-sessions-detailed-2027-06-19.csv', 14],
+    [ROW_NAME, 'weeding-sessions-2027-06-19.csv', 9],
+  ])('%s shares %s with %i columns', async (rowName, fileName, columnCount) => {
+    const { fileSharing } = await openSettings([buildSession({ peopleCount: 3 })]);
+
+    await pressButton(rowName);
+
+    const file = fileSharing.sharedFiles.find((sharedFile) => sharedFile.fileName === fileName);
+    expect(decodeText(file!.bytes).split('\r\n')[0]?.split(',')).toHaveLength(columnCount);
   });
 });

@@ -14,6 +14,7 @@ import { DurationUnitField } from './DurationUnitField';
 import { FIELD_LABELS, type EditableField } from './fieldLabels';
 import { FieldRow } from './FieldRow';
 import type { MappingProps } from './mappingProps';
+import { MappingRow } from './MappingRow';
 import { NoteColumns } from './NoteColumns';
 import { UnknownMethods } from './UnknownMethods';
 import type { ImportSource } from '../../importStep';

@@ -1,0 +1,134 @@
+import { parseSessionsCsv } from './parseSessionsCsv';
+import { getDurationMinutes } from '../sessions/duration';
+
+const ID = '3f2b8c1e-5a47-4d09-9b6e-7c1d2e3f4a5b';
+
+function parseCells(headings: string, cells: string) {
+  return parseSessionsCsv(`Plot;Weed;${headings}\nPath;Dock;${cells}`);
+}
+
+function parseDurations(headings: string, cells: string) {
+  return parseCells(headings, cells).rows.map(getDurationMinutes);
+}
+
+describe('separate date and time columns', () => {
+  it.each([
+    [
+      'Date,Site,Species,Hours\n2026-06-18,Path,Dock,1.5',
+      '2026-06-18T11:00:00.000Z',
+      '2026-06-18T12:30:00.000Z',
+    ],
+    [
+      'Date,Plot,Weed,Start time,End time\n15/05/2026,Path,Dock,17:00,17:30',
+      '2026-05-15T16:00:00.000Z',
+      '2026-05-15T16:30:00.000Z',
+    ],
+    [
+      'plot,weed,start,Start time,End date,End time\nPath,Dock,2026-06-18,09:00:00,2026-06-18,14:00:00',
+      '2026-06-18T08:00:00.000Z',
+      '2026-06-18T13:00:00.000Z',
+    ],
+    [
+      'Start,End,Date,Bed,Weeds\n0900,1030,2026-06-18,Path,Dock',
+      '2026-06-18T08:00:00.000Z',
+      '2026-06-18T09:30:00.000Z',
+    ],
+    ['Date,Time,Plot,Weed\n2026-06-18,17:00,Path,Dock', '2026-06-18T16:00:00.000Z', null],
+    ['Date,Time,Plot,Weed\n2026-06-18 00:00:00,17:00,Path,Dock', '2026-06-18T16:00:00.000Z', null],
+  ])('reads %j', (text, startAt, endAt) => {
+    expect(parseSessionsCsv(text).rows).toMatchObject([
+      { plot: 'Path', weedType: 'Dock', startAt, endAt },
+    ]);
+  });
+
+  it('does not replace the time of a full start with a Time column', () => {
+    const { rows } = parseCells('Start;Time', '2026-06-18 09:00;1:30');
+    expect(rows).toMatchObject([{ startAt: '2026-06-18T08:00:00.000Z' }]);
+  });
+
+  it.each(['14:00', '2026-06-18 14:00'])('rejects the end %j of a start with no time', (end) => {
+    const { errors } = parseCells('Start;End', `2026-06-18;${end}`);
+    expect(errors).toMatchObject([{ code: 'missing_start_time' }]);
+  });
+
+  it.each(['morning', '9', '09:00-10:00', '2026-06-19 09:00'])(
+    'rejects the start time %j',
+    (time) => {
+      const { errors } = parseCells('Date;Start time', `2026-06-18;${time}`);
+      expect(errors).toMatchObject([{ code: 'invalid_date' }]);
+    },
+  );
+
+  it('uses the duration when the end date has no time', () => {
+    expect(parseDurations('Date;End date;Hours', '2026-06-18;2026-06-19;2')).toEqual([120]);
+  });
+});
+
+describe('a row with no end and no duration', () => {
+  it.each([
+    ['', '', true],
+    ['17', '', true],
+    [ID, 'TRUE', true],
+    [ID, 'false', false],
+    [ID, '', false],
+  ])('with id %j and untimed %j has isUntimed %s', (id, untimed, isUntimed) => {
+    const { rows } = parseCells('id;untimed;Date', `${id};${untimed};2026-06-18`);
+    expect(rows).toMatchObject([{ endAt: null, isUntimed }]);
+  });
+
+  it('is untimed when both cells hold NA', () => {
+    const { rows } = parseCells('Date;End;Minutes', '2026-06-18;NA;NA');
+    expect(rows).toMatchObject([{ endAt: null, isUntimed: true }]);
+  });
+});
+
+describe('a duration', () => {
+  it.each([
+    ['Duration', '1:30'],
+    ['Duration', '01:30:00'],
+    ['Duration', '1 h 30 min'],
+    ['Duration', '1h30'],
+    ['Duration', '1h30m'],
+    ['Duration', '1 Hour and 30 Minutes'],
+    ['Duration', '1,5 hrs'],
+    ['Duration (h:mm)', '1:30'],
+    ['Duration (min)', '90'],
+    ['Duration (seconds)', '5400'],
+    ['Time (hours)', '1.5'],
+    ['Minutes', '90'],
+    ['Hours', '1.500'],
+    ['Hours', '90 min'],
+  ])('under %j reads %j as 90 minutes', (heading, cell) => {
+    expect(parseDurations(`Date;${heading}`, `2026-06-18;${cell}`)).toEqual([90]);
+  });
+
+  it('rounds decimal hours to the minute', () => {
+    expect(parseDurations('Date;Hours', '2026-06-18;0.33')).toEqual([20]);
+  });
+
+  it('requires a unit for a bare number', () => {
+    expect(parseCells('Date;Duration', '2026-06-18;2')).toMatchObject({
+      rows: [],
+      errors: [{ code: 'ambiguous_duration_unit' }],
+    });
+  });
+});
+
+describe('an end time before the start time', () => {
+  it.each([
+    ['00:15', 45],
+    ['05:29', 359],
+  ])('moves %s to the next day', (end, expectedMinutes) => {
+    expect(parseDurations('Date;From;To', `2026-06-30;23:30;${end}`)).toEqual([expectedMinutes]);
+  });
+
+  it.each(['05:30', '23:30'])('rejects %s after a start at 23:30', (end) => {
+    const { errors } = parseCells('Date;From;To', `2026-06-18;23:30;${end}`);
+    expect(errors).toMatchObject([{ code: 'end_not_after_start' }]);
+  });
+
+  it('is rejected when the end has its own date', () => {
+    const { errors } = parseCells('Start;End', '2026-06-18 23:30;2026-06-18 00:15');
+    expect(errors).toMatchObject([{ code: 'end_not_after_start' }]);
+  });
+});
