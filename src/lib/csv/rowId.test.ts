@@ -4,7 +4,7 @@ import { parseSessionsCsv } from './parseSessionsCsv';
 
 const ID = '3f2b8c1e-5a47-4d09-9b6e-7c1d2e3f4a5b';
 // Stored sessions hold derived ids, so this value must never change.
-const DERIVED_ID = 'PLACEHOLDER';
+const DERIVED_ID = '37288053-49d8-8c48-a2a1-9cd5de4a3d5d';
 
 function parseIds(lines: string[], dateOrder: DateOrder = 'dmy') {
   const text = ['id,plot,weed,start,minutes', ...lines].join('\n');
