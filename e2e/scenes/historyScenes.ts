@@ -65,6 +65,17 @@ const COVER_TEXT = /^Last (weeded|used) /;
 
 export const HISTORY_SCENES: Scene[] = [
   { name: 'history', runSteps: openPlotHistory, expectedText: COVER_TEXT },
+  {
+    name: 'history-white-photo',
+    query: 'data=long',
+    runSteps: async (app) => {
+      await openPlotHistory(app);
+      await app.page.addStyleTag({
+        content: 'img { filter: brightness(0) invert(1) !important; }',
+      });
+    },
+    expectedText: COVER_TEXT,
+  },
   { name: 'history-weed', runSteps: openWeedHistory, expectedText: COVER_TEXT },
   {
     name: 'history-method',

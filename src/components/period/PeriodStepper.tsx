@@ -4,6 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useCalendar } from '@/hooks/useCalendar';
+import { preventLineBreaks } from '@/lib/lineBreaks';
 import { formatDateRange, type DateRange } from '@/lib/reports/dateRange';
 import { formatPeriod, shiftPeriod, type BoundedPeriod } from '@/lib/reports/period';
 import { Icon } from '../Icon';
@@ -52,7 +53,7 @@ export function PeriodStepper({
           onPress={onEditDates}
         >
           <Text variant="subheading" className="shrink text-center text-lg text-accent">
-            {formatDateRange(period, calendar.formatDate)}
+            {formatDateRange(period, (date) => preventLineBreaks(calendar.formatDate(date)))}
           </Text>
           <Icon glyph={ChevronDown} color="accent" size={18} />
         </Pressable>

@@ -9,9 +9,10 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import type { SheetControl } from '@/hooks/useSheetControl';
 import { formatCount, formatNumber } from '@/lib/count';
 import { SAVE_FAILED_MESSAGE } from '@/lib/errors/userFacingError';
+import { SUBJECT_FIELD_LABELS } from '@/lib/reports/historySubject';
 import { getRenamedSessions, getWeedLengthMessage, NEW_NAME_SCHEMAS } from '@/lib/reports/rename';
 import { findNameGroup, type NameGroup } from '@/lib/sessions/nameGroups';
-import { NAME_FIELD_LABELS, type NameField } from '@/lib/sessions/session';
+import type { NameField } from '@/lib/sessions/session';
 import { renameSessions } from '@/store/sessions/renameSessions';
 import { selectNameGroups } from '@/store/sessions/sessions.selectors';
 import { MergedScheduleText } from './components/MergedScheduleText';
@@ -66,7 +67,7 @@ export function RenameSheet({ field, group, onRenamed, control }: RenameSheetPro
 
   return (
     <Sheet
-      title={mergeTarget ? 'Merge the two?' : `Rename ${NAME_FIELD_LABELS[field].toLowerCase()}`}
+      title={mergeTarget ? 'Merge the two?' : `Rename ${SUBJECT_FIELD_LABELS[field].toLowerCase()}`}
       hasUnsavedText={typedName !== group.name}
       control={control}
     >

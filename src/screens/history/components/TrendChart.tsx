@@ -7,26 +7,13 @@ import { VerticalBar } from '@/components/stats/VerticalBar';
 import { Text } from '@/components/Text';
 import { useCalendar } from '@/hooks/useCalendar';
 import { formatCount } from '@/lib/count';
-import { MEAN_POINT_COUNT, MIN_CHANGE_POINT_COUNT, type TrendPoint } from '@/lib/reports/trend';
+import { MEAN_POINT_COUNT, type TrendPoint } from '@/lib/reports/trend';
+import { CHART_EDGE_PADDING, getTrendColumns } from '@/lib/reports/trendColumns';
 import type { RootNavigation } from '@/types/routes';
 import { EdgeFade } from './EdgeFade';
 
 const MAX_BAR_HEIGHT = 88;
-/** The minimum touch target. */
-const MIN_COLUMN_WIDTH = 44;
 const PAGE_PADDING = 16;
-const EDGE_PADDING = 13;
-
-/** When the columns do not fit, half of one stays visible, to show that the chart scrolls. */
-function getColumnWidth(chartWidth: number, columnCount: number, fontScale: number): number {
-  const minWidth = MIN_COLUMN_WIDTH * Math.max(1, fontScale);
-  const fittedWidth = (chartWidth - 2 * EDGE_PADDING) / columnCount;
-  if (fittedWidth >= minWidth) return fittedWidth;
-
-  const visibleWidth = chartWidth - EDGE_PADDING;
-  const visibleCount = Math.floor(visibleWidth / minWidth - 0.5) + 0.5;
-  return visibleWidth / visibleCount;
-}
 
 /** The day above the month, or the month above the year for a session in an earlier year. */
 function DateLabel({ startAt }: { startAt: string }): ReactNode {
@@ -55,8 +42,8 @@ export function TrendChart({ points, unit }: TrendChartProps): ReactNode {
   const { formatDate } = useCalendar();
   const { width, fontScale } = useWindowDimensions();
   const scrollRef = useRef<ScrollView>(null);
-  const columnCount = Math.max(points.length, MIN_CHANGE_POINT_COUNT);
-  const columnWidth = getColumnWidth(width - 2 * PAGE_PADDING, columnCount, fontScale);
+  const chartWidth = width - 2 * PAGE_PADDING;
+  const { columnWidth, placeholderCount } = getTrendColumns(points.length, chartWidth, fontScale);
   const maxMinutes = Math.max(...points.map(({ personMinutes }) => personMinutes));
 
   return (
@@ -66,7 +53,7 @@ export function TrendChart({ points, unit }: TrendChartProps): ReactNode {
         horizontal
         alwaysBounceHorizontal={false}
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={{ paddingHorizontal: EDGE_PADDING }}
+        contentContainerStyle={{ paddingHorizontal: CHART_EDGE_PADDING }}
         onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
       >
         {points.map(({ session, personMinutes }, index) => (
@@ -74,7 +61,7 @@ export function TrendChart({ points, unit }: TrendChartProps): ReactNode {
             key={session.id}
             role="button"
             aria-label={`${formatDate(session.startAt)}: ${formatCount(personMinutes, unit)}`}
-            className="justify-end gap-1.5 px-0.75 active:opacity-60"
+            className="justify-end gap-1.5 px-1 active:opacity-60"
             style={{ width: columnWidth }}
             onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}
           >
@@ -87,8 +74,8 @@ export function TrendChart({ points, unit }: TrendChartProps): ReactNode {
             <DateLabel startAt={session.startAt} />
           </Pressable>
         ))}
-        {Array.from({ length: columnCount - points.length }, (_, index) => (
-          <View key={index} className="px-0.75 pt-6" style={{ width: columnWidth }}>
+        {Array.from({ length: placeholderCount }, (_, index) => (
+          <View key={index} className="px-1 pt-6" style={{ width: columnWidth }}>
             <View
               className="rounded-[10px] border border-dashed border-muted/40"
               style={{ height: MAX_BAR_HEIGHT }}

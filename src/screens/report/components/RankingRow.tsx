@@ -65,12 +65,12 @@ export function RankingRow({
       >
         <SubjectThumbnail subject={subject} />
         <View className="flex-1 gap-1.5">
-          <View className="flex-row items-baseline gap-2">
-            <View className="flex-1 flex-row flex-wrap items-baseline gap-x-1.5">
-              <Text className="shrink font-semibold text-md">{name}</Text>
+          <View className="flex-row flex-wrap items-center gap-x-1.5">
+            <Text className="shrink font-semibold text-md">{name}</Text>
+            <View className="shrink grow flex-row flex-wrap items-baseline justify-between gap-x-2">
               <Text variant="caption">{countText}</Text>
+              <Text className="font-semibold text-md">{durationText}</Text>
             </View>
-            <Text className="max-w-1/2 text-right font-semibold text-md">{durationText}</Text>
           </View>
           <HorizontalBar
             value={totals.durationMinutes}

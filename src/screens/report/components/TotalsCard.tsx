@@ -5,13 +5,12 @@ import { Text } from '@/components/Text';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { formatCount, formatNumber } from '@/lib/count';
+import { preventLineBreaks } from '@/lib/lineBreaks';
 import { countFutureSessions, type DateRange } from '@/lib/reports/dateRange';
 import type { Report } from '@/lib/reports/report';
 import { compareWithPreviousYear, formatYearComparison } from '@/lib/reports/yearComparison';
 import { formatDuration } from '@/lib/sessions/duration';
 import type { Session } from '@/lib/sessions/session';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 function Caption({ text }: { text: string }): ReactNode {
   return (
@@ -38,7 +37,7 @@ function formatTotals({ durationMinutes, sessionCount, plots }: Report): string 
     formatCount(sessionCount, 'session'),
     formatCount(plots.length, 'plot'),
   ]
-    .map((text) => text.replaceAll(' ', NO_BREAK_SPACE))
+    .map(preventLineBreaks)
     .join(' · ');
 }
 
