@@ -55,7 +55,7 @@ test('logs a session with a photo across a reload of the open form', async ({ ap
 
 // The viewport height decides which control of the form opens under +.
 for (const { controlName, height } of [
-  { controlName: 'Not timed', height: 660 },
+  { controlName: 'Not timed', height: 690 },
   { controlName: 'Notes', height: 900 },
 ]) {
   test(`ignores the second tap of a double tap on + over ${controlName}`, async ({ app, page }) => {

@@ -86,7 +86,7 @@ export const FORM_SCENES: Scene[] = [
       await selectPlot(app);
       await app.enterText('Notes', ''.padEnd(1950, 'Lifted every root along the fence. '));
     },
-    expectedText: '1,950 of 2,000 characters',
+    expectedText: '1,950 of 2,000',
   },
   {
     name: 'form-photos',
@@ -99,6 +99,7 @@ export const FORM_SCENES: Scene[] = [
     runSteps: async (app) => {
       await openEditForm(app);
       await app.pressButton('Remove before photo 2');
+      await app.getButton('Add after photo').scrollIntoViewIfNeeded();
     },
     expectedText: 'Photo removed.',
   },

@@ -29,20 +29,29 @@ export interface TextFieldProps extends InputProps {
   ref?: Ref<TextInput>;
 }
 
-function LengthCounter({ text, lengthLimit }: { text: string; lengthLimit: number }): ReactNode {
-  const codePointCount = Array.from(text).length;
+function FieldFooter({
+  value = '',
+  errorMessage,
+  lengthLimit = Infinity,
+}: Pick<TextFieldProps, 'value' | 'errorMessage' | 'lengthLimit'>): ReactNode {
+  const codePointCount = Array.from(value).length;
+  const hasCounter = codePointCount >= lengthLimit * COUNTER_THRESHOLD;
 
-  if (codePointCount < lengthLimit * COUNTER_THRESHOLD) return null;
+  if (!hasCounter && errorMessage === undefined) return null;
   return (
-    <Text
-      variant="caption"
-      className={cn(
-        'px-1.5 text-right',
-        codePointCount > lengthLimit && 'font-semibold text-danger',
+    <View className="flex-row">
+      <View className="flex-1">
+        <FieldError message={errorMessage} />
+      </View>
+      {hasCounter && (
+        <Text
+          variant="caption"
+          className={cn('px-1.5', codePointCount > lengthLimit && 'font-semibold text-danger')}
+        >
+          {`${formatNumber(codePointCount)} of ${formatNumber(lengthLimit)}`}
+        </Text>
       )}
-    >
-      {`${formatNumber(codePointCount)} of ${formatNumber(lengthLimit)} characters`}
-    </Text>
+    </View>
   );
 }
 
@@ -72,10 +81,7 @@ export function TextField({
           {...inputProps}
         />
       </DoubleTapGuard>
-      <FieldError message={errorMessage} />
-      {lengthLimit !== undefined && (
-        <LengthCounter text={inputProps.value ?? ''} lengthLimit={lengthLimit} />
-      )}
+      <FieldFooter value={inputProps.value} errorMessage={errorMessage} lengthLimit={lengthLimit} />
     </View>
   );
 }

@@ -1,6 +1,12 @@
 import { buildSession } from '@test/builders';
 import { findNameGroup, groupSessionsByName } from './nameGroups';
-import { getPlotSuggestions, getWeedSuggestions, rankPlots, rankWeeds } from './nameSuggestions';
+import {
+  getPlotSuggestions,
+  getWeedSuggestions,
+  rankPlots,
+  rankWeeds,
+  truncateName,
+} from './nameSuggestions';
 import type { NameField } from './session';
 
 function buildGroups(field: NameField, namesNewestFirst: string[]) {
@@ -17,6 +23,18 @@ function getNames(items: { name: string }[]) {
 function buildNumberedNames(prefix: string) {
   return Array.from({ length: 200 }, (_, index) => `${prefix} ${200 - index}`);
 }
+
+describe('truncateName', () => {
+  it('keeps a name of 28 code points', () => {
+    expect(truncateName('🌱'.repeat(28))).toBe('🌱'.repeat(28));
+  });
+
+  it('replaces the middle of a longer name with an ellipsis', () => {
+    expect(truncateName('Walled garden, east terrace, long bed 12')).toBe(
+      'Walled garden, east…g bed 12',
+    );
+  });
+});
 
 describe('rankPlots', () => {
   it('orders plots most recent first', () => {

@@ -5,6 +5,8 @@ import { compareNewestFirst } from './sessionOrder';
 const MAX_SUGGESTION_COUNT = 12;
 /** The number of a plot's latest sessions whose weeds are suggested first. */
 const RECENT_SESSION_COUNT = 20;
+const TRUNCATED_PREFIX_LENGTH = 19;
+const TRUNCATED_SUFFIX_LENGTH = 8;
 
 export interface WeedSuggestion {
   name: string;
@@ -12,6 +14,17 @@ export interface WeedSuggestion {
   action: 'set' | 'add' | 'remove';
   /** The field's value after the action. */
   weedType: string;
+}
+
+/** Shortens name for a chip. It keeps the end, which often distinguishes similar names. */
+export function truncateName(name: string): string {
+  const codePoints = Array.from(name);
+  const truncatedCodePoints = [
+    ...codePoints.slice(0, TRUNCATED_PREFIX_LENGTH),
+    '…',
+    ...codePoints.slice(-TRUNCATED_SUFFIX_LENGTH),
+  ];
+  return truncatedCodePoints.length < codePoints.length ? truncatedCodePoints.join('') : name;
 }
 
 function moveToFront(groups: readonly NameGroup[], frontGroups: readonly NameGroup[]): NameGroup[] {

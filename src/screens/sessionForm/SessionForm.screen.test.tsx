@@ -49,7 +49,7 @@ describe('text fields', () => {
     await pressButton('New session');
     await enterText('Notes', '🌱'.repeat(1800));
 
-    expect(screen.getByText('1,800 of 2,000 characters')).toBeOnTheScreen();
+    expect(screen.getByText('1,800 of 2,000')).toBeOnTheScreen();
   });
 
   it('shows no counter for Notes of 1,799 characters', async () => {
@@ -58,7 +58,7 @@ describe('text fields', () => {
     await pressButton('New session');
     await enterText('Notes', 'a'.repeat(1799));
 
-    expect(screen.queryByText(/of 2,000 characters/)).not.toBeOnTheScreen();
+    expect(screen.queryByText(/of 2,000/)).not.toBeOnTheScreen();
   });
 
   it('saves an edit of a format 1 session whose weedType is only a comma', async () => {

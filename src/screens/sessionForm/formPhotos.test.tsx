@@ -53,8 +53,8 @@ describe('adding photos', () => {
   });
 });
 
-describe('the limit', () => {
-  it('limits the library selection to the remainder of the 10', async () => {
+describe('the photo limit', () => {
+  it('passes the remaining photo count as selectionLimit', async () => {
     const services = await openEditForm(buildPhotoIds(7));
     const pickFromLibrary = jest.spyOn(services.photoPicker, 'pickFromLibrary');
 
@@ -190,7 +190,7 @@ describe('while images are processed', () => {
 });
 
 describe('Cancel', () => {
-  it('asks when the only change is an added photo', async () => {
+  it('requests confirmation when the only change is an added photo', async () => {
     await openEditForm();
     await addPhoto('before');
 
@@ -199,7 +199,7 @@ describe('Cancel', () => {
     expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   });
 
-  it('asks when the only change is an image being processed', async () => {
+  it('requests confirmation when the only change is an image being processed', async () => {
     const services = await openEditForm();
     services.photoStorage.processingDelayMs = DELAY_MS;
     await addPhoto('before');
@@ -209,7 +209,7 @@ describe('Cancel', () => {
     expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   });
 
-  it('does not ask when the added photo was removed again', async () => {
+  it('closes without confirmation when the added photo was removed again', async () => {
     await openEditForm();
     await addPhoto('before');
     await pressButton('Remove before photo 1');

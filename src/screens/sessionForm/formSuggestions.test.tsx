@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import type { PlotSchedule } from '@/lib/schedules/plotSchedule';
 import { buildPlotSchedule, buildSession } from '@test/builders';
+import { getLabels } from '@test/queries';
 import { renderApp, restartApp } from '@test/renderApp';
 import { enterText, pressButton, selectOption } from '@test/userActions';
 
@@ -8,14 +10,14 @@ const SESSIONS = [
   buildSession({ plot: 'Path', weedType: 'Dock', method: 'mowing', startAt: '2027-06-01T09:00Z' }),
 ];
 
-async function openNewForm(plotSchedules: ReturnType<typeof buildPlotSchedule>[] = []) {
+async function openNewForm(plotSchedules: PlotSchedule[] = []) {
   const services = await renderApp({ sessions: SESSIONS, plotSchedules });
   await pressButton('New session');
   return services;
 }
 
 function getPlotSuggestionLabels() {
-  return screen.getAllByText(/^(Bed 3|Path)$/).map(({ props }) => props.children);
+  return getLabels('button', /^(Bed 3|Path)$/);
 }
 
 describe('plot suggestions', () => {

@@ -1,6 +1,5 @@
 import { Surface } from 'heroui-native/surface';
 import { cn } from 'heroui-native/utils';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { View } from 'react-native';
@@ -35,7 +34,7 @@ interface HerbicideCardProps {
   onChange: SetFields;
 }
 
-function CardTitle(): ReactNode {
+function CardTitle({ caption }: { caption: string }): ReactNode {
   const { glyph, color, tintClassName } = METHOD_STYLES.herbicide;
 
   return (
@@ -45,7 +44,7 @@ function CardTitle(): ReactNode {
       </View>
       <View className="flex-1">
         <Text className="font-medium">Product, rate and area</Text>
-        <Text variant="caption">Optional</Text>
+        <Text variant="caption">{caption}</Text>
       </View>
     </View>
   );
@@ -81,7 +80,7 @@ export function HerbicideCard({
     <Surface className="rounded-[20px] px-3.5 py-0">
       <View className="flex-row items-center gap-2">
         {isExpanded ? (
-          <CardTitle />
+          <CardTitle caption="Optional" />
         ) : (
           <Pressable
             role="button"
@@ -89,8 +88,7 @@ export function HerbicideCard({
             className="flex-1 flex-row items-center active:opacity-60"
             onPress={onExpand}
           >
-            <CardTitle />
-            {!lastDetails && <Icon glyph={ChevronDown} color="muted" />}
+            <CardTitle caption="Optional · Tap to add" />
           </Pressable>
         )}
         {lastDetails && (

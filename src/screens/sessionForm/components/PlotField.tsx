@@ -6,7 +6,7 @@ import { useAppSelector } from '@/hooks/useAppStore';
 import { useCalendar } from '@/hooks/useCalendar';
 import type { NameGroup } from '@/lib/sessions/nameGroups';
 import { getNameKey } from '@/lib/sessions/names';
-import { getPlotSuggestions } from '@/lib/sessions/nameSuggestions';
+import { getPlotSuggestions, truncateName } from '@/lib/sessions/nameSuggestions';
 import type { SessionFields } from '@/lib/sessions/session';
 import { selectRankedPlots } from '@/store/sessions/suggestions.selectors';
 import { NameInput } from './NameInput';
@@ -38,7 +38,8 @@ export function PlotField({ control, onChange, onSelectPlot }: PlotFieldProps): 
       renderChip={(plot) => (
         <Chip
           key={plot.key}
-          label={plot.name}
+          label={truncateName(plot.name)}
+          aria-label={plot.name}
           aria-selected={plot.key === plotKey}
           isAccented={plot.key === plotKey}
           onPress={() => {

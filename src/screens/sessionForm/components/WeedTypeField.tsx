@@ -3,7 +3,7 @@ import { useWatch, type Control } from 'react-hook-form';
 import { Chip } from '@/components/Chip';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { findNameGroup } from '@/lib/sessions/nameGroups';
-import { getWeedSuggestions, rankWeeds } from '@/lib/sessions/nameSuggestions';
+import { getWeedSuggestions, rankWeeds, truncateName } from '@/lib/sessions/nameSuggestions';
 import type { SessionFields } from '@/lib/sessions/session';
 import { selectNameGroups } from '@/store/sessions/sessions.selectors';
 import { NameInput } from './NameInput';
@@ -23,13 +23,13 @@ export function WeedTypeField({ control, onChange }: WeedTypeFieldProps): ReactN
     <NameInput
       control={control}
       name="weedType"
-      placeholder="One weed, or several with commas"
+      placeholder="What are you clearing?"
       onChangeText={(weedType) => onChange({ weedType })}
       suggestions={getWeedSuggestions(rankWeeds(weeds, findNameGroup(plots, plotName)), value)}
       renderChip={({ name, action, weedType }) => (
         <Chip
           key={name}
-          label={action === 'add' ? `+ ${name}` : name}
+          label={truncateName(action === 'add' ? `+ ${name}` : name)}
           aria-label={action === 'add' ? `Add ${name}` : name}
           aria-selected={action === 'remove'}
           isAccented={action === 'remove'}
