@@ -59,7 +59,9 @@ export function CoverCard({
           {!isCompact && <Text variant="caption">{caption}</Text>}
         </View>
       </Pressable>
-      <View className={cn('absolute right-2', isCompact ? 'top-7' : 'top-14')}>{children}</View>
+      <View className={cn('absolute right-1.5', isCompact ? 'top-6.5' : 'top-13.5')}>
+        {children}
+      </View>
     </View>
   );
 }

@@ -32,7 +32,7 @@ export function PlotCard({ entry, isCompact }: PlotCardProps): ReactNode {
           <BaseButton
             variant="primary"
             accessibilityLabel={`Start ${entry.name}`}
-            className="size-11 rounded-full p-0"
+            className="size-12 rounded-full border-2 border-surface p-0"
             onPress={onPress}
           >
             <Icon glyph={FilledPlay} color="accent-foreground" size={18} />

@@ -7,6 +7,8 @@ import type { Session } from '@/lib/sessions/session';
 import { Button } from '../Button';
 import { Dialog } from '../Dialog';
 
+const MAX_LABEL_NAME_LENGTH = 20;
+
 /** What happens to the running session when another one starts. */
 export type ConflictResolution = 'endNow' | 'setEndTime' | 'keepRunning';
 
@@ -16,6 +18,13 @@ interface StartConflictDialogProps {
   runningSession: Session;
   onResolve: (resolution: ConflictResolution) => void;
   onClose: () => void;
+}
+
+/** Limits each name separately, so that a button label always shows the start of both. */
+function truncateName(name: string): string {
+  const codePoints = Array.from(name);
+  if (codePoints.length <= MAX_LABEL_NAME_LENGTH) return name;
+  return `${codePoints.slice(0, MAX_LABEL_NAME_LENGTH).join('').trimEnd()}…`;
 }
 
 export function StartConflictDialog({
@@ -28,12 +37,13 @@ export function StartConflictDialog({
   const durationText = useClockValue((now) =>
     formatSessionDuration({ startAt, endAt: now.toISOString() }),
   );
-  const startText = getNameKey(plot) === getNameKey(runningPlot) ? 'start again' : `start ${plot}`;
+  const startText =
+    getNameKey(plot) === getNameKey(runningPlot) ? 'start again' : `start ${truncateName(plot)}`;
 
   return (
     <Dialog
       title="A timer is running"
-      description={`${runningPlot} has been running for ${durationText}.`}
+      description={`You started ${runningPlot} ${durationText} ago.`}
       onClose={onClose}
     >
       {needsEndTime ? (
@@ -42,7 +52,10 @@ export function StartConflictDialog({
           onPress={() => onResolve('setEndTime')}
         />
       ) : (
-        <Button label={`End ${runningPlot} and ${startText}`} onPress={() => onResolve('endNow')} />
+        <Button
+          label={`End ${truncateName(runningPlot)} and ${startText}`}
+          onPress={() => onResolve('endNow')}
+        />
       )}
       <Button variant="secondary" label="Keep both" onPress={() => onResolve('keepRunning')} />
       <Button variant="text" label="Cancel" onPress={onClose} />

@@ -1,6 +1,6 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -39,10 +39,7 @@ export function CardGrid<Group extends NameGroup>({
 }: CardGridProps<Group>): ReactNode {
   const contentStyle = useContentStyle();
   const { width, fontScale } = useWindowDimensions();
-  const listRef = useRef<FlashListRef<Group>>(null);
   const matchingGroups = searchNameGroups(groups, query);
-
-  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [query]);
 
   if (query !== '' && matchingGroups.length === 0) {
     return (
@@ -62,7 +59,8 @@ export function CardGrid<Group extends NameGroup>({
   }
   return (
     <FlashList
-      ref={listRef}
+      // FlashList 2.0 throws on a late layout event for an index that a shorter data array lacks.
+      key={query}
       data={matchingGroups}
       numColumns={width / fontScale < MIN_TWO_COLUMN_WIDTH ? 1 : 2}
       keyExtractor={({ key }) => key}
