@@ -11,6 +11,7 @@ test('backs up, deletes all data and restores it', async ({ app, page }) => {
   });
 
   await test.step('delete all data', async () => {
+    await app.pressButton('Done');
     await app.pressButton('Delete all data');
     await app.enterText('Type DELETE to confirm', 'DELETE');
     await app.pressButton('Delete everything');

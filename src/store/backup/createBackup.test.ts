@@ -28,7 +28,7 @@ describe('createBackup', () => {
 
     expect(Object.keys(unzipSync(await readBackupBytes(device)))).toEqual([
       'manifest.json',
-      'weeding-sessions-2027-06-19.csv',
+      'weeding-sessions-detailed-2027-06-19.csv',
       'p1.jpg',
       'p2.jpg',
     ]);
@@ -37,7 +37,7 @@ describe('createBackup', () => {
   it('archives the detailed CSV', async () => {
     const entries = unzipSync(await readBackupBytes(await createDevice()));
 
-    expect(decodeText(entries['weeding-sessions-2027-06-19.csv']!)).toContain(
+    expect(decodeText(entries['weeding-sessions-detailed-2027-06-19.csv']!)).toContain(
       '"photo_count","people","herbicide_product","herbicide_rate","treated_area","untimed"',
     );
   });

@@ -1,7 +1,7 @@
 import { getBackupFileName, MANIFEST_FILE_NAME } from '@/lib/backup/archiveLayout';
 import { assertManifestSize, formatManifest } from '@/lib/backup/manifest';
 import type { RecordCounts } from '@/lib/backup/recordCounts';
-import { formatDetailedSessionsCsv, getCsvFileName } from '@/lib/csv/formatSessionsCsv';
+import { formatDetailedSessionsCsv, getDetailedCsvFileName } from '@/lib/csv/formatSessionsCsv';
 import { runWrite, WriteError } from '@/lib/errors/userFacingError';
 import { getPhotoFileUris } from '@/lib/photos/photo';
 import { getUpcomingReminders } from '@/lib/reminders/reminder';
@@ -83,7 +83,7 @@ export function createBackup(options: ArchiveOptions): AppThunk<Promise<BackupFi
     try {
       const sourceUris = [
         backupArchive.writeTemporaryFile(MANIFEST_FILE_NAME, manifest),
-        backupArchive.writeTemporaryFile(getCsvFileName(now), csv),
+        backupArchive.writeTemporaryFile(getDetailedCsvFileName(now), csv),
         ...photoFiles.uris,
       ];
       const sizeBytes = await backupArchive.createArchive(uri, sourceUris, options);

@@ -12,7 +12,7 @@ import { parseLocalDate } from '@/lib/time/dateTime';
 import { parseTimeOfDay } from '@/lib/time/systemClock';
 import type { RestorePlan } from '@/store/backup/planRestore';
 
-const RESTORED_SETTING_TEXT = 'As set when this backup was made';
+const RESTORED_SETTING_TEXT = 'A setting from this backup';
 
 /** The parts of plan that its counts do not show: existing sessions, and settings. */
 export function PlanDetails({ plan }: { plan: RestorePlan }): ReactNode {
