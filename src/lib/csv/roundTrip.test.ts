@@ -32,7 +32,7 @@ describe('export then import', () => {
   });
 
   it('returns the same data from a file of several parser chunks', () => {
-    const rows = fc.sample(detailedRowArbitrary, { seed: SEED, numRuns: 8000, unbiased: true });
+    const rows = fc.sample(detailedRowArbitrary, { seed: SEED, numRuns: 8000 });
     const csv = formatDetailedSessionsCsv(rows.map((row) => buildSession(row)));
     expect(parseSessionsCsv(csv)).toEqual({ rows, errors: [] });
   });

@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+import { FailureStep } from '@/layouts/steps/FailureStep';
+import { ProgressStep } from '@/layouts/steps/ProgressStep';
 import type { RootScreenProps } from '@/types/routes';
 import { DateOrderStep } from './components/DateOrderStep';
 import { MatchingStep } from './components/matching/MatchingStep';
@@ -6,8 +8,6 @@ import { PreviewStep } from './components/preview/PreviewStep';
 import { ResultStep } from './components/ResultStep';
 import { useImportFlow } from './hooks/useImportFlow';
 import { useStepNavigation } from './hooks/useStepNavigation';
-import { FailureStep } from '@/screens/backup/components/FailureStep';
-import { ProgressStep } from '@/screens/backup/components/ProgressStep';
 
 const TITLE = 'Import a CSV file';
 

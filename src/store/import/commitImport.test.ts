@@ -107,7 +107,7 @@ describe('commitImport', () => {
   });
 
   it("stores the ids and fields of another device's detailed export", async () => {
-    const rows = fc.sample(detailedRowArbitrary, { seed: SEED, numRuns: 200, unbiased: true });
+    const rows = fc.sample(detailedRowArbitrary, { seed: SEED, numRuns: 200 });
     const { services, store } = await createTestStore({
       sessions: rows.map((row) => buildSession(row)),
     });

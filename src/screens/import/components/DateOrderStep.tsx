@@ -2,10 +2,10 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactNode } from 'react';
 import { ActionBarButton } from '@/components/ActionBarButton';
 import { EmptyState } from '@/components/EmptyState';
+import { StepLayout } from '@/layouts/steps/StepLayout';
 import type { DateOrderError } from '@/lib/csv/dateOrder';
 import type { DateOrder } from '@/lib/csv/dateText';
 import { DateOrderOptions } from './DateOrderOptions';
-import { StepLayout } from '@/screens/backup/components/StepLayout';
 
 interface DateOrderStepProps {
   error: DateOrderError;

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
+import { SummaryCard } from '@/components/transfer/SummaryCard';
 import { useCalendar } from '@/hooks/useCalendar';
+import { formatDateRange } from '@/lib/reports/dateRange';
 import { formatDuration, sumDurationMinutes } from '@/lib/sessions/duration';
 import type { Session } from '@/lib/sessions/session';
-import { formatDateSpan } from '@/lib/time/dateSpan';
-import { SummaryCard } from '@/screens/backup/components/SummaryCard';
+import { formatIsoDate } from '@/lib/time/dateTime';
 
 interface ImportSummaryProps {
   title: string;
@@ -13,15 +14,13 @@ interface ImportSummaryProps {
 
 /** Shows the date range and the total time of sessions. */
 export function ImportSummary({ title, sessions }: ImportSummaryProps): ReactNode {
-  const calendar = useCalendar();
+  const { formatFullDate } = useCalendar();
   const timestamps = sessions.map(({ startAt }) => startAt);
-  const spanText = formatDateSpan(
-    timestamps.reduce((a, b) => (a < b ? a : b)),
-    timestamps.reduce((a, b) => (a > b ? a : b)),
-    calendar,
-  );
+  const fromDate = formatIsoDate(new Date(timestamps.reduce((a, b) => (a < b ? a : b))));
+  const toDate = formatIsoDate(new Date(timestamps.reduce((a, b) => (a > b ? a : b))));
+  const rangeText = formatDateRange({ fromDate, toDate }, formatFullDate);
   const totalMinutes = sumDurationMinutes(sessions);
-  const subtitle = totalMinutes > 0 ? `${spanText} · ${formatDuration(totalMinutes)}` : spanText;
+  const subtitle = totalMinutes > 0 ? `${rangeText} · ${formatDuration(totalMinutes)}` : rangeText;
 
   return <SummaryCard title={title} subtitle={subtitle} />;
 }

@@ -2,14 +2,14 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { ActionBarButton } from '@/components/ActionBarButton';
 import { Notice } from '@/components/Notice';
+import { SummaryCard } from '@/components/transfer/SummaryCard';
+import { StepLayout } from '@/layouts/steps/StepLayout';
 import { formatCount, formatNumber } from '@/lib/count';
 import type { ImportResult } from '@/store/import/commitImport';
 import type { ImportPreview } from '../importStep';
 import { ImportSummary } from './ImportSummary';
 import { RejectedRowList } from './RejectedRowList';
 import { SessionSamples } from './SessionSamples';
-import { StepLayout } from '@/screens/backup/components/StepLayout';
-import { SummaryCard } from '@/screens/backup/components/SummaryCard';
 
 interface ResultStepProps {
   preview: ImportPreview;

@@ -9,11 +9,11 @@ import { convertRows } from '@/lib/csv/convertRows';
 import { findUnknownMethods } from '@/lib/csv/methodText';
 import { suggestMapping } from '@/lib/csv/suggestMapping';
 import { getErrorMessage } from '@/lib/errors/userFacingError';
+import { discardPickedFile } from '@/store/backup/cachePickedFile';
 import { commitImport, undoImport } from '@/store/import/commitImport';
 import { planImport } from '@/store/import/planImport';
 import { readCsvTable } from '@/store/import/readCsvTable';
 import type { ImportPreview, ImportSource, ImportStep } from '../importStep';
-import { discardPickedFile } from '@/store/backup/cachePickedFile';
 
 const READING_LABEL = 'Reading the file';
 const READ_FAILED_MESSAGE = "The file couldn't be opened. Save it to your phone and try again.";

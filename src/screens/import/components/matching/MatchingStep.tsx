@@ -5,6 +5,7 @@ import { RowGroup } from '@/components/RowGroup';
 import { Switch } from '@/components/Switch';
 import { Text } from '@/components/Text';
 import { showErrorToast } from '@/feedback/toast';
+import { StepLayout } from '@/layouts/steps/StepLayout';
 import { formatCount } from '@/lib/count';
 import { findMappingErrors } from '@/lib/csv/columnMapping';
 import { formatExcerpt } from '@/lib/csv/errors';
@@ -18,7 +19,6 @@ import { MappingRow } from './MappingRow';
 import { NoteColumns } from './NoteColumns';
 import { UnknownMethods } from './UnknownMethods';
 import type { ImportSource } from '../../importStep';
-import { StepLayout } from '@/screens/backup/components/StepLayout';
 
 interface MatchingStepProps {
   fileName: string;

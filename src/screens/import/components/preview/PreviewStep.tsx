@@ -3,6 +3,8 @@ import { ActionBarButton } from '@/components/ActionBarButton';
 import { EmptyState } from '@/components/EmptyState';
 import { Notice } from '@/components/Notice';
 import { RowGroup } from '@/components/RowGroup';
+import { SummaryCard } from '@/components/transfer/SummaryCard';
+import { StepLayout } from '@/layouts/steps/StepLayout';
 import { formatCount } from '@/lib/count';
 import type { DateOrder } from '@/lib/csv/dateText';
 import type { ImportPreview } from '../../importStep';
@@ -11,8 +13,6 @@ import { RejectedRowList } from '../RejectedRowList';
 import { SessionSamples } from '../SessionSamples';
 import { DateOrderRow } from './DateOrderRow';
 import { PreviewDetails } from './PreviewDetails';
-import { StepLayout } from '@/screens/backup/components/StepLayout';
-import { SummaryCard } from '@/screens/backup/components/SummaryCard';
 
 const TITLE = 'Check before importing';
 
