@@ -103,7 +103,7 @@ export const PLOT_SCENES: Scene[] = [
     name: 'plots-paused',
     data: PAUSED_DATA,
     runSteps: openPlots,
-    expectedText: 'Schedules resume on 12 Jul',
+    expectedText: 'Paused until 12 Jul',
   },
   { name: 'plots-search', runSteps: searchPlots('er'), expectedText: 'Archived' },
   { name: 'plots-no-results', runSteps: searchPlots('pond'), expectedText: 'Clear' },

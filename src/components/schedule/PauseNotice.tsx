@@ -22,8 +22,8 @@ export function PauseNotice(): ReactNode {
       <ButtonRow
         glyph={CirclePause}
         tone="neutral"
-        title={`Schedules resume on ${formatDate(parseLocalDate(pausedUntil))}`}
-        description="Change the pause in Settings"
+        title={`Paused until ${formatDate(parseLocalDate(pausedUntil))}`}
+        description="Resume in Settings"
         onPress={() => navigation.navigate('Tabs', { screen: 'Settings' }, { pop: true })}
       />
     </RowGroup>

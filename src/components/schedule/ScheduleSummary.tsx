@@ -3,6 +3,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useCalendar } from '@/hooks/useCalendar';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useSheetControl } from '@/hooks/useSheetControl';
 import { formatFrequency } from '@/lib/schedules/interval';
 import { getIntervalDays, type PlotEntry } from '@/lib/schedules/plotEntries';
@@ -25,6 +26,7 @@ interface ScheduleSummaryProps {
 
 export function ScheduleSummary({ entry, onEdit }: ScheduleSummaryProps): ReactNode {
   const { today, formatDate } = useCalendar();
+  const isNarrow = useIsNarrowLayout();
   const snoozeSheet = useSheetControl();
   const frequencyText = formatFrequency(getIntervalDays(entry));
   const isSnoozed = isSnoozedPlot(entry);
@@ -43,7 +45,7 @@ export function ScheduleSummary({ entry, onEdit }: ScheduleSummaryProps): ReactN
           className="min-h-15 flex-1 flex-row items-center gap-3 py-2.5 active:opacity-60"
           onPress={onEdit}
         >
-          <IconTile glyph={Repeat} />
+          {!isNarrow && <IconTile glyph={Repeat} />}
           <View className="flex-1">
             <View className="flex-row items-center gap-1.5">
               <Text className="shrink font-medium">{frequencyText}</Text>

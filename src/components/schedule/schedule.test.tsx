@@ -116,7 +116,7 @@ describe('ScheduleCard', () => {
   it('shows the end date of a pause', async () => {
     await openPlotHistory({ intervalDays: 7 }, '2027-08-01');
 
-    expect(screen.getByText('Schedules resume on 1 Aug')).toBeOnTheScreen();
+    expect(screen.getByText('Paused until 1 Aug')).toBeOnTheScreen();
   });
 });
 

@@ -6,17 +6,19 @@ import { Pressable } from '@/components/Pressable';
 import { StatusLabel } from '@/components/schedule/StatusLabel';
 import { UnarchiveChip } from '@/components/schedule/UnarchiveChip';
 import { Text } from '@/components/Text';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { findLatestPhoto } from '@/lib/photos/photo';
 import type { PlotEntry } from '@/lib/schedules/plotEntries';
 import { getLastWeededStatus } from '@/lib/schedules/plotStatus';
 import type { RootNavigation } from '@/types/routes';
 
 /** With less width than this for the picture and the name, Unarchive wraps under them. */
-const MIN_LINK_WIDTH = 195;
+const MIN_LINK_WIDTH = 150;
 
 export function ArchivedPlotRow({ entry }: { entry: PlotEntry }): ReactNode {
   const navigation = useNavigation<RootNavigation>();
   const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
   const { name, sessions } = entry;
   const status = getLastWeededStatus(entry);
 
@@ -32,7 +34,7 @@ export function ArchivedPlotRow({ entry }: { entry: PlotEntry }): ReactNode {
         <CoverImage
           photo={findLatestPhoto(sessions)}
           session={sessions[0]}
-          className="size-15 rounded-2xl"
+          className={isNarrow ? '-mr-1 size-11 rounded-2xl' : 'size-15 rounded-2xl'}
         />
         <View className="flex-1 gap-0.5">
           <Text variant="label" numberOfLines={2}>

@@ -15,7 +15,7 @@ import type { RootNavigation } from '@/types/routes';
 /** With less than minWidth left for the timer, the buttons wrap under it. */
 const TIMER_SIZES = {
   regular: { minWidth: 140, className: 'text-3xl' },
-  narrow: { minWidth: 110, className: 'text-2xl' },
+  narrow: { minWidth: 108, className: 'text-2xl' },
 };
 
 interface TimerButtonProps {
@@ -25,18 +25,22 @@ interface TimerButtonProps {
 }
 
 function TimerButton({ label, isPrimary, onPress }: TimerButtonProps): ReactNode {
+  const isNarrow = useIsNarrowLayout();
+
   return (
     <Pressable
       role="button"
       className={cn(
-        'justify-center rounded-full px-4 py-2 active:opacity-70',
+        'min-w-20 justify-center rounded-full py-2 active:opacity-70',
+        isNarrow ? 'px-2.5' : 'px-4',
         isPrimary ? 'min-h-12 bg-highlight-accent' : '-mb-3 min-h-11',
       )}
       onPress={onPress}
     >
       <Text
         className={cn(
-          'text-center font-semibold text-md',
+          'text-center font-semibold',
+          isNarrow ? 'text-sm' : 'text-md',
           isPrimary ? 'text-highlight' : 'text-highlight-accent',
         )}
       >
