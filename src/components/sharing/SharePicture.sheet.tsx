@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useCalendar } from '@/hooks/useCalendar';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useServices } from '@/hooks/useServices';
 import type { SheetControl } from '@/hooks/useSheetControl';
 import type { Comparison } from '@/lib/photos/comparison';
@@ -36,6 +37,7 @@ interface SharePictureSheetProps {
 export function SharePictureSheet({ control, comparison }: SharePictureSheetProps): ReactNode {
   const dispatch = useAppDispatch();
   const formatter = useCalendar();
+  const title = useIsNarrowLayout() ? 'Before and after' : 'Share before and after';
   const { photoStorage, viewCapture } = useServices();
   const { before, after } = comparison;
   const plotGroup = useAppSelector((state) => selectNameGroup(state, 'plot', after.session.plot));
@@ -57,7 +59,7 @@ export function SharePictureSheet({ control, comparison }: SharePictureSheetProp
   });
 
   return (
-    <Sheet control={control} title="Share before and after" isDismissible={!isPending}>
+    <Sheet control={control} title={title} isDismissible={!isPending}>
       {hasUnreadablePhoto || images.length < PHOTO_KINDS.length ? (
         <Notice tone="error" message={UNAVAILABLE_MESSAGE} />
       ) : (
