@@ -1,4 +1,5 @@
 import { useId, type ReactNode } from 'react';
+import { View } from 'react-native';
 import Svg, { Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { useColor } from '@/hooks/useColor';
 import type { WeedingMethod } from '@/lib/sessions/method';
@@ -25,6 +26,9 @@ const PLANTINGS = [
 ] as const;
 
 const ROOT_Y = 77;
+/** A taller parent gets more sky, which keeps the seedlings clear of a header's buttons. */
+const MAX_DRAWING_HEIGHT_POINTS = 168;
+const SKY_TOP_OPACITY = 0.28;
 const HASH_MULTIPLIER = 31;
 const HASH_MODULUS = 1_000_003;
 
@@ -50,31 +54,34 @@ export function SeedlingIllustration({ method, plot }: SeedlingIllustrationProps
   const seedlings = PLANTINGS[hash % PLANTINGS.length] ?? PLANTINGS[0];
 
   return (
-    <Svg
-      width="100%"
-      height="100%"
-      viewBox="0 0 240 100"
-      preserveAspectRatio="xMidYMax slice"
-      fill={color}
-    >
-      <Defs>
-        {/* The deeper top gives contrast to a header's buttons. */}
-        <LinearGradient id={skyGradientId} x1={0} x2={0} y1={0} y2={1}>
-          <Stop offset={0} stopColor={color} stopOpacity={0.3} />
-          <Stop offset={0.4} stopColor={color} stopOpacity={0.2} />
-          <Stop offset={0.8} stopColor={color} stopOpacity={0.07} />
-        </LinearGradient>
-      </Defs>
-      <Rect width={240} height={100} fill={`url(#${skyGradientId})`} />
-      <Path d={hills.back} opacity={0.18} />
-      <Path d={hills.front} opacity={0.22} />
-      {seedlings.map(([x, scale, direction]) => (
-        <G key={x} transform={`translate(${x} ${ROOT_Y}) scale(${scale * direction} ${scale})`}>
-          <Path d="M0-17C-10-16-16-21-17-31c10-1 17 5 17 14z" opacity={0.6} />
-          <Path d="M0-22C-1-34 6-42 18-42c1 13-6 21-18 20z" />
-          <Path d="M0-1V-23" stroke={color} strokeWidth={3} strokeLinecap="round" />
-        </G>
-      ))}
-    </Svg>
+    <>
+      <View className="flex-1" style={{ backgroundColor: color, opacity: SKY_TOP_OPACITY }} />
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox="0 0 240 100"
+        preserveAspectRatio="xMidYMax slice"
+        fill={color}
+        style={{ maxHeight: MAX_DRAWING_HEIGHT_POINTS }}
+      >
+        <Defs>
+          {/* The deeper top gives contrast to a header's buttons. */}
+          <LinearGradient id={skyGradientId} x1={0} x2={0} y1={0} y2={1}>
+            <Stop offset={0.1} stopColor={color} stopOpacity={SKY_TOP_OPACITY} />
+            <Stop offset={0.8} stopColor={color} stopOpacity={0.07} />
+          </LinearGradient>
+        </Defs>
+        <Rect width={240} height={100} fill={`url(#${skyGradientId})`} />
+        <Path d={hills.back} opacity={0.18} />
+        <Path d={hills.front} opacity={0.22} />
+        {seedlings.map(([x, scale, direction]) => (
+          <G key={x} transform={`translate(${x} ${ROOT_Y}) scale(${scale * direction} ${scale})`}>
+            <Path d="M0-17C-10-16-16-21-17-31c10-1 17 5 17 14z" opacity={0.6} />
+            <Path d="M0-22C-1-34 6-42 18-42c1 13-6 21-18 20z" />
+            <Path d="M0-1V-23" stroke={color} strokeWidth={3} strokeLinecap="round" />
+          </G>
+        ))}
+      </Svg>
+    </>
   );
 }

@@ -35,17 +35,12 @@ interface SessionListProps extends Pick<
 }
 
 /** Session rows under month headers. A tap opens a session, and a swipe offers to delete it. */
-export function SessionList({
-  sessions,
-  hiddenField,
-  searchQuery = '',
-  ...listProps
-}: SessionListProps): ReactNode {
+export function SessionList(props: SessionListProps): ReactNode {
+  // A failed deletion is rolled back before the deferred render, so the scroll position is kept.
+  const { sessions, hiddenField, searchQuery = '', ...listProps } = useDeferredValue(props);
   const navigation = useNavigation<RootNavigation>();
   const contentStyle = useContentStyle();
   const [sessionToDelete, setSessionToDelete] = useState<Session | null>(null);
-  // A failed deletion is rolled back before the deferred render, so the scroll position is kept.
-  const deferredSessions = useDeferredValue(sessions);
 
   function openSession({ id }: Session): void {
     navigation.navigate('SessionDetail', { sessionId: id });
@@ -54,7 +49,7 @@ export function SessionList({
   return (
     <>
       <FlashList
-        data={buildSessionListItems(deferredSessions)}
+        data={buildSessionListItems(sessions)}
         keyExtractor={(item) => (isMonthSection(item) ? item.monthStartAt : item.id)}
         getItemType={(item) => (isMonthSection(item) ? 'month' : 'session')}
         renderItem={({ item }) => (

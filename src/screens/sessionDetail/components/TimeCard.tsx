@@ -1,6 +1,5 @@
 import { Card } from 'heroui-native/card';
 import { Separator } from 'heroui-native/separator';
-import { cn } from 'heroui-native/utils';
 import Users from 'lucide-react-native/icons/users';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
@@ -11,14 +10,9 @@ import { useCalendar } from '@/hooks/useCalendar';
 import { formatDuration, formatSessionDuration, getPersonMinutes } from '@/lib/sessions/duration';
 import { isInProgress, type Session } from '@/lib/sessions/session';
 
-interface FigureProps extends PropsWithChildren {
-  label: string;
-  isTrailing?: boolean;
-}
-
-function Figure({ label, isTrailing = false, children }: FigureProps): ReactNode {
+function Figure({ label, children }: PropsWithChildren<{ label: string }>): ReactNode {
   return (
-    <View accessible className={cn('shrink', isTrailing && 'items-end')}>
+    <View accessible className="shrink">
       {children}
       <Text variant="caption">{label}</Text>
     </View>
@@ -40,13 +34,13 @@ function DurationFigure({ session }: { session: Session }): ReactNode {
 
   if (isInProgress(session)) {
     return (
-      <Figure isTrailing label={durationText}>
+      <Figure label={durationText}>
         <ElapsedTime startAt={session.startAt} className="text-accent" />
       </Figure>
     );
   }
   return (
-    <Figure isTrailing label="Duration">
+    <Figure label="Duration">
       <Text variant="subheading" className={session.isUntimed ? 'text-muted' : 'text-accent'}>
         {durationText}
       </Text>
@@ -60,9 +54,13 @@ function PeopleRow({ session }: { session: Session }): ReactNode {
   return (
     <View className="flex-row flex-wrap items-center gap-3">
       <IconTile glyph={Users} />
-      <Text className="grow font-medium">{`${session.peopleCount} people`}</Text>
+      <View className="pr-4">
+        <Figure label="People">
+          <Text variant="subheading">{session.peopleCount}</Text>
+        </Figure>
+      </View>
       {personMinutes !== null && (
-        <Figure isTrailing label="Person-hours">
+        <Figure label="Person-hours">
           <Text variant="subheading" className="text-accent">
             {formatDuration(personMinutes)}
           </Text>
