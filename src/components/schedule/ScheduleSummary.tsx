@@ -32,7 +32,7 @@ export function ScheduleSummary({ entry, onEdit }: ScheduleSummaryProps): ReactN
   const isSnoozed = isSnoozedPlot(entry);
   const { kind, text } = getPlotStatus(entry);
   const statusText =
-    kind === 'dueLater' && entry.dueDate !== null
+    kind === 'dueLater' && entry.dueDate !== null && !isNarrow
       ? `${text} · ${formatDate(parseLocalDate(entry.dueDate))}`
       : text;
 
