@@ -56,18 +56,19 @@ test('deletes a session with a swipe', async ({ app }) => {
 });
 
 test('keeps the confirmation open after a double tap on a swiped Delete', async ({ app, page }) => {
-  await app.openApp();
-  await app.dragHorizontally(app.getButton(/^Bed 3, Bindweed, Hoeing, Yesterday/), -150);
+  await app.openApp('', { sessions: buildPlotSessions(4) });
+  await app.dragHorizontally(app.getButton(/^Bed 4,/), -150);
   await app.getButton('Delete').hover();
+  const { x, y } = (await app.getButton('Delete').boundingBox())!;
   // A fixed clock makes the two taps a double tap at any machine speed.
   await page.clock.setFixedTime(Date.now());
 
-  await page.mouse.click(320, 460);
+  await page.mouse.click(x + 30, y + 20);
   await expect(app.getText('Delete this session?')).toBeVisible();
-  await page.mouse.click(320, 460);
+  await page.mouse.click(x + 30, y + 20);
 
   await app.pressButton('Cancel');
-  await expect(app.getButton(/^Bed 3, Bindweed, Hoeing, Yesterday/)).toBeVisible();
+  await expect(app.getButton(/^Bed 4,/)).toBeVisible();
 });
 
 test('closes a swiped row when another is swiped open', async ({ app, page }) => {

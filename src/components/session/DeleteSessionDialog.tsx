@@ -12,19 +12,23 @@ import { Dialog } from '../Dialog';
 interface DeleteSessionDialogProps {
   session: Session;
   onClose: () => void;
+  /** Receives true before the write, and false once it has succeeded or failed. */
+  onPendingChange?: (isPending: boolean) => void;
   onDeleted?: () => void;
 }
 
 export function DeleteSessionDialog({
   session,
   onClose,
+  onPendingChange,
   onDeleted,
 }: DeleteSessionDialogProps): ReactNode {
   const dispatch = useAppDispatch();
   const { formatDate } = useCalendar();
   const { startAction: confirmDelete } = useAsyncAction(async () => {
     onClose();
-    await dispatch(deleteSession(session.id));
+    onPendingChange?.(true);
+    await dispatch(deleteSession(session.id)).finally(() => onPendingChange?.(false));
     playLightHaptic();
     onDeleted?.();
   });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, useState, type ReactNode, type Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import { useContentStyle } from '@/hooks/useContentStyle';
 import type { Session } from '@/lib/sessions/session';
@@ -35,12 +35,19 @@ interface SessionListProps extends Pick<
 }
 
 /** Session rows under month headers. A tap opens a session, and a swipe offers to delete it. */
-export function SessionList(props: SessionListProps): ReactNode {
-  // A failed deletion is rolled back before the deferred render, so the scroll position is kept.
-  const { sessions, hiddenField, searchQuery = '', ...listProps } = useDeferredValue(props);
+export function SessionList({
+  sessions,
+  hiddenField,
+  searchQuery = '',
+  ...listProps
+}: SessionListProps): ReactNode {
   const navigation = useNavigation<RootNavigation>();
   const contentStyle = useContentStyle();
   const [sessionToDelete, setSessionToDelete] = useState<Session | null>(null);
+  // The store removes a session before the write. A failed write must keep the scroll position.
+  const [sessionsBeforeDeletion, setSessionsBeforeDeletion] = useState<typeof sessions | null>(
+    null,
+  );
 
   function openSession({ id }: Session): void {
     navigation.navigate('SessionDetail', { sessionId: id });
@@ -49,7 +56,7 @@ export function SessionList(props: SessionListProps): ReactNode {
   return (
     <>
       <FlashList
-        data={buildSessionListItems(sessions)}
+        data={buildSessionListItems(sessionsBeforeDeletion ?? sessions)}
         keyExtractor={(item) => (isMonthSection(item) ? item.monthStartAt : item.id)}
         getItemType={(item) => (isMonthSection(item) ? 'month' : 'session')}
         renderItem={({ item }) => (
@@ -75,7 +82,11 @@ export function SessionList(props: SessionListProps): ReactNode {
         {...listProps}
       />
       {sessionToDelete && (
-        <DeleteSessionDialog session={sessionToDelete} onClose={() => setSessionToDelete(null)} />
+        <DeleteSessionDialog
+          session={sessionToDelete}
+          onClose={() => setSessionToDelete(null)}
+          onPendingChange={(isPending) => setSessionsBeforeDeletion(isPending ? sessions : null)}
+        />
       )}
     </>
   );
