@@ -40,9 +40,10 @@ export function DueNotificationsSheet({
   });
 
   return (
-    <Sheet title="When plots are due" control={control}>
+    <Sheet title="Notification time" control={control}>
       <Text className="text-muted">
-        One notification on the day, and one more a week later if a plot is still overdue.
+        One notification on the day that a plot is due, and one more a week later if it is still
+        overdue.
       </Text>
       <View className="gap-1">
         <ChipGroup

@@ -1,6 +1,9 @@
 import Bell from 'lucide-react-native/icons/bell';
 import BellCheck from 'lucide-react-native/icons/bell-check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { SwipeableRow } from '@/components/SwipeableRow';
 import { useCalendar } from '@/hooks/useCalendar';
@@ -24,7 +27,7 @@ export function ReminderRow({ reminder, isFired = false, onEdit }: ReminderRowPr
     <SwipeableRow
       itemId={id}
       accessibilityLabel={`${message}, ${description}`}
-      className="bg-surface active:bg-surface-secondary"
+      className="flex-row items-center bg-surface active:bg-surface-secondary"
       onPress={() => onEdit(reminder)}
       onDelete={() => startDeletion(reminder)}
     >
@@ -34,6 +37,9 @@ export function ReminderRow({ reminder, isFired = false, onEdit }: ReminderRowPr
         title={message}
         description={description}
       />
+      <View className="-ml-2 pr-3.5">
+        <Icon glyph={ChevronRight} color="muted" />
+      </View>
     </SwipeableRow>
   );
 }
