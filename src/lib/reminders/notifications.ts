@@ -1,12 +1,12 @@
 import { addHours } from 'date-fns/addHours';
 import { deriveDueNotifications, type DuePlot } from './dueNotifications';
 import { getUpcomingReminders, type LocalNotification, type Reminder } from './reminder';
+import { LONG_RUNNING_HOURS } from '../sessions/activeSession';
 import type { Session } from '../sessions/session';
 
 /** iOS discards an app's pending notifications beyond this count. */
 const MAX_PENDING_COUNT = 64;
 const MAX_TIMER_NOTIFICATION_COUNT = 10;
-const TIMER_PROMPT_HOURS = 4;
 
 export interface NotificationSources {
   reminders: readonly Reminder[];
@@ -20,8 +20,8 @@ export interface NotificationSources {
 function createTimerNotification({ id, plot, startAt }: Session): LocalNotification {
   return {
     notificationId: `timer:${id}`,
-    fireAt: addHours(startAt, TIMER_PROMPT_HOURS).toISOString(),
-    message: `Still weeding? The timer for ${plot} has been running for ${TIMER_PROMPT_HOURS} hours.`,
+    fireAt: addHours(startAt, LONG_RUNNING_HOURS).toISOString(),
+    message: `Still weeding? The timer for ${plot} has been running for ${LONG_RUNNING_HOURS} hours.`,
   };
 }
 
