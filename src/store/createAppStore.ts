@@ -33,6 +33,20 @@ function createPersistConfig(
   };
 }
 
+function configurePersistedStore(services: Services, persistence: Persistence): AppStore {
+  const store = configureStore({
+    reducer: persistReducer(createPersistConfig(persistence.adapter), rootReducer),
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: { ...services, persistence } },
+        // Both development checks traverse every session on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+  });
+  return store;
+}
+
 function startPersistor(store: AppStore): Promise<Persistor> {
   return new Promise((resolve) => {
     const persistor = persistStore(store, null, () => resolve(persistor));
@@ -54,23 +68,14 @@ export async function createAppStore(services: Services): Promise<AppStore> {
     adapter,
     commitMutex: new Mutex(),
     flushWrites: (): Promise<unknown> => {
-      const state: RootState = store.getState();
+      const state = store.getState();
       const hasChanges = COLLECTION_NAMES.some((name) => state[name] !== flushedState?.[name]);
       flushedState = state;
       // Without a change, flush() repeats the previous result instead of retrying a failed write.
       return hasChanges ? persistor.flush() : adapter.writeData(state);
     },
   };
-  const store = configureStore({
-    reducer: persistReducer(createPersistConfig(adapter), rootReducer),
-    middleware: (getDefaultMiddleware) =>
-      getDefaultMiddleware({
-        thunk: { extraArgument: { ...services, persistence } },
-        // Both development checks traverse every session on every action.
-        immutableCheck: false,
-        serializableCheck: false,
-      }),
-  });
+  const store = configurePersistedStore(services, persistence);
   const persistor = await startPersistor(store);
   store.dispatch(unreadableRecordsCounted(invalidRecords.length + corruptCopyCount));
   reconcileAfterCommits(store, persistence.commitMutex);

@@ -73,7 +73,7 @@ describe('a year of random operations, write failures and clock changes', () => 
     async (seed) => {
       const system = await createSystem();
       const { pendingNotifications } = system.services.reminderScheduler;
-      const steps = fc.sample(stepArbitrary, { seed, numRuns: STEP_COUNT, unbiased: true });
+      const steps = fc.sample(stepArbitrary, { seed, numRuns: STEP_COUNT });
 
       for (const [stepIndex, step] of steps.entries()) {
         await runStep(system, step, stepIndex);

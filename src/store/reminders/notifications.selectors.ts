@@ -1,12 +1,12 @@
 import { startOfDay } from 'date-fns/startOfDay';
 import type { NotificationSources } from '@/lib/reminders/notifications';
+import type { PlotEntry } from '@/lib/schedules/plotEntries';
 import { selectPlotSchedules } from '../schedules/plotSchedules.slice';
 import { selectPlotEntries } from '../schedules/schedules.selectors';
 import { selectSessionsInProgress } from '../sessions/sessions.selectors';
 import { selectSettings } from '../settings/settings.slice';
 import type { RootState } from '../types';
 import { selectReminders } from './reminders.slice';
-import type { PlotEntry } from '@/lib/schedules/plotEntries';
 
 /** Returns the plots that have a due date. */
 export function selectScheduledPlots(state: RootState, today: Date): PlotEntry[] {
