@@ -2,8 +2,12 @@ import type { AppDriver } from '../AppDriver';
 import { buildSessionData } from '../sessionData';
 import { openSampleSession, type Scene } from './scene';
 
-function searchRecords(app: AppDriver, query: string) {
-  return app.enterText('Search plot, weed or notes', query);
+async function searchRecords(app: AppDriver, query: string) {
+  // react-native-web delivers onLayout on a timer, and FlashList throws if the row's index is gone
+  // by then. This lets the timers of the first rows run before the list is filtered.
+  await app.getButton(/, Yesterday,/).waitFor();
+  await app.page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 500)));
+  await app.enterText('Search plot, weed or notes', query);
 }
 
 export const SESSION_SCENES: Scene[] = [
