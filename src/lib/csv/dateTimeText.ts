@@ -83,7 +83,8 @@ export function parseTimeCell(
   defaultDate: CalendarDate,
 ): DateTime | RowRejection {
   const time = parseTime(cell.replace(COMPACT_TIME_PATTERN, '$1:$2'));
-  if (time && !resemblesTimeRange(cell, time)) return { date: defaultDate, time };
+  // Without a date, 23:30-00:15 is a range of times and not a UTC offset.
+  if (time && !HYPHENATED_TIMES_PATTERN.test(cell)) return { date: defaultDate, time };
   const dateTime = parseDateCell(cell, label, dateOrder);
   return 'code' in dateTime && !hasDate(cell) ? rejectTime(cell, label) : dateTime;
 }

@@ -45,10 +45,10 @@ export type CsvError = CsvFileError | CsvRowError;
 export type RowRejection = Omit<CsvRowError, 'rowNumber'>;
 
 /** Returns text on one line, truncated. */
-export function formatExcerpt(text: string): string {
+export function formatExcerpt(text: string, maxLength = MAX_EXCERPT_LENGTH): string {
   const codePoints = Array.from(restoreQuote(text).trim().replace(/\s+/g, ' '));
-  const ellipsis = codePoints.length > MAX_EXCERPT_LENGTH ? '…' : '';
-  return codePoints.slice(0, MAX_EXCERPT_LENGTH).join('') + ellipsis;
+  const ellipsis = codePoints.length > maxLength ? '…' : '';
+  return codePoints.slice(0, maxLength).join('') + ellipsis;
 }
 
 /** Formats a cell for a message. */

@@ -51,7 +51,7 @@ describe('separate date and time columns', () => {
     expect(errors).toMatchObject([{ code: 'missing_start_time' }]);
   });
 
-  it.each(['morning', '9', '09:00-10:00', '2026-06-19 09:00'])(
+  it.each(['morning', '9', '09:00-10:00', '23:30-00:15', '2026-06-19 09:00'])(
     'rejects the start time %j',
     (time) => {
       const { errors } = parseCells('Date;Start time', `2026-06-18;${time}`);

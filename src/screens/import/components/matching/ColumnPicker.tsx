@@ -28,6 +28,7 @@ export function ColumnPicker({
 }: ColumnPickerProps): ReactNode {
   const columnIndex = mapping.columnIndexes[field];
   const isNameField = field === 'plot' || field === 'weedType';
+  const nameError = isNameField ? findNameError(mapping, field) : undefined;
   const hasDefault = isNameField || field === 'method';
   const defaultLabel = `${FIELD_LABELS[field]} for ${columnIndex === undefined ? 'all rows' : 'empty cells'}`;
   const options = [
@@ -51,12 +52,11 @@ export function ColumnPicker({
           label={defaultLabel}
           hint={columnIndex === undefined ? undefined : 'Optional'}
           variant="secondary"
+          placeholder="Type a name"
           autoCorrect={false}
           enterKeyHint="done"
           value={mapping.defaultNames[field]}
-          errorMessage={
-            mapping.defaultNames[field] ? findNameError(mapping, field)?.message : undefined
-          }
+          errorMessage={mapping.defaultNames[field] ? nameError?.message : undefined}
           onChangeText={(name) =>
             onChange({ ...mapping, defaultNames: { ...mapping.defaultNames, [field]: name } })
           }
@@ -79,7 +79,7 @@ export function ColumnPicker({
         <OptionList
           accessibilityLabel="Column in your file"
           options={options}
-          selectedValue={columnIndex}
+          selectedValue={columnIndex === undefined && nameError ? null : columnIndex}
           onSelect={selectColumn}
         />
       </View>

@@ -8,7 +8,6 @@ import { showErrorToast } from '@/feedback/toast';
 import { StepLayout } from '@/layouts/steps/StepLayout';
 import { formatCount } from '@/lib/count';
 import { findMappingErrors } from '@/lib/csv/columnMapping';
-import { formatExcerpt } from '@/lib/csv/errors';
 import { setHasHeadings } from '@/lib/csv/table';
 import { HERBICIDE_FIELDS } from '@/lib/sessions/session';
 import { DurationUnitField } from './DurationUnitField';
@@ -87,7 +86,7 @@ export function MatchingStep({
         <RowGroup title="Headings">
           <MappingRow
             title="The file has headings"
-            description={table.headingRecord && formatExcerpt(table.headingRecord.cells.join(', '))}
+            description={table.headingRecord && `In row ${table.headingRecord.rowNumber}`}
           >
             <Switch
               accessibilityLabel="The file has headings"

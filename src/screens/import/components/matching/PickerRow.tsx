@@ -3,7 +3,10 @@ import type { ReactNode } from 'react';
 import { Chip } from '@/components/Chip';
 import { Sheet } from '@/components/Sheet';
 import { useSheetControl } from '@/hooks/useSheetControl';
+import { formatExcerpt } from '@/lib/csv/errors';
 import { MappingRow, type MappingRowProps } from './MappingRow';
+
+const MAX_CHIP_LABEL_LENGTH = 14;
 
 interface PickerRowProps extends MappingRowProps {
   /** undefined asks the user to choose. */
@@ -20,11 +23,11 @@ export function PickerRow({ valueLabel, renderPicker, ...rowProps }: PickerRowPr
     <>
       <MappingRow {...rowProps}>
         <Chip
-          label={label}
+          label={formatExcerpt(label, MAX_CHIP_LABEL_LENGTH)}
           aria-label={`${rowProps.title}, ${label}`}
           isAccented={valueLabel === undefined}
           trailingGlyph={ChevronDown}
-          className="max-w-[55%]"
+          className="max-w-[70%]"
           onPress={sheet.open}
         />
       </MappingRow>

@@ -6,5 +6,5 @@ const SAMPLE_COUNT = 2;
 
 export function describeColumn(table: CsvTable, columnIndex: number): string {
   const samples = getSampleValues(table, columnIndex).slice(0, SAMPLE_COUNT);
-  return samples.map(formatExcerpt).join(', ') || 'Empty';
+  return samples.map((sample) => formatExcerpt(sample)).join(', ') || 'Empty';
 }
