@@ -20,7 +20,9 @@ export function ImportSummary({ title, sessions }: ImportSummaryProps): ReactNod
   const toDate = formatIsoDate(new Date(timestamps.reduce((a, b) => (a > b ? a : b))));
   const rangeText = formatDateRange({ fromDate, toDate }, formatFullDate);
   const totalMinutes = sumDurationMinutes(sessions);
-  const subtitle = totalMinutes > 0 ? `${rangeText} · ${formatDuration(totalMinutes)}` : rangeText;
+  // No-break spaces keep the total on one line.
+  const totalText = formatDuration(totalMinutes).replaceAll(' ', '\u00a0');
+  const subtitle = totalMinutes > 0 ? `${rangeText} · ${totalText}` : rangeText;
 
   return <SummaryCard title={title} subtitle={subtitle} />;
 }

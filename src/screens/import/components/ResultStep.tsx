@@ -1,4 +1,3 @@
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { ActionBarButton } from '@/components/ActionBarButton';
 import { Notice } from '@/components/Notice';
@@ -35,7 +34,7 @@ export function ResultStep({
         <ActionBarButton label="Try again" onPress={onRetry} />
       )}
       {storedCount > 0 && (
-        <ActionBarButton variant="secondary" glyph={Undo2} label="Undo import" onPress={onUndo} />
+        <ActionBarButton variant="secondary" label="Undo import" onPress={onUndo} />
       )}
     </>
   );

@@ -29,7 +29,7 @@ export function ExportCsvRow({ format }: { format: CsvFormat }): ReactNode {
   function getDescription(): string {
     if (!hasSessions) return 'No sessions to export yet';
     if (isPending) return 'Exporting…';
-    if (format === 'detailed') return 'Adds people, herbicide details and Not timed';
+    if (format === 'detailed') return 'With people and herbicide details';
     if (lastExportAt === null) return 'To open in a spreadsheet';
     return `Last exported ${formatDate(lastExportAt)}`;
   }
