@@ -64,3 +64,9 @@ export const detailedRowArbitrary = fc
     ...fields,
     isUntimed: isUntimed && row.endAt === null,
   }));
+
+/** Replaces the ids, because fc.uuid repeats values in a large sample. */
+export function sampleDetailedRows(rowCount: number) {
+  const rows = fc.sample(detailedRowArbitrary, { seed: SEED, numRuns: rowCount });
+  return rows.map((row) => ({ ...row, id: crypto.randomUUID() }));
+}

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
-import { detailedRowArbitrary, rowArbitrary, SEED } from '@test/arbitraries';
+import { detailedRowArbitrary, rowArbitrary, sampleDetailedRows, SEED } from '@test/arbitraries';
 import { buildSession } from '@test/builders';
 import { setTimeZone } from '@test/clock';
 import { formatDetailedSessionsCsv, formatSessionsCsv } from './formatSessionsCsv';
@@ -32,7 +32,7 @@ describe('export then import', () => {
   });
 
   it('returns the same data from a file of several parser chunks', () => {
-    const rows = fc.sample(detailedRowArbitrary, { seed: SEED, numRuns: 8000 });
+    const rows = sampleDetailedRows(8000);
     const csv = formatDetailedSessionsCsv(rows.map((row) => buildSession(row)));
     expect(parseSessionsCsv(csv)).toEqual({ rows, errors: [] });
   });
