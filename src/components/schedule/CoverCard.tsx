@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { cn } from 'heroui-native/utils';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useClockValue } from '@/hooks/useClockValue';
 import { findLatestPhoto } from '@/lib/photos/photo';
 import type { PlotStatus } from '@/lib/schedules/plotStatus';
+import { hasRunningTimer } from '@/lib/sessions/activeSession';
 import type { NameGroup } from '@/lib/sessions/nameGroups';
-import { isInProgress, type NameField } from '@/lib/sessions/session';
+import type { NameField } from '@/lib/sessions/session';
 import type { RootNavigation } from '@/types/routes';
 import { CoverImage } from '../photo/CoverImage';
 import { Pressable } from '../Pressable';
@@ -31,7 +33,8 @@ export function CoverCard({
   children,
 }: CoverCardProps): ReactNode {
   const navigation = useNavigation<RootNavigation>();
-  const badgeText = sessions.some(isInProgress) ? 'In progress' : null;
+  const isRunning = useClockValue((now) => hasRunningTimer(sessions, now));
+  const badgeText = isRunning ? 'In progress' : null;
 
   return (
     <View className="grow">

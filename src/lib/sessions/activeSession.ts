@@ -7,7 +7,7 @@ import {
 } from 'date-fns/constants';
 import type { NameGroup } from './nameGroups';
 import { getNameKey } from './names';
-import { OPTIONAL_FIELD_DEFAULTS, type Session } from './session';
+import { isInProgress, OPTIONAL_FIELD_DEFAULTS, type Session } from './session';
 import { findBoundaryIndex } from './sessionOrder';
 
 export const LONG_RUNNING_HOURS = 4;
@@ -16,6 +16,17 @@ export const LONG_RUNNING_HOURS = 4;
 export function countFutureSessions(sessions: readonly Session[], now: Date): number {
   const nowAt = now.toISOString();
   return findBoundaryIndex(sessions, ({ startAt }) => startAt <= nowAt);
+}
+
+/** Falls back to the latest session when every one of them is in the future. */
+export function findLatestStartedSession(sessions: NameGroup['sessions'], now: Date): Session {
+  return sessions[countFutureSessions(sessions, now)] ?? sessions[0];
+}
+
+/** A session without an end has no timer until it starts. */
+export function hasRunningTimer(sessions: readonly Session[], now: Date): boolean {
+  const nowAt = now.toISOString();
+  return sessions.some((session) => isInProgress(session) && session.startAt <= nowAt);
 }
 
 /** True from LONG_RUNNING_HOURS after startAt, when now is unlikely to be the session's real end. */
@@ -42,7 +53,7 @@ export function createRunningSession(
   { name, sessions }: NameGroup,
   now: Date,
 ): Session {
-  const { weedType, method } = sessions[countFutureSessions(sessions, now)] ?? sessions[0];
+  const { weedType, method } = findLatestStartedSession(sessions, now);
   const nowAt = now.toISOString();
   return {
     ...OPTIONAL_FIELD_DEFAULTS,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from '../fieldSchemas';
-import { OPTIONAL_FIELD_DEFAULTS, sessionFieldsSchema } from './session';
+import { OPTIONAL_FIELD_DEFAULTS, sessionFieldsSchema, type SessionFields } from './session';
 import { PHOTO_KINDS, PHOTO_SOURCES, photoChangesSchema } from '../photos/photo';
 
 /** An unfinished form can hold empty or over-long text, and an endAt before its startAt. */
@@ -18,6 +18,8 @@ export const draftFieldsSchema = z.object({
 const formDraftSchema = z.object({
   sessionId: idSchema,
   fields: draftFieldsSchema,
+  /** The fields that the user set, as opposed to the app. Without it, every field counts as set. */
+  userFieldNames: z.array(z.string()).optional(),
   photoChanges: photoChangesSchema,
 });
 
@@ -86,4 +88,11 @@ export const draftSchema = z.union([
 
 export function isEmptyDraft({ form, photoImports }: Draft): boolean {
   return form === null && photoImports.length === 0;
+}
+
+export function getUserFields({ fields, userFieldNames }: FormDraft): Partial<SessionFields> {
+  if (!userFieldNames) return fields;
+  return Object.fromEntries(
+    Object.entries(fields).filter(([name]) => userFieldNames.includes(name)),
+  );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { LongSessionDialog } from '@/components/session/LongSessionDialog';
@@ -15,11 +15,11 @@ import { PlotField } from './components/PlotField';
 import { TimeFields } from './components/TimeFields';
 import { WeedTypeField } from './components/WeedTypeField';
 import { useCloseAfterSave } from './hooks/useCloseAfterSave';
-import { useErrorScroll } from './hooks/useErrorScroll';
 import { useFieldUpdates } from './hooks/useFieldUpdates';
 import { useFormDraft } from './hooks/useFormDraft';
 import { useFormSource } from './hooks/useFormSource';
 import { useFormSubmission } from './hooks/useFormSubmission';
+import { useSectionScroll } from './hooks/useSectionScroll';
 import { useSessionForm } from './hooks/useSessionForm';
 
 export function SessionFormScreen({
@@ -28,15 +28,25 @@ export function SessionFormScreen({
 }: RootScreenProps<'SessionForm'>): ReactNode {
   const source = useFormSource(route.params);
   const form = useSessionForm(source);
-  const { setFields, selectPlot, selectDuration } = useFieldUpdates(form, source);
-  const { layoutRef, registerSection, scrollToFirstError } = useErrorScroll();
+  const { setFields, selectPlot, selectDuration, getUserFieldNames } = useFieldUpdates(
+    form,
+    source,
+  );
+  const { layoutRef, registerSection, scrollToSection, scrollToFirstError } = useSectionScroll();
   const submission = useFormSubmission(form, source, scrollToFirstError);
-  const draft = useFormDraft(form, source, submission.isSaved);
+  const draft = useFormDraft(form, source, submission.isSaved, getUserFieldNames);
   useCloseAfterSave(source, submission.isSaved);
 
   const { control } = form;
   const { isWaitingForPhotos, fieldsToConfirm, saveFields, cancelConfirmation } = submission;
   const title = source.storedFields ? 'Edit session' : 'New session';
+
+  // On iOS the open end picker is inline, and starts below the visible area.
+  const shouldScrollToTimeRef = useRef(route.params.shouldOpenEndPicker);
+  function handleTimeLayout(): void {
+    if (shouldScrollToTimeRef.current) scrollToSection('time');
+    shouldScrollToTimeRef.current = false;
+  }
 
   return (
     <ModalLayout
@@ -61,7 +71,7 @@ export function SessionFormScreen({
         herbicideRef={registerSection('herbicide')}
         onChange={setFields}
       />
-      <View ref={registerSection('time')}>
+      <View ref={registerSection('time')} onLayout={handleTimeLayout}>
         <TimeFields
           control={control}
           shouldOpenEndPicker={route.params.shouldOpenEndPicker}

@@ -89,15 +89,38 @@ describe('selecting a plot', () => {
     expect(screen.getByLabelText('Weed type')).toHaveDisplayValue('Bindweed');
   });
 
-  it('keeps the weed and method of a restored form', async () => {
+  it('keeps the values that the user set before a restart', async () => {
     const services = await openNewForm();
-    await pressButton('Bed 3');
+    await enterText('Weed type', 'Bindweed');
+    await selectOption('Hoeing');
     await restartApp(services);
 
     await pressButton('Path');
 
     expect(screen.getByLabelText('Weed type')).toHaveDisplayValue('Bindweed');
     expect(screen.getByRole('radio', { name: 'Hoeing' })).toBeChecked();
+  });
+
+  it('replaces the values that another plot filled in before a restart', async () => {
+    const services = await openNewForm();
+    await pressButton('Bed 3');
+    await restartApp(services);
+
+    await pressButton('Path');
+
+    expect(screen.getByLabelText('Weed type')).toHaveDisplayValue('Dock');
+    expect(screen.getByRole('radio', { name: 'Mowing' })).toBeChecked();
+  });
+
+  it('ignores a future session of the plot', async () => {
+    await renderApp({
+      sessions: [...SESSIONS, buildSession({ weedType: 'Knotweed', startAt: '2027-09-01T09:00Z' })],
+    });
+    await pressButton('New session');
+
+    await pressButton('Bed 3');
+
+    expect(screen.getByLabelText('Weed type')).toHaveDisplayValue('Bindweed');
   });
 
   it('clears the errors of the fields that it fills in', async () => {

@@ -20,7 +20,7 @@ const draftSlice = createSlice({
   initialState,
   reducers: {
     formChanged: (draft, { payload }: PayloadAction<Omit<FormDraft, 'photoChanges'>>) => {
-      if (draft.form?.sessionId === payload.sessionId) draft.form.fields = payload.fields;
+      if (draft.form?.sessionId === payload.sessionId) Object.assign(draft.form, payload);
       else draft.form = { ...payload, photoChanges: { addedPhotos: [], removedPhotoIds: [] } };
     },
     formPhotoRemoved: (draft, { payload: photoId }: PayloadAction<string>) => {

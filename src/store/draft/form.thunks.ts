@@ -19,9 +19,12 @@ import { deleteUnusedPickerImages } from './pickerCache';
 export function storeFormDraft(
   sessionId: string,
   fields: SessionFields,
+  userFieldNames?: string[],
 ): AppThunk<Promise<boolean>> {
   // Immer freezes the payload, and react-hook-form mutates its own object.
-  return tryCommitChange('storeFormDraft', () => formChanged({ sessionId, fields: { ...fields } }));
+  return tryCommitChange('storeFormDraft', () =>
+    formChanged({ sessionId, fields: { ...fields }, userFieldNames }),
+  );
 }
 
 /** The file stays until the form closes, so that the removal can be undone. */

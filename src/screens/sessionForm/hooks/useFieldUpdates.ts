@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { useFormState } from 'react-hook-form';
+import { findLatestStartedSession } from '@/lib/sessions/activeSession';
 import { getTimesFromStart, getTimesUntilNow, type DurationOption } from '@/lib/sessions/formTimes';
 import type { NameGroup } from '@/lib/sessions/nameGroups';
 import { hasVisibleText } from '@/lib/sessions/names';
@@ -14,6 +15,7 @@ interface FieldUpdates {
   setFields: SetFields;
   selectPlot: (plot: NameGroup) => void;
   selectDuration: (option: DurationOption) => void;
+  getUserFieldNames: () => string[];
 }
 
 /** Applies the changes in which one control sets several fields. */
@@ -34,7 +36,8 @@ export function useFieldUpdates(
     updateForm(fields);
   }
 
-  function selectPlot({ name, sessions: [latestSession] }: NameGroup): void {
+  function selectPlot({ name, sessions }: NameGroup): void {
+    const latestSession = findLatestStartedSession(sessions, new Date());
     const { weedType = '', method = latestSession.method } = userFieldsRef.current;
     updateForm({
       plot: name,
@@ -48,5 +51,10 @@ export function useFieldUpdates(
     updateForm(startAt ? getTimesFromStart(option, startAt) : getTimesUntilNow(option, new Date()));
   }
 
-  return { setFields, selectPlot, selectDuration };
+  return {
+    setFields,
+    selectPlot,
+    selectDuration,
+    getUserFieldNames: () => Object.keys(userFieldsRef.current),
+  };
 }

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useFormState } from 'react-hook-form';
 import { showErrorToast } from '@/feedback/toast';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
@@ -21,6 +21,7 @@ export function useFormDraft(
   { control, getValues, subscribe }: SessionForm,
   { sessionId, isRecovered }: FormSource,
   isSaved: boolean,
+  getUserFieldNames: () => string[],
 ): FormDraftControl {
   const dispatch = useAppDispatch();
   const { isDirty } = useFormState({ control });
@@ -29,16 +30,20 @@ export function useFormDraft(
   const hasUnsavedChanges = (isDirty || hasPhotoChanges || isRecovered) && !isSaved;
   const isDraftNeeded = hasUnsavedChanges || hasPhotoEdits;
 
+  function storeDraft(): void {
+    void dispatch(storeFormDraft(sessionId, getValues(), getUserFieldNames()));
+  }
+
+  const handleChange = useEffectEvent(storeDraft);
   // An unmount keeps the draft, because a crash and an activity restart also unmount the form.
   useEffect(() => {
     if (!isDraftNeeded) {
       void dispatch(closeForm());
       return;
     }
-    const storeDraft = (): void => void dispatch(storeFormDraft(sessionId, getValues()));
-    storeDraft();
-    return subscribe({ formState: { values: true }, callback: storeDraft });
-  }, [dispatch, sessionId, getValues, subscribe, isDraftNeeded]);
+    handleChange();
+    return subscribe({ formState: { values: true }, callback: () => handleChange() });
+  }, [dispatch, subscribe, isDraftNeeded]);
 
   async function discardDraft(): Promise<void> {
     const isRemoved = await dispatch(closeForm());
@@ -47,7 +52,7 @@ export function useFormDraft(
 
   return {
     hasUnsavedChanges,
-    storeDraft: () => void dispatch(storeFormDraft(sessionId, getValues())),
+    storeDraft,
     discardDraft: () => void discardDraft(),
   };
 }

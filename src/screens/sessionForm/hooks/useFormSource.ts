@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
-import { draftFieldsSchema } from '@/lib/sessions/draft';
+import { draftFieldsSchema, getUserFields } from '@/lib/sessions/draft';
 import { getDefaultFields } from '@/lib/sessions/formFields';
 import type { SessionFields } from '@/lib/sessions/session';
 import { selectFormDraft } from '@/store/draft/draft.selectors';
@@ -16,7 +16,7 @@ export interface FormSource {
   isRecovered: boolean;
   /** The initial values that the user chose: in the draft, the stored session or "Log again". */
   presetFields: Partial<SessionFields>;
-  /** presetFields, with defaults for the rest. */
+  /** The draft's values, or else presetFields with defaults for the rest. */
   initialFields: SessionFields;
 }
 
@@ -30,8 +30,10 @@ export function useFormSource(params: SessionFormParams): FormSource {
     const session = selectSessionById(store.getState(), sessionId);
     const draft = selectFormDraft(store.getState(), sessionId);
     const storedFields = session && draftFieldsSchema.parse(session);
-    const presetFields = draft?.fields ?? storedFields ?? params.initialFields ?? {};
-    const initialFields = { ...getDefaultFields(new Date()), ...presetFields };
+    const presetFields = draft
+      ? getUserFields(draft)
+      : (storedFields ?? params.initialFields ?? {});
+    const initialFields = { ...getDefaultFields(new Date()), ...presetFields, ...draft?.fields };
     return { sessionId, storedFields, isRecovered: draft !== null, presetFields, initialFields };
   });
   return source;

@@ -10,7 +10,7 @@ export type SessionForm = UseFormReturn<SessionFields>;
 export function useSessionForm({ initialFields, storedFields }: FormSource): SessionForm {
   return useForm<SessionFields>({
     defaultValues: initialFields,
-    // The library focuses in registration order, and only text inputs. See useErrorScroll.
+    // The library focuses in registration order, and only text inputs. See useSectionScroll.
     shouldFocusError: false,
     resolver: (values, context, options) => {
       const fields = normalizeFormFields(values, storedFields);

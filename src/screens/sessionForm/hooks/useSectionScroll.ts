@@ -16,13 +16,14 @@ const SECTIONS = [
 
 type SectionName = (typeof SECTIONS)[number]['name'];
 
-interface ErrorScroll {
+interface SectionScroll {
   layoutRef: RefObject<ModalLayoutRef | null>;
   registerSection: (name: SectionName) => RefCallback<View>;
+  scrollToSection: (name: SectionName) => void;
   scrollToFirstError: (errors: FieldErrors<SessionFields>) => void;
 }
 
-export function useErrorScroll(): ErrorScroll {
+export function useSectionScroll(): SectionScroll {
   const layoutRef = useRef<ModalLayoutRef>(null);
   const viewsRef = useRef<Partial<Record<SectionName, View | null>>>({});
 
@@ -32,11 +33,15 @@ export function useErrorScroll(): ErrorScroll {
     };
   }
 
-  function scrollToFirstError(errors: FieldErrors<SessionFields>): void {
-    const section = SECTIONS.find(({ fields }) => fields.some((field) => field in errors));
-    const view = section && viewsRef.current[section.name];
+  function scrollToSection(name: SectionName): void {
+    const view = viewsRef.current[name];
     if (view) void layoutRef.current?.scrollToView(view);
   }
 
-  return { layoutRef, registerSection, scrollToFirstError };
+  function scrollToFirstError(errors: FieldErrors<SessionFields>): void {
+    const section = SECTIONS.find(({ fields }) => fields.some((field) => field in errors));
+    if (section) scrollToSection(section.name);
+  }
+
+  return { layoutRef, registerSection, scrollToSection, scrollToFirstError };
 }
