@@ -32,5 +32,5 @@ export function getImageUris(role: string, name: string): string[] {
   return screen
     .getByRole(role, { name })
     .findAllByType(Image)
-    .map((image: Image) => (image.props.source as { uri: string }).uri);
+    .map((image) => (image.props.source as { uri: string }).uri);
 }

@@ -2,10 +2,10 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useCalendar } from '@/hooks/useCalendar';
-import { useServices } from '@/hooks/useServices';
 import { floorToMinute } from '@/lib/time/dateTime';
 import type { DateTimePickerMode } from '@/services/dateTimePicker.types';
 import { Chip } from './Chip';
+import { DevicePicker } from './DevicePicker';
 import { Icon } from './Icon';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
@@ -32,7 +32,6 @@ export function DateTimeField({
   hasNowShortcut,
   onClear,
 }: DateTimeFieldProps): ReactNode {
-  const { DateTimePicker } = useServices();
   const { formatDay, formatTime } = useCalendar();
   const [pickerMode, setPickerMode] = useState(initialPickerMode);
 
@@ -89,7 +88,7 @@ export function DateTimeField({
         </View>
       </View>
       {pickerMode && (
-        <DateTimePicker
+        <DevicePicker
           key={pickerMode}
           mode={pickerMode}
           value={new Date(value)}

@@ -16,6 +16,7 @@ import { IconButton } from './IconButton';
 import { ToastHost } from './ToastHost';
 
 const CORNER_RADIUS = 28;
+const TOP_PADDING = 24;
 const TOAST_GAP = 8;
 
 interface SheetProps extends PropsWithChildren {
@@ -38,7 +39,7 @@ export function Sheet({
   const sheetRef = useRef<BottomSheetRef>(null);
   const scrollRef = useRef<ScrollView>(null);
   const [isPresented, setIsPresented] = useState(false);
-  const [headerBottom, setHeaderBottom] = useState(0);
+  const [headerHeight, setHeaderHeight] = useState(0);
   const { isClosing } = control;
   const overlayId = useOverlay('sheet', !isClosing);
   const isDoubleTapPossible = useIsDoubleTapPossible();
@@ -71,10 +72,10 @@ export function Sheet({
       }}
     >
       <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
-        <BottomSheet.Content className="pt-6">
+        <BottomSheet.Content style={{ paddingTop: TOP_PADDING }}>
           <BottomSheet.Header
             className="min-h-11 flex-row items-center gap-3"
-            onLayout={({ nativeEvent: { layout } }) => setHeaderBottom(layout.y + layout.height)}
+            onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
           >
             <BottomSheet.Title className="flex-1 font-display text-2xl">{title}</BottomSheet.Title>
             {isDismissible && (
@@ -89,7 +90,7 @@ export function Sheet({
           <BottomSheet.Body className="gap-4 pt-3">{children}</BottomSheet.Body>
         </BottomSheet.Content>
       </ScrollView>
-      <ToastHost overlayId={overlayId} topOffset={headerBottom + TOAST_GAP} />
+      <ToastHost overlayId={overlayId} topOffset={TOP_PADDING + headerHeight + TOAST_GAP} />
     </BottomSheet>
   );
 }

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 /** Content extends this far under the header and the bottom bar, behind their rounded corners. */
 export const BAR_OVERLAP = 28;
 
-const PAGE_PADDING = 16;
+export const PAGE_PADDING = 16;
 const HEADER_GAP = 12;
 
 /** Returns the contentContainerStyle for a scroll view or list inside ScreenLayout. */

@@ -18,6 +18,8 @@ import { TabNavigator } from './TabNavigator';
 import { useDraftRecovery } from './useDraftRecovery';
 
 const FADE_DURATION_MS = 200;
+// From iOS 26, a swipe anywhere goes back by default, which conflicts with horizontal drags.
+const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -36,8 +38,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen
           name="SessionDetail"
           component={SessionDetailScreen}
-          // From iOS 26, a swipe anywhere goes back by default, which conflicts with the comparison.
-          options={{ fullScreenGestureEnabled: false }}
+          options={EDGE_SWIPE_OPTIONS}
         />
         <Stack.Screen
           name="PhotoViewer"
@@ -54,7 +55,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen name="Backup" component={BackupScreen} />
         <Stack.Screen name="Restore" component={RestoreScreen} />
-        <Stack.Screen name="History" component={HistoryScreen} />
+        <Stack.Screen name="History" component={HistoryScreen} options={EDGE_SWIPE_OPTIONS} />
         <Stack.Screen
           name="SessionForm"
           component={SessionFormScreen}

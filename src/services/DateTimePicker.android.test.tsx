@@ -14,6 +14,7 @@ const onClose = jest.fn();
 function buildPicker(overrides: Partial<DateTimePickerProps> = {}) {
   return (
     <DateTimePicker
+      onError={jest.fn()}
       mode="time"
       value={new Date('2027-06-18T08:00Z')}
       accessibilityLabel="Start time"

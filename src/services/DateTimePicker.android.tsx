@@ -15,7 +15,7 @@ export function DateTimePicker({
     if (pickedValue) onValueChange(pickedValue);
     onClose();
   });
-  const handleError = useEffectEvent((error: unknown) => onError?.(error));
+  const handleError = useEffectEvent(onError);
 
   useEffect(() => {
     let isCurrent = true;

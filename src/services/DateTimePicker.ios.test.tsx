@@ -14,6 +14,7 @@ const onClose = jest.fn();
 function renderPicker(mode: DateTimePickerMode = 'date') {
   render(
     <DateTimePicker
+      onError={jest.fn()}
       mode={mode}
       value={new Date('2027-06-18T08:00Z')}
       accessibilityLabel="Start date"

@@ -10,5 +10,5 @@ export interface DateTimePickerProps {
   /** Asks the parent to unmount the picker. */
   onClose: () => void;
   /** Receives a failure to open or dismiss the system dialog. */
-  onError?: (error: unknown) => void;
+  onError: (error: unknown) => void;
 }

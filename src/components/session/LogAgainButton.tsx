@@ -5,12 +5,18 @@ import { getRepeatedFields } from '@/lib/sessions/formFields';
 import type { Session } from '@/lib/sessions/session';
 import type { RootNavigation } from '@/types/routes';
 import { ActionBarButton } from '../ActionBarButton';
+import type { ButtonProps } from '../Button';
 
-export function LogAgainButton({ session }: { session: Session }): ReactNode {
+interface LogAgainButtonProps extends Pick<ButtonProps, 'variant'> {
+  session: Session;
+}
+
+export function LogAgainButton({ session, variant }: LogAgainButtonProps): ReactNode {
   const navigation = useNavigation<RootNavigation>();
 
   return (
     <ActionBarButton
+      variant={variant}
       glyph={Repeat}
       label="Log again"
       onPress={() =>

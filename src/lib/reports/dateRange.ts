@@ -29,7 +29,7 @@ export function filterSessionsByRange(
 }
 
 /** Counts the sessions in range that are dated after today. sessions must be newest first. */
-export function countFutureSessions(
+export function countSessionsAfterToday(
   sessions: readonly Session[],
   range: DateRange,
   today: Date,

@@ -14,7 +14,7 @@ export interface TrendPoint {
   personMinutes: number;
 }
 
-export interface TrendChange {
+interface TrendChange {
   direction: 'up' | 'down' | 'same';
   recentMeanMinutes: number;
   previousMeanMinutes: number;

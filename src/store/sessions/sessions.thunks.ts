@@ -52,14 +52,9 @@ export function removeSessionPhoto(sessionId: string, photoId: string): AppThunk
   }));
 }
 
-export function deleteSessions(sessionIds: readonly string[]): AppThunk<Promise<void>> {
-  const deletedIds = new Set(sessionIds);
-  return commitPhotoRemoval(({ sessions }) => ({
-    actions: [sessionsDeleted(sessionIds)],
-    removedPhotos: sessions.filter(({ id }) => deletedIds.has(id)).flatMap(({ photos }) => photos),
-  }));
-}
-
 export function deleteSession(sessionId: string): AppThunk<Promise<void>> {
-  return deleteSessions([sessionId]);
+  return commitPhotoRemoval((state) => ({
+    actions: [sessionsDeleted([sessionId])],
+    removedPhotos: selectSessionById(state, sessionId)?.photos ?? [],
+  }));
 }

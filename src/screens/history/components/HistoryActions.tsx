@@ -23,7 +23,7 @@ export function HistoryActions({ latestSession, hasStart }: HistoryActionsProps)
           )}
         />
       )}
-      <LogAgainButton session={latestSession} />
+      <LogAgainButton session={latestSession} variant={hasStart ? 'secondary' : 'primary'} />
     </ActionBar>
   );
 }

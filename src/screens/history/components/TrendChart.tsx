@@ -6,6 +6,7 @@ import { Pressable } from '@/components/Pressable';
 import { VerticalBar } from '@/components/stats/VerticalBar';
 import { Text } from '@/components/Text';
 import { useCalendar } from '@/hooks/useCalendar';
+import { PAGE_PADDING } from '@/hooks/useContentStyle';
 import { formatCount } from '@/lib/count';
 import { MEAN_POINT_COUNT, type TrendPoint } from '@/lib/reports/trend';
 import { CHART_EDGE_PADDING, getTrendColumns } from '@/lib/reports/trendColumns';
@@ -13,7 +14,6 @@ import type { RootNavigation } from '@/types/routes';
 import { EdgeFade } from './EdgeFade';
 
 const MAX_BAR_HEIGHT = 88;
-const PAGE_PADDING = 16;
 
 /** The day above the month, or the month above the year for a session in an earlier year. */
 function DateLabel({ startAt }: { startAt: string }): ReactNode {

@@ -43,7 +43,9 @@ export function ArchivedPlotRow({ entry }: { entry: PlotEntry }): ReactNode {
           <StatusLabel status={status} />
         </View>
       </Pressable>
-      <UnarchiveChip plot={name} />
+      <View className="shrink">
+        <UnarchiveChip plot={name} />
+      </View>
     </View>
   );
 }

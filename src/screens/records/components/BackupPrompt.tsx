@@ -33,7 +33,7 @@ export function BackupPrompt(): ReactNode {
         <Text className="font-semibold text-md">{countText}</Text>
         <Text variant="caption">not backed up</Text>
       </View>
-      <View className="flex-row items-center">
+      <View className="shrink flex-row items-center">
         <Pressable
           role="button"
           className="min-h-11 justify-center px-3 active:opacity-60"

@@ -94,7 +94,8 @@ export function SessionTimer({ session }: { session: Session }): ReactNode {
           {plot} · {weedType}
         </Text>
       </Pressable>
-      <View>
+      {/* Yoga never wraps a row in which only one child is flexible. */}
+      <View className="shrink">
         {needsEndTime && <TimerButton isPrimary label="Set end time" onPress={openEndPicker} />}
         <EndNowAction
           session={session}

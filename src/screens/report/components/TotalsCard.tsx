@@ -6,7 +6,7 @@ import { useCalendar } from '@/hooks/useCalendar';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { formatCount, formatNumber } from '@/lib/count';
 import { preventLineBreaks } from '@/lib/lineBreaks';
-import { countFutureSessions, type DateRange } from '@/lib/reports/dateRange';
+import { countSessionsAfterToday, type DateRange } from '@/lib/reports/dateRange';
 import type { Report } from '@/lib/reports/report';
 import { compareWithPreviousYear, formatYearComparison } from '@/lib/reports/yearComparison';
 import { formatDuration } from '@/lib/sessions/duration';
@@ -52,7 +52,7 @@ export function TotalsCard({ report, sessions, range }: TotalsCardProps): ReactN
   const { today } = useCalendar();
   const isNarrow = useIsNarrowLayout();
   const comparison = compareWithPreviousYear(sessions, range, today);
-  const futureSessionCount = countFutureSessions(sessions, range, today);
+  const futureSessionCount = countSessionsAfterToday(sessions, range, today);
   const durationText = formatDuration(report.durationMinutes);
 
   return (

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { ChipGroup } from '@/components/ChipGroup';
+import { PickerField } from '@/components/PickerField';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { playLightHaptic } from '@/feedback/haptics';
@@ -12,7 +13,6 @@ import type { SheetControl } from '@/hooks/useSheetControl';
 import { createSystemClock, parseTimeOfDay } from '@/lib/time/systemClock';
 import { requestDueNotificationPermission } from '@/store/reminders/notificationPermission';
 import { setDueNotificationTime } from '@/store/reminders/scheduleSettings.thunks';
-import { PickerField } from './PickerField';
 
 const INITIAL_TIME = '09:00';
 const SHORTCUT_TIMES = ['07:00', INITIAL_TIME, '12:00', '18:00'];
@@ -59,6 +59,7 @@ export function DueNotificationsSheet({
         <PickerField
           label="Notify me at"
           mode="time"
+          formatValue={formatTime}
           value={parseTimeOfDay(selectedTime)}
           onChange={(value) => setSelectedTime(createSystemClock().getLocalTime(value).timeOfDay)}
         />

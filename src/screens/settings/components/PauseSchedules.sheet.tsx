@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { ChipGroup, type ChipOption } from '@/components/ChipGroup';
 import { FieldError } from '@/components/FieldError';
+import { PickerField } from '@/components/PickerField';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { playLightHaptic } from '@/feedback/haptics';
@@ -14,7 +15,6 @@ import { useCalendar } from '@/hooks/useCalendar';
 import type { SheetControl } from '@/hooks/useSheetControl';
 import { formatIsoDate, parseLocalDate } from '@/lib/time/dateTime';
 import { setSchedulesPausedUntil } from '@/store/reminders/scheduleSettings.thunks';
-import { PickerField } from './PickerField';
 
 const DEFAULT_PAUSE_DAYS = 14;
 
@@ -35,7 +35,7 @@ interface PauseSchedulesSheetProps {
 
 export function PauseSchedulesSheet({ control, pausedUntil }: PauseSchedulesSheetProps): ReactNode {
   const dispatch = useAppDispatch();
-  const { today, formatDate } = useCalendar();
+  const { today, formatDate, formatDay } = useCalendar();
   const [resumeDate, setResumeDate] = useState(
     pausedUntil ?? formatIsoDate(addDays(today, DEFAULT_PAUSE_DAYS)),
   );
@@ -63,6 +63,7 @@ export function PauseSchedulesSheet({ control, pausedUntil }: PauseSchedulesShee
         <PickerField
           label="Resume on"
           mode="date"
+          formatValue={formatDay}
           value={parseLocalDate(resumeDate)}
           onChange={(value) => setResumeDate(formatIsoDate(value))}
         />

@@ -10,7 +10,8 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useSheetControl } from '@/hooks/useSheetControl';
 import { useUndoToast } from '@/hooks/useUndoToast';
-import { formatIsoDate, parseLocalDate } from '@/lib/time/dateTime';
+import { isPauseActive } from '@/lib/schedules/dueDate';
+import { parseLocalDate } from '@/lib/time/dateTime';
 import { parseTimeOfDay } from '@/lib/time/systemClock';
 import { setSchedulesPausedUntil } from '@/store/reminders/scheduleSettings.thunks';
 import { selectSettings } from '@/store/settings/settings.slice';
@@ -27,7 +28,7 @@ export function SchedulesSection(): ReactNode {
   const notificationsSheet = useSheetControl();
   const pauseSheet = useSheetControl();
   const showUndoToast = useUndoToast();
-  const isPaused = schedulesPausedUntil !== null && schedulesPausedUntil > formatIsoDate(today);
+  const isPaused = schedulesPausedUntil !== null && isPauseActive(schedulesPausedUntil, today);
   const isNotifying = dueNotificationTime !== null;
 
   const { startAction: resumeSchedules } = useAsyncAction(async () => {

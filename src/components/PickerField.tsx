@@ -1,24 +1,28 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Chip } from '@/components/Chip';
-import { Text } from '@/components/Text';
-import { useCalendar } from '@/hooks/useCalendar';
-import { useServices } from '@/hooks/useServices';
 import type { DateTimePickerMode } from '@/services/dateTimePicker.types';
+import { Chip } from './Chip';
+import { DevicePicker } from './DevicePicker';
+import { Text } from './Text';
 
 interface PickerFieldProps {
   label: string;
   mode: DateTimePickerMode;
   value: Date;
+  formatValue: (value: Date) => string;
   onChange: (value: Date) => void;
 }
 
 /** A field for a date without a time, or a time without a date. */
-export function PickerField({ label, mode, value, onChange }: PickerFieldProps): ReactNode {
-  const { DateTimePicker } = useServices();
-  const { formatDay, formatTime } = useCalendar();
+export function PickerField({
+  label,
+  mode,
+  value,
+  formatValue,
+  onChange,
+}: PickerFieldProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
-  const valueText = mode === 'date' ? formatDay(value) : formatTime(value);
+  const valueText = formatValue(value);
 
   return (
     <View>
@@ -33,7 +37,7 @@ export function PickerField({ label, mode, value, onChange }: PickerFieldProps):
         />
       </View>
       {isOpen && (
-        <DateTimePicker
+        <DevicePicker
           mode={mode}
           value={value}
           accessibilityLabel={`${label} picker`}
