@@ -31,8 +31,7 @@ interface SwipeableRowProps extends PropsWithChildren {
   accessibilityHint?: string;
   /** Must include an opaque background, which covers the Delete button during the swipe. */
   className: string;
-  /** Without onPress, a tap reveals the Delete button. */
-  onPress?: () => void;
+  onPress: () => void;
   onDelete: () => void;
 }
 
@@ -66,9 +65,7 @@ export function SwipeableRow({
 
   function handlePress(): void {
     // The end of a swipe can also register as a press.
-    if (isOpen) return;
-    if (onPress) onPress();
-    else swipeableRef.current?.openRight();
+    if (!isOpen) onPress();
   }
 
   function renderDeleteButton(): ReactNode {
