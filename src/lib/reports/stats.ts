@@ -29,7 +29,10 @@ interface Stats {
 }
 
 function countByMonth(sessions: readonly Session[], now: Date): MonthlyCount[] {
-  const startTimes = sessions.map(({ startAt }) => Date.parse(startAt));
+  const chartStartAt = startOfMonth(addMonths(now, Math.min(...CHART_MONTH_OFFSETS))).toISOString();
+  const startTimes = sessions
+    .filter(({ startAt }) => startAt >= chartStartAt)
+    .map(({ startAt }) => Date.parse(startAt));
   return CHART_MONTH_OFFSETS.map((monthOffset) => {
     const monthStart = startOfMonth(addMonths(now, monthOffset));
     const fromMs = monthStart.getTime();

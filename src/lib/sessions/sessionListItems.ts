@@ -1,5 +1,6 @@
 import { startOfMonth } from 'date-fns/startOfMonth';
 import type { Session } from './session';
+import { findBoundaryIndex } from './sessionOrder';
 
 /** The sessions that start in one local calendar month. */
 export interface MonthSection {
@@ -15,15 +16,14 @@ export function isMonthSection(item: SessionListItem): item is MonthSection {
 
 /** Inserts a MonthSection before each month's sessions. sessions must be newest first. */
 export function buildSessionListItems(sessions: readonly Session[]): SessionListItem[] {
-  const items: SessionListItem[] = [];
-  let section: MonthSection | undefined;
-  for (const session of sessions) {
-    if (!section || session.startAt < section.monthStartAt) {
-      section = { monthStartAt: startOfMonth(session.startAt).toISOString(), sessions: [] };
-      items.push(section);
-    }
-    section.sessions.push(session);
-    items.push(session);
+  const segments: SessionListItem[][] = [];
+  let startIndex = 0;
+  for (let session = sessions[0]; session; session = sessions[startIndex]) {
+    const monthStartAt = startOfMonth(session.startAt).toISOString();
+    const endIndex = findBoundaryIndex(sessions, ({ startAt }) => startAt < monthStartAt);
+    const monthSessions = sessions.slice(startIndex, Math.max(endIndex, startIndex + 1));
+    segments.push([{ monthStartAt, sessions: monthSessions }], monthSessions);
+    startIndex += monthSessions.length;
   }
-  return items;
+  return segments.flat();
 }
