@@ -22,6 +22,13 @@ type TextProps = NativeTextProps & VariantProps<typeof getTextClassName>;
 // iOS shrinks text to 4 points when a fixed lineHeight exceeds the view by a rounding error.
 const NATURAL_LINE_HEIGHT_STYLE = { lineHeight: undefined };
 
+const MAX_LARGE_TITLE_LENGTH = 20;
+
+/** Returns the variant for a title that is the user's text, and can be long. */
+export function getTitleVariant(title: string): 'title' | 'heading' {
+  return title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title';
+}
+
 export function Text({ variant, className, style, ...props }: TextProps): ReactNode {
   return (
     <NativeText

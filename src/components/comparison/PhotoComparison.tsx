@@ -1,6 +1,6 @@
 import ChevronsLeftRight from 'lucide-react-native/icons/chevrons-left-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 import type { Photo, PhotoKind } from '@/lib/photos/photo';
@@ -13,7 +13,10 @@ import { PhotoImage } from '../photo/PhotoImage';
 const STEP_PERCENTAGE = 10;
 /** Keeps the whole handle inside the frame when the divider is at an edge. */
 const HANDLE_INSET_POINTS = 28;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }, { name: 'activate' }];
+// iOS adjusts without these, and would read their names aloud as custom actions.
+const ACCESSIBILITY_ACTIONS = Platform.select({
+  android: [{ name: 'increment' }, { name: 'decrement' }, { name: 'activate' }],
+});
 
 interface PhotoComparisonProps extends Record<PhotoKind, Photo> {
   /** Receives the photo on the tapped side. Without it, a tap moves the divider. */
@@ -54,6 +57,7 @@ export function PhotoComparison({ before, after, onPress }: PhotoComparisonProps
           if (actionName === 'decrement') moveDivider(percentage - STEP_PERCENTAGE);
           if (actionName === 'activate') onPress?.(before);
         }}
+        onAccessibilityTap={() => onPress?.(before)}
         className="grow"
         onLayout={measureFrame}
       >

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CoverImage } from '@/components/photo/CoverImage';
 import { Scrim } from '@/components/photo/Scrim';
-import { Text } from '@/components/Text';
+import { getTitleVariant, Text } from '@/components/Text';
 import { useCalendar } from '@/hooks/useCalendar';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import type { Photo } from '@/lib/photos/photo';
@@ -17,7 +17,6 @@ import { formatSessionSummary } from '@/lib/sessions/sessionSummary';
 const PHOTO_HEIGHT = 156;
 const NARROW_PHOTO_HEIGHT = 128;
 const ILLUSTRATION_HEIGHT = 120;
-const MAX_LARGE_TITLE_LENGTH = 20;
 
 function formatLastSession(field: HistorySubject['field'], dayCount: number | null): string {
   const verb = field === 'method' ? 'used' : 'weeded';
@@ -66,7 +65,7 @@ export function HistoryCover({ field, group, photo }: HistoryCoverProps): ReactN
         <View className="px-5.5 pt-2.5 pb-4">
           <Text
             role="heading"
-            variant={name.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+            variant={getTitleVariant(name)}
             className={cn(photo && 'text-photo-foreground')}
           >
             {name}

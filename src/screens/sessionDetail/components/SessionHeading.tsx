@@ -2,19 +2,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { MethodLabel } from '@/components/method/MethodLabel';
 import { METHOD_STYLES } from '@/components/method/methodStyles';
-import { Text } from '@/components/Text';
+import { getTitleVariant, Text } from '@/components/Text';
 import type { Session } from '@/lib/sessions/session';
-
-const MAX_LARGE_TITLE_LENGTH = 20;
 
 export function SessionHeading({ session }: { session: Session }): ReactNode {
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-2 px-1.5 pt-1">
       <View className="shrink">
-        <Text
-          role="heading"
-          variant={session.plot.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
-        >
+        <Text role="heading" variant={getTitleVariant(session.plot)}>
           {session.plot}
         </Text>
         <Text className="text-lg">{session.weedType}</Text>
