@@ -15,11 +15,16 @@ export function pressButton(name: Name) {
   return pressByRole('button', name);
 }
 
+// The guard keeps the previous test's tap, and the fake clock restarts at the same time.
+let tapX = 0;
+
 /** Taps one position twice, 150 ms apart. secondName is the button that is there by then. */
 export async function doubleTapButton(firstName: Name, secondName = firstName) {
-  await advanceTime(1000);
+  tapX += 1000;
   for (const name of [firstName, secondName]) {
-    fireEvent.press(screen.getByRole('button', { name }), { nativeEvent: { pageX: 0, pageY: 0 } });
+    fireEvent.press(screen.getByRole('button', { name }), {
+      nativeEvent: { pageX: tapX, pageY: 0 },
+    });
     await advanceTime(150);
   }
   await advanceTime(1000);

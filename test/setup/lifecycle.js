@@ -3,6 +3,9 @@ const { DEFAULT_NOW, DEFAULT_TIME_ZONE, setTimeZone } = require('../clock');
 
 let consoleMessages = [];
 
+// React's development build captures a stack for every element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
+
 setTimeZone(DEFAULT_TIME_ZONE);
 
 beforeEach(() => {

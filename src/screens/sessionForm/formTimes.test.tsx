@@ -174,10 +174,21 @@ describe('a duration chip', () => {
     expect(getTimeLabels()).toEqual(['Start time, 09:00', 'End time, 09:30']);
   });
 
-  it('sets the end from the start of a restored form', async () => {
+  it('ends now in a restored form whose start was not picked', async () => {
     const services = await renderApp();
     await pressButton('New session');
     await selectOption('2 h');
+    await restartApp(services);
+
+    await selectOption('30 min');
+
+    expect(getTimeLabels()).toEqual(['Start time, 11:30', 'End time, 12:00']);
+  });
+
+  it('sets the end from the picked start of a restored form', async () => {
+    const services = await renderApp();
+    await pressButton('New session');
+    await pickDateTime('Start time', '10:00');
     await restartApp(services);
 
     await selectOption('30 min');

@@ -36,9 +36,10 @@ describe('Delete all data', () => {
     await pressButton('Delete everything');
 
     expect(Object.fromEntries(services.disk.values)).toEqual({
-      schemaVersion: '1',
+      schemaVersion: '2',
       reminders: '[]',
-      settings: '{"trackingStatus":"denied","lastExportAt":null,"lastBackupAt":null}',
+      settings:
+        '{"trackingStatus":"denied","lastExportAt":null,"lastBackupAt":null,"dueNotificationTime":"09:00","schedulesPausedUntil":null,"backupPromptDismissedAt":null}',
     });
   });
 
