@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { FailureStep } from '@/layouts/steps/FailureStep';
+import { InvalidFileStep } from '@/layouts/steps/InvalidFileStep';
 import { ProgressStep } from '@/layouts/steps/ProgressStep';
 import { formatCount, formatNumber } from '@/lib/count';
 import { getErrorMessage } from '@/lib/errors/userFacingError';
@@ -54,15 +55,7 @@ export function RestoreScreen({ navigation, route }: RootScreenProps<'Restore'>)
         />
       );
     case 'invalid':
-      return (
-        <FailureStep
-          title={TITLE}
-          heading="Can't use this file"
-          message={step.message}
-          actionLabel="Choose another file"
-          onAction={pickAnotherFile}
-        />
-      );
+      return <InvalidFileStep title={TITLE} message={step.message} onPickFile={pickAnotherFile} />;
     case 'failed':
       return (
         <FailureStep

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { FailureStep } from '@/layouts/steps/FailureStep';
+import { InvalidFileStep } from '@/layouts/steps/InvalidFileStep';
 import { ProgressStep } from '@/layouts/steps/ProgressStep';
 import type { RootScreenProps } from '@/types/routes';
 import { DateOrderStep } from './components/DateOrderStep';
@@ -27,15 +28,7 @@ export function ImportScreen({ navigation, route }: RootScreenProps<'Import'>): 
     case 'running':
       return <ProgressStep title={TITLE} label={step.label} fraction={step.fraction} />;
     case 'invalid':
-      return (
-        <FailureStep
-          title={TITLE}
-          heading="Can't use this file"
-          message={step.message}
-          actionLabel="Choose another file"
-          onAction={pickAnotherFile}
-        />
-      );
+      return <InvalidFileStep title={TITLE} message={step.message} onPickFile={pickAnotherFile} />;
     case 'matching':
       return (
         <MatchingStep
