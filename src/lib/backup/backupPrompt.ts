@@ -1,5 +1,5 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { isInProgress, type Session } from '../sessions/session';
+import type { Session } from '../sessions/session';
 import type { Settings } from '../settings';
 
 const MIN_SESSION_COUNT = 20;
@@ -16,7 +16,7 @@ export function getBackupPromptCount(
 ): number | null {
   const isDismissed =
     dismissedAt !== null && Math.abs(differenceInCalendarDays(today, dismissedAt)) < DISMISSAL_DAYS;
-  if (isDismissed || sessions.some(isInProgress)) return null;
+  if (isDismissed) return null;
 
   // A change of time zone can move lastBackupAt to tomorrow.
   const hasBackup = lastBackupAt !== null && differenceInCalendarDays(lastBackupAt, today) <= 1;

@@ -12,7 +12,24 @@ function queryPrompt() {
   return screen.queryByLabelText('20 sessions not backed up');
 }
 
+function openRecordsWithTimer(startAt: string) {
+  const sessions = Array.from({ length: 19 }, () => buildSession());
+  return renderApp({ sessions: [buildSession({ startAt, endAt: null }), ...sessions] });
+}
+
 describe('BackupPrompt', () => {
+  it('is hidden while a timer that started today runs', async () => {
+    await openRecordsWithTimer('2027-06-19T11:30+01:00');
+
+    expect(queryPrompt()).not.toBeOnTheScreen();
+  });
+
+  it('is shown before a session without an end starts', async () => {
+    await openRecordsWithTimer('2027-06-19T15:00+01:00');
+
+    expect(queryPrompt()).toBeOnTheScreen();
+  });
+
   it('is hidden after a backup is shared', async () => {
     await openRecords();
     await pressButton('Back up');

@@ -9,21 +9,24 @@ import { Text } from '@/components/Text';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useCalendar } from '@/hooks/useCalendar';
+import { useClockValue } from '@/hooks/useClockValue';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { formatCount } from '@/lib/count';
+import { hasRunningTimer } from '@/lib/sessions/activeSession';
 import { dismissBackupPrompt, selectBackupPromptCount } from '@/store/backup/backupPrompt';
+import { selectSessionsInProgress } from '@/store/sessions/sessions.selectors';
 import type { RootNavigation } from '@/types/routes';
 
-/** Asks for a backup once enough sessions are newer than the last one. */
-export function BackupPrompt(): ReactNode {
+/** Renders nothing while a timer runs. */
+function PromptCard({ sessionCount }: { sessionCount: number }): ReactNode {
   const navigation = useNavigation<RootNavigation>();
   const dispatch = useAppDispatch();
-  const { today } = useCalendar();
   const isNarrow = useIsNarrowLayout();
-  const sessionCount = useAppSelector((state) => selectBackupPromptCount(state, today));
+  const sessionsInProgress = useAppSelector(selectSessionsInProgress);
+  const isTimerRunning = useClockValue((now) => hasRunningTimer(sessionsInProgress, now));
   const { startAction: dismissPrompt } = useAsyncAction(() => dispatch(dismissBackupPrompt()));
 
-  if (sessionCount === null) return null;
+  if (isTimerRunning) return null;
   const countText = formatCount(sessionCount, 'session');
 
   return (
@@ -47,4 +50,11 @@ export function BackupPrompt(): ReactNode {
       </View>
     </View>
   );
+}
+
+/** Asks for a backup once enough sessions are newer than the last one. */
+export function BackupPrompt(): ReactNode {
+  const { today } = useCalendar();
+  const sessionCount = useAppSelector((state) => selectBackupPromptCount(state, today));
+  return sessionCount === null ? null : <PromptCard sessionCount={sessionCount} />;
 }
