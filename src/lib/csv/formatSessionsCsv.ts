@@ -1,4 +1,4 @@
-import { formatISO } from 'date-fns/formatISO';
+import { millisecondsInMinute, minutesInHour } from 'date-fns/constants';
 import Papa from 'papaparse';
 import { splitIntoBatches } from '../batches';
 import { CSV_COLUMNS, DETAILED_CSV_COLUMNS, type CsvColumn } from './columns';
@@ -10,9 +10,22 @@ import { formatIsoDate } from '../time/dateTime';
 const LINE_ENDING = '\r\n';
 /** Batches keep the intermediate cells short-lived, which makes them cheap to garbage-collect. */
 const ROWS_PER_BATCH = 200;
+const MILLISECOND_SUFFIX_LENGTH = '.000Z'.length;
 
+function formatOffset(offsetMinutes: number): string {
+  const hours = String(Math.floor(Math.abs(offsetMinutes) / minutesInHour));
+  const minutes = String(Math.abs(offsetMinutes) % minutesInHour);
+  return `${offsetMinutes < 0 ? '-' : '+'}${hours.padStart(2, '0')}:${minutes.padStart(2, '0')}`;
+}
+
+/** date-fns formatISO calls seven local-time getters, and each is slow on Hermes. */
 function formatTimestamp(timestamp: string): string {
-  return formatISO(timestamp).replace('Z', '+00:00');
+  const date = new Date(timestamp);
+  const offsetMinutes = -Math.round(date.getTimezoneOffset());
+  const wallClockDate = new Date(date.getTime() + offsetMinutes * millisecondsInMinute);
+  return (
+    wallClockDate.toISOString().slice(0, -MILLISECOND_SUFFIX_LENGTH) + formatOffset(offsetMinutes)
+  );
 }
 
 function formatCells(session: Session, columns: readonly CsvColumn[]): (string | number)[] {
