@@ -1,9 +1,10 @@
 /** What import can decide for a row, or find doubtful in it. The preview lists them in this order. */
 export const ASSUMPTIONS = [
-  'longer_than_day',
+  'long_duration',
   'duration_mismatch',
   'untimed',
   'in_progress',
+  'summed_duration',
   'overnight',
   'noon_start',
   'ditto_mark',
@@ -14,3 +15,6 @@ export const ASSUMPTIONS = [
 ] as const;
 
 export type Assumption = (typeof ASSUMPTIONS)[number];
+
+/** A missing AM or PM adds this many hours. */
+export const LONG_DURATION_HOURS = 12;

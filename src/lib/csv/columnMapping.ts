@@ -1,8 +1,8 @@
 import { getValue } from './cells';
-import { isBareNumber } from './durationText';
+import { isBareNumber, type DurationFormat } from './durationText';
 import { quoteValue, type CsvFileError } from './errors';
 import type { DurationUnit, HEADING_SYNONYMS } from './synonyms';
-import type { CsvTable } from './table';
+import { getHeading, type CsvTable } from './table';
 import type { WeedingMethod } from '../sessions/method';
 import {
   NAME_FIELD_LABELS,
@@ -10,6 +10,10 @@ import {
   sessionFieldsSchema,
   type NameField,
 } from '../sessions/session';
+
+/** Matches mm:ss, mm_ss and min:sec, but not hh:mm:ss. */
+const MINUTE_CLOCK_HEADING_PATTERN =
+  /(?<![a-z]|(?:h|hrs?|hours?)\]?[:_])m(?:m|ins?|inutes)?[:_]s(?:s|ec|\b)/i;
 
 export type ImportField = keyof typeof HEADING_SYNONYMS;
 
@@ -49,6 +53,12 @@ export function findBareDuration(
   if (columnIndex === undefined) return undefined;
   const record = table.dataRecords.find(({ cells }) => isBareNumber(getValue(cells, columnIndex)));
   return record && getValue(record.cells, columnIndex);
+}
+
+export function getDurationFormat(table: CsvTable, mapping: ColumnMapping): DurationFormat {
+  const columnIndex = mapping.columnIndexes.duration;
+  const heading = columnIndex === undefined ? '' : getHeading(table, columnIndex);
+  return { unit: mapping.durationUnit, isMinuteClock: MINUTE_CLOCK_HEADING_PATTERN.test(heading) };
 }
 
 export function findNameError(mapping: ColumnMapping, field: NameField): MappingError | undefined {

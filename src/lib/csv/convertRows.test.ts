@@ -146,6 +146,20 @@ describe('convertRows', () => {
     expect(convertLines(lines, defaults).rows[0]?.id).not.toBe(otherRows[0]?.id);
   });
 
+  it.each([
+    { plot: 'Veg', weedType: 'Various' },
+    { plot: ' VEG', weedType: 'Mixed' },
+  ])('derives the same id for the defaults %j', (defaultNames) => {
+    const lines = ['Date', '2026-06-18'];
+    const { id } = convertLines(lines, defaults).rows[0]!;
+    expect(convertLines(lines, { defaultNames }).rows).toMatchObject([{ id }]);
+  });
+
+  it('records the rows whose hours and minutes are summed', () => {
+    const lines = ['Date,Hours,Minutes', '2026-06-18,1.5,90', '2026-06-18,2,30'];
+    expect(convertLines(lines, defaults).rowNumbersByAssumption.summed_duration).toEqual([3]);
+  });
+
   it('derives the same id for another duration unit', () => {
     const lines = ['Date,Plot,Weed,Hours', '2026-06-18,Path,Dock,2'];
     const { id } = convertLines(lines).rows[0]!;
@@ -170,7 +184,10 @@ describe('convertRows', () => {
     ['A,Dock,Hoe,2026-06-18 09:00,,', { untimed: [3] }],
     ['A,Dock,Hoe,2026-06-18 23:30,00:15,', { overnight: [3] }],
     ['A,Dock,Hoe,2026-06-18 09:00,10:00,30', { duration_mismatch: [3] }],
-    ['A,Dock,Hoe,2026-06-18 09:00,2026-06-19 09:01,', { longer_than_day: [3] }],
+    ['A,Dock,Hoe,2026-06-18 09:00,2026-06-19 09:01,', { long_duration: [3] }],
+    ['A,Dock,Hoe,2026-06-18 1:30,3:00 PM,', { long_duration: [3] }],
+    ['A,Dock,Hoe,2026-06-18 09:00,,720', { long_duration: [3] }],
+    ['A,Dock,Hoe,2026-06-18 09:00,,719', {}],
     ['A,",Hoe,2026-06-18 09:00,10:00,', { ditto_mark: [3] }],
     [
       ',,,2026-06-18 09:00,10:00,',

@@ -1,6 +1,6 @@
 import { addYears } from 'date-fns/addYears';
 import type { Assumption } from './assumptions';
-import type { ColumnMapping } from './columnMapping';
+import { getDurationFormat, type ColumnMapping } from './columnMapping';
 import { resolveDateOrder, type DateOrderError, type ResolvedDateOrder } from './dateOrder';
 import type { DateOrder } from './dateText';
 import { resolveDittoMarks } from './dittoMarks';
@@ -58,7 +58,7 @@ export function convertRows(
   const options = {
     mapping,
     dateOrder: resolvedOrder.dateOrder,
-    durationUnit: mapping.durationUnit,
+    durationFormat: getDurationFormat(table, mapping),
     maxTimestamp: addYears(new Date(), 1).toISOString(),
   };
   const generateId = createIdGenerator(alignedRows, mapping);

@@ -39,8 +39,20 @@ describe('a row with a derived id', () => {
     expect(findNewRows([session], [buildRow()])).toEqual([]);
   });
 
+  it('is not new when its names differ only in spelling', () => {
+    const row = buildRow({ plot: 'bed  3', weedType: 'bindweed' });
+
+    expect(findNewRows([buildSession()], [row])).toEqual([]);
+  });
+
+  it('is not new when its weeds differ only in order', () => {
+    const session = buildSession({ weedType: 'Dock, Bindweed' });
+
+    expect(findNewRows([session], [buildRow({ weedType: 'Bindweed,Dock' })])).toEqual([]);
+  });
+
   it.each<Partial<CsvRow>>([
-    { plot: 'bed 3' },
+    { plot: 'Bed 4' },
     { weedType: 'Dock' },
     { method: 'mowing' },
     { startAt: '2027-06-18T08:01:00.000Z' },

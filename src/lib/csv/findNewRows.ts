@@ -1,20 +1,34 @@
 import type { CsvRow } from './row';
 import { isDerivedId } from './rowId';
+import { getNameKey, splitWeedTypes } from '../sessions/names';
 import type { Session, SessionFields } from '../sessions/session';
 
 const MINUTE_PRECISION_LENGTH = 'YYYY-MM-DDTHH:mm'.length;
 
-/** Omits the seconds, because spreadsheets drop them. */
-function getFieldsKey({ plot, weedType, method, startAt, endAt, notes }: SessionFields): string {
-  const startMinute = startAt.slice(0, MINUTE_PRECISION_LENGTH);
-  const endMinute = endAt?.slice(0, MINUTE_PRECISION_LENGTH);
-  return JSON.stringify([plot, weedType, method, startMinute, endMinute, notes]);
+type KeyGenerator = (fields: SessionFields) => string;
+
+/** The key omits the spelling of names, the order of weeds, and the seconds, which spreadsheets drop. */
+function createKeyGenerator(): KeyGenerator {
+  const nameKeysByText = new Map<string, string[]>();
+
+  return ({ plot, weedType, method, startAt, endAt, notes }) => {
+    const namesText = JSON.stringify([plot, weedType]);
+    const nameKeys = nameKeysByText.get(namesText) ?? [
+      getNameKey(plot),
+      ...splitWeedTypes(weedType).map(getNameKey).sort(),
+    ];
+    nameKeysByText.set(namesText, nameKeys);
+    const startMinute = startAt.slice(0, MINUTE_PRECISION_LENGTH);
+    const endMinute = endAt?.slice(0, MINUTE_PRECISION_LENGTH);
+    return JSON.stringify([nameKeys, method, startMinute, endMinute, notes]);
+  };
 }
 
 /** Returns session ids by fields key. Omits the sessions that equal the row with their id. */
 function indexUnmatchedSessions(
   sessions: readonly Session[],
   rowsById: ReadonlyMap<string, CsvRow>,
+  getFieldsKey: KeyGenerator,
 ): Map<string, string[]> {
   const idsByKey = new Map<string, string[]>();
   for (const session of sessions) {
@@ -40,7 +54,8 @@ export function findNewRows(storedSessions: readonly Session[], rows: readonly C
   if (storedIds.size === 0 || !candidateRows.some(({ id }) => isDerivedId(id)))
     return candidateRows;
 
-  const sessionIdsByKey = indexUnmatchedSessions(storedSessions, rowsById);
+  const getFieldsKey = createKeyGenerator();
+  const sessionIdsByKey = indexUnmatchedSessions(storedSessions, rowsById, getFieldsKey);
   const newRows: CsvRow[] = [];
   for (const candidateRow of candidateRows) {
     // A row inserted above others with the same plot, weed and start shifts their derived ids. The

@@ -288,12 +288,37 @@ describe('unclosed quotes', () => {
     expect(rows).toMatchObject([{ plot: 'B', notes: 'dug 6"' }]);
   });
 
-  it('keeps multi-line notes that mention a date', () => {
+  it('reads a row whose inch mark precedes the column of the quote', () => {
     const { rows } = parseLines(
       'Date,Plot,Weed,Notes',
-      '2027-06-18,A,Dock,"Dry\n2027-07-01, again"',
+      '2027-06-18,A,Dock,"big roots',
+      '2027-06-19,B,Dock 6",wet',
     );
-    expect(rows).toMatchObject([{ notes: 'Dry\n2027-07-01, again' }]);
+    expect(rows).toMatchObject([{ plot: 'B', weedType: 'Dock 6"' }]);
+  });
+});
+
+describe('quoted multi-line notes', () => {
+  it.each([
+    'Dry\n2027-07-01, again',
+    'Sprayed.\n2026-05-22, checked, no regrowth',
+    'Sprayed.\n2026-05-22,checked,bags 2',
+    'Sprayed.\n2026-05-22,checked,dry,no regrowth',
+    'Sprayed.\n2026-05-22, checked, dry, bags 2',
+    'Sprayed.\n2026-05-22, checked, dry, no regrowth\n',
+  ])('reads %j as one cell', (notes) => {
+    expect(parseLines('Date,Plot,Weed,Notes', `2026-05-15,Path,Dock,"${notes}"`)).toMatchObject({
+      rows: [{ notes }],
+      errors: [],
+    });
+  });
+
+  it('reads the cells after the notes', () => {
+    const { rows } = parseLines(
+      'Date,Plot,Notes,Weed',
+      '2026-05-15,Path,"Sprayed.\n2026-05-22, checked, no regrowth",Dock',
+    );
+    expect(rows).toMatchObject([{ plot: 'Path', weedType: 'Dock' }]);
   });
 });
 

@@ -51,6 +51,26 @@ describe('separate date and time columns', () => {
     expect(errors).toMatchObject([{ code: 'missing_start_time' }]);
   });
 
+  it.each([
+    ['Date;Start time;End', '2026-05-15 00:00:00;;17:30'],
+    ['Date;Start time;End', '2026-05-15 12:00 AM;;2026-05-15 05:30'],
+    ['Date;End', '2026-05-15 00:00:00;10:30'],
+  ])('does not measure from the midnight of a plain date in %j, %j', (headings, cells) => {
+    expect(parseCells(headings, cells).errors).toMatchObject([{ code: 'missing_start_time' }]);
+  });
+
+  it('does not measure to the midnight of a plain end date', () => {
+    const { errors } = parseCells('Start;End date;End time', '2026-05-15 17:00;2026-05-16 00:00;');
+    expect(errors).toMatchObject([{ code: 'invalid_date' }]);
+  });
+
+  it.each([
+    ['Date;Start time;End', '2026-05-15;00:00;00:30'],
+    ['Start;End', '2026-05-15 00:00;00:30'],
+  ])('reads a start at midnight in %j, %j', (headings, cells) => {
+    expect(parseDurations(headings, cells)).toEqual([30]);
+  });
+
   it.each(['morning', '9', '09:00-10:00', '23:30-00:15', '2026-06-19 09:00'])(
     'rejects the start time %j',
     (time) => {
@@ -98,8 +118,26 @@ describe('a duration', () => {
     ['Minutes', '90'],
     ['Hours', '1.500'],
     ['Hours', '90 min'],
+    ['Hours', '1.5E+00'],
+    ['Minutes', '9E+01'],
+    ['Duration (hh:mm:ss)', '1:30'],
+    ['Duration ([h]:mm:ss)', '1:30'],
+    ['Duration (mm:ss)', '90:00'],
+    ['Duration (mm:ss)', '1:30:00'],
   ])('under %j reads %j as 90 minutes', (heading, cell) => {
     expect(parseDurations(`Date;${heading}`, `2026-06-18;${cell}`)).toEqual([90]);
+  });
+
+  it.each(['Duration (mm:ss)', 'Time (m:ss)', 'Duration min:sec', 'duration_mm_ss'])(
+    'under %j reads 20:00 as 20 minutes',
+    (heading) => {
+      expect(parseDurations(`Date;${heading}`, '2026-06-18;20:00')).toEqual([20]);
+    },
+  );
+
+  it('rejects an exponent beyond the range of a date', () => {
+    const { errors } = parseCells('Date;Hours', '2026-06-18;2E+15');
+    expect(errors).toMatchObject([{ code: 'invalid_duration' }]);
   });
 
   it('rounds decimal hours to the minute', () => {
@@ -111,6 +149,34 @@ describe('a duration', () => {
       rows: [],
       errors: [{ code: 'ambiguous_duration_unit' }],
     });
+  });
+});
+
+describe('separate hours and minutes columns', () => {
+  it.each([
+    ['2;30', 150],
+    ['2;0', 120],
+    ['2;', 120],
+    [';45', 45],
+    ['0;90', 90],
+    ['1.5;', 90],
+    [';', null],
+  ])('reads %j as %s minutes', (cells, expectedMinutes) => {
+    expect(parseDurations('Date;Hours;Minutes', `2026-06-18;${cells}`)).toEqual([expectedMinutes]);
+  });
+
+  it.each([
+    ['1.5;90', 90],
+    ['2;120', 120],
+    ['0.5;30', 30],
+    ['1.3;80', 80],
+  ])('counts the repeated duration %j once', (cells, expectedMinutes) => {
+    expect(parseDurations('Date;Hours;Minutes', `2026-06-18;${cells}`)).toEqual([expectedMinutes]);
+  });
+
+  it.each(['0;0', '1.5;20', '2;90', '2;some', 'some;30'])('rejects %j', (cells) => {
+    const { errors } = parseCells('Date;Hours;Minutes', `2026-06-18;${cells}`);
+    expect(errors).toMatchObject([{ code: 'invalid_duration' }]);
   });
 });
 

@@ -4,6 +4,7 @@ import { startsWithDate } from './dateText';
 export const UNCLOSED_QUOTE_MARKER = '\udc00';
 
 const LINE_BREAK_PATTERN = /[\r\n]/;
+const NUMERAL_PATTERN = /[\d¼½¾]/;
 const MIN_ROW_CELL_COUNT = 3;
 /** Bounds the text that is split to classify one pair of quotes. */
 const MAX_CONTEXT_LENGTH = 2000;
@@ -54,19 +55,45 @@ function isBetweenDittoMarks(content: string, delimiter: string): boolean {
   return edges.includes(delimiter) && edges.every((edge) => isCellBoundary(edge, delimiter));
 }
 
-function findDateIndex(line: string, delimiter: string): number {
-  const cells = line.split(delimiter);
-  return cells.length < MIN_ROW_CELL_COUNT ? -1 : cells.findIndex(startsWithDate);
+/** True when the quote at quoteIndex can be an inch mark or a ditto mark. */
+function canBeStrayQuote(text: string, quoteIndex: number, delimiter: string): boolean {
+  const character = text.charAt(skipSpaces(text, quoteIndex - 1, -1));
+  return NUMERAL_PATTERN.test(character) || isCellBoundary(character, delimiter);
 }
 
-/** True when a later line of content has a date in the same column as the line that it starts on. */
-function containsRow(content: string, precedingText: string, delimiter: string): boolean {
-  const [lineSuffix = '', ...laterLines] = content.split(LINE_BREAK_PATTERN);
-  const lineBreakIndex = Math.max(precedingText.lastIndexOf('\n'), precedingText.lastIndexOf('\r'));
-  const linePrefix = precedingText.slice(lineBreakIndex + 1);
-  const dateIndex = findDateIndex(linePrefix + lineSuffix, delimiter);
-  if (dateIndex === -1) return false;
-  return laterLines.some((line) => findDateIndex(line, delimiter) === dateIndex);
+/** Compares the date's column, and the space after the first delimiter, which prose has. */
+function hasSameLayout(cells: readonly string[], rowCells: readonly string[]): boolean {
+  if (Math.min(cells.length, rowCells.length) < MIN_ROW_CELL_COUNT) return false;
+  const dateIndex = rowCells.findIndex(startsWithDate);
+  return (
+    dateIndex !== -1 &&
+    cells.findIndex(startsWithDate) === dateIndex &&
+    cells[1]?.startsWith(' ') === rowCells[1]?.startsWith(' ')
+  );
+}
+
+function getLinePrefix(text: string, index: number): string {
+  const context = text.slice(Math.max(0, index - MAX_CONTEXT_LENGTH), index);
+  return context.slice(Math.max(context.lastIndexOf('\n'), context.lastIndexOf('\r')) + 1);
+}
+
+function getLineSuffix(text: string, index: number): string {
+  const context = text.slice(index + 1, index + MAX_CONTEXT_LENGTH);
+  return context.split(LINE_BREAK_PATTERN, 1)[0] ?? '';
+}
+
+/**
+ * True when a later line of content resembles the first, and reaches the quoted column. prefix and
+ * suffix complete the first and the last line.
+ */
+function containsRow(content: string, prefix: string, suffix: string, delimiter: string): boolean {
+  const [firstLine = '', ...laterLines] = content.split(LINE_BREAK_PATTERN);
+  const rowCells = (prefix + firstLine).split(delimiter);
+  return laterLines.some((line, index) => {
+    if (!hasSameLayout(line.split(delimiter), rowCells)) return false;
+    const wholeLine = index === laterLines.length - 1 ? line + suffix : line;
+    return wholeLine.split(delimiter).length >= prefix.split(delimiter).length;
+  });
 }
 
 /** Detects two quotes that are valid CSV by accident, such as ditto marks, or the inch mark in 6". */
@@ -79,8 +106,10 @@ function isStrayQuotePair(
   const content = text.slice(openingIndex + 1, closingIndex);
   if (isBetweenDittoMarks(content, delimiter)) return true;
   if (!LINE_BREAK_PATTERN.test(content)) return false;
-  const precedingText = text.slice(Math.max(0, openingIndex - MAX_CONTEXT_LENGTH), openingIndex);
-  return containsRow(content.slice(0, MAX_CONTEXT_LENGTH), precedingText, delimiter);
+  if (!canBeStrayQuote(text, closingIndex, delimiter)) return false;
+  const prefix = getLinePrefix(text, openingIndex);
+  const suffix = getLineSuffix(text, closingIndex);
+  return containsRow(content.slice(0, MAX_CONTEXT_LENGTH), prefix, suffix, delimiter);
 }
 
 /**

@@ -1,13 +1,13 @@
+import { minutesInHour } from 'date-fns/constants';
 import { z } from 'zod';
-import type { Assumption } from './assumptions';
-import type { ColumnMapping } from './columnMapping';
+import { LONG_DURATION_HOURS, type Assumption } from './assumptions';
 import { quoteValue, type RowRejection } from './errors';
 import { parseMethod } from './methodText';
 import { parseUuid } from './rowId';
 import { appendNote, type RowValues } from './rowValues';
 import { TRUE_SYNONYMS } from './synonyms';
 import { parseTimeRange, type TimeFormat } from './timeRange';
-import { isLongerThan24Hours } from '../sessions/duration';
+import { getDurationMinutes, isLongerThan24Hours } from '../sessions/duration';
 import { METHOD_LABELS } from '../sessions/method';
 import {
   clearUnusedHerbicideFields,
@@ -34,7 +34,6 @@ export interface CsvRow extends SessionFields {
 }
 
 interface RowOptions extends TimeFormat {
-  mapping: ColumnMapping;
   /** A later start or end is rejected, unless Tilth exported the row. */
   maxTimestamp: string;
 }
@@ -49,6 +48,12 @@ function checkDateLimits({ startAt, endAt }: TimeRange, maxTimestamp: string): R
   if (lastTimestamp <= maxTimestamp) return null;
   const message = `This date in ${new Date(lastTimestamp).getFullYear()} is more than a year from now. Check the year.`;
   return { code: 'date_out_of_range', message };
+}
+
+/** An exported row takes the form's threshold, because its times are unambiguous. */
+function hasLongDuration(timeRange: TimeRange, isExported: boolean): boolean {
+  if (isExported) return isLongerThan24Hours(timeRange);
+  return (getDurationMinutes(timeRange) ?? 0) >= LONG_DURATION_HOURS * minutesInHour;
 }
 
 /** Returns NaN, which the schema rejects, when text is not a whole number. */
@@ -135,7 +140,7 @@ export function parseRow(
     return describeIssue(result.error.issues[0] as z.core.$ZodIssue, fields, values);
 
   if (endAt === null) assumptions.push(isUntimed ? 'untimed' : 'in_progress');
-  if (isLongerThan24Hours(timeRange)) assumptions.push('longer_than_day');
+  if (hasLongDuration(timeRange, isExported)) assumptions.push('long_duration');
   if (values.plot === '') assumptions.push('default_plot');
   if (values.weedType === '') assumptions.push('default_weed_type');
   if (values.method === '') assumptions.push('default_method');

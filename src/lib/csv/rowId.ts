@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { ColumnMapping } from './columnMapping';
 import type { RowValues } from './rowValues';
+import { getNameKey } from '../sessions/names';
 
 // Stored sessions hold derived ids. Any change to the derivation makes a re-import add duplicates.
 const HASH_MULTIPLIERS = [0x9e3779b1, 0x85ebca77, 0xc2b2ae3d, 0x27d4eb2f];
@@ -56,13 +57,15 @@ function findAmbiguousIds(rows: readonly RowValues[]): Set<string> {
 
 /**
  * Call the returned function once for each of rows, in order. A row without a UUID of its own gets
- * one from its unparsed text, so that neither the time zone nor the date order affects it.
+ * one from its unparsed text, so that neither the time zone nor the date order affects it. Of the
+ * defaults only the plot does, because a user can keep one file for each plot.
  */
 export function createIdGenerator(
   rows: readonly RowValues[],
   { defaultNames }: ColumnMapping,
 ): (row: RowValues) => string {
   const ambiguousIds = findAmbiguousIds(rows);
+  const defaultPlotKey = getNameKey(defaultNames.plot);
   const occurrenceCounts = new Map<string, number>();
 
   return ({ id, plot, weedType, date, startTime }) => {
@@ -70,8 +73,8 @@ export function createIdGenerator(
     if (uuid !== null && !ambiguousIds.has(uuid)) return uuid;
 
     const identityKey = JSON.stringify([
-      plot || defaultNames.plot.trim(),
-      weedType || defaultNames.weedType.trim(),
+      plot || defaultPlotKey,
+      weedType,
       `${date} ${startTime}`.trim(),
     ]);
     const occurrenceNumber = (occurrenceCounts.get(identityKey) ?? 0) + 1;

@@ -73,6 +73,7 @@ export function createValueReader(
       endDate: getValue(cells, indexes.endDate),
       endTime: getValue(cells, indexes.endTime),
       duration: getValue(cells, indexes.duration),
+      extraMinutes: getValue(cells, indexes.extraMinutes),
       method: getValue(cells, indexes.method),
       peopleCount: getValue(cells, indexes.peopleCount),
       herbicideProduct: getHerbicideText(cells, indexes.herbicideProduct),

@@ -8,7 +8,7 @@ import { indexByKeyword, normalizeKeyword } from './keyword';
 import { parseUuid } from './rowId';
 import { DURATION_HEADINGS, HEADING_SYNONYMS, type DurationUnit } from './synonyms';
 import { getHeading, type CsvTable } from './table';
-import { parseTime } from './timeText';
+import { isMidnight, parseTime } from './timeText';
 import { DEFAULT_METHOD } from '../sessions/method';
 
 const IMPORT_FIELDS = Object.keys(HEADING_SYNONYMS) as ImportField[];
@@ -27,7 +27,7 @@ function getHeadingUnit(table: CsvTable, columnIndex?: number): DurationUnit | u
 function hasTimeOfDay(value: string): boolean {
   const date = matchDate(value, 'dmy');
   const time = date && parseTime(getTimeText(value, date));
-  return time !== null && (time.hours > 0 || time.minutes > 0);
+  return time !== null && !isMidnight(time);
 }
 
 /** Chooses among the columns whose heading is a synonym of field, by their values. */
@@ -35,7 +35,7 @@ function chooseColumn(
   table: CsvTable,
   field: ImportField,
   candidateIndexes: readonly number[],
-  dateIndex: number | undefined,
+  mappedIndexes: ColumnMapping['columnIndexes'],
 ): number | undefined {
   if (field === 'date') {
     return (
@@ -44,9 +44,12 @@ function chooseColumn(
       candidateIndexes[0]
     );
   }
-  if (field === 'startTime' && getSampleValues(table, dateIndex).some(hasTimeOfDay)) {
+  if (field === 'startTime' && getSampleValues(table, mappedIndexes.date).some(hasTimeOfDay)) {
     // Beside a full start, "Time" can be the time spent.
     return candidateIndexes.find((index) => getColumnKeyword(table, index) !== 'time');
+  }
+  if (field === 'extraMinutes' && getHeadingUnit(table, mappedIndexes.duration) !== 'hours') {
+    return undefined;
   }
   if (field === 'peopleCount') {
     return candidateIndexes.find((index) => getSampleValues(table, index).some(isBareNumber));
@@ -69,7 +72,7 @@ function suggestColumnIndexes(table: CsvTable): ColumnMapping['columnIndexes'] {
       .flatMap((keyword) => unmappedIndexes.filter((index) => keywords[index] === keyword));
     columnIndexes[field] = table.isExport
       ? candidateIndexes[0]
-      : chooseColumn(table, field, candidateIndexes, columnIndexes.date);
+      : chooseColumn(table, field, candidateIndexes, columnIndexes);
   }
   return columnIndexes;
 }

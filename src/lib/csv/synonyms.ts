@@ -14,18 +14,24 @@ export type DurationUnit = keyof typeof DURATION_UNIT_SYNONYMS;
 
 const DURATION_NAMES = splitList('duration, time spent, time taken, time worked, elapsed time');
 
-function listDurationHeadings(unit: DurationUnit, otherHeadings: string): string[] {
+function listDurationHeadings(unitWords: readonly string[], otherHeadings: string): string[] {
   const qualifiedHeadings = [...DURATION_NAMES, 'time'].flatMap((name) =>
-    DURATION_UNIT_SYNONYMS[unit].flatMap((word) => [`${name} ${word}`, `${name} in ${word}`]),
+    unitWords.flatMap((word) => [`${name} ${word}`, `${name} in ${word}`]),
   );
   return [...qualifiedHeadings, ...splitList(otherHeadings)];
 }
 
 /** The duration headings that name their unit. */
 export const DURATION_HEADINGS: Record<DurationUnit, string[]> = {
-  minutes: listDurationHeadings('minutes', 'minutes, mins, min, minutes spent, minutes worked'),
-  hours: listDurationHeadings('hours', 'hours, hrs, hours spent, hours worked'),
-  seconds: listDurationHeadings('seconds', 'seconds'),
+  hours: listDurationHeadings(
+    DURATION_UNIT_SYNONYMS.hours,
+    'hours, hrs, hours spent, hours worked',
+  ),
+  minutes: listDurationHeadings(
+    [...DURATION_UNIT_SYNONYMS.minutes, 'mm:ss', 'm:ss', 'min:sec'],
+    'minutes, mins, min, minutes spent, minutes worked',
+  ),
+  seconds: listDurationHeadings(DURATION_UNIT_SYNONYMS.seconds, 'seconds'),
 };
 
 /** An earlier field has the first choice of a column, and prefers its earlier synonyms. */
@@ -45,6 +51,7 @@ export const HEADING_SYNONYMS = {
     ended, end at, ended at, finish, finished, stop, to, until`),
   endDate: splitList('end date, finish date, stop date, date finished, end, finish, stop'),
   duration: [...Object.values(DURATION_HEADINGS).flat(), ...DURATION_NAMES, 'how long'],
+  extraMinutes: DURATION_HEADINGS.minutes,
   method: splitList(`method, weeding method, control method, treatment method, removal method,
     technique, treatment, treatment type, how`),
   peopleCount: splitList(`people, people count, number of people, no of people, persons, crew size,

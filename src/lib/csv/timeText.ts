@@ -54,6 +54,10 @@ export function parseTime(text: string): TimeOfDay | null {
   };
 }
 
+export function isMidnight({ hours, minutes }: TimeOfDay): boolean {
+  return hours === 0 && minutes === 0;
+}
+
 export function createTimestamp({ year, monthIndex, day }: CalendarDate, time: TimeOfDay): string {
   const { hours, minutes, seconds, milliseconds, offsetMinutes } = time;
   if (offsetMinutes === null) {

@@ -184,7 +184,7 @@ describe('the preview', () => {
   it.each([
     ['2026-06-18,', 'Will start at noon'],
     ['2026-06-18 23:30,00:15', 'Row 2 will end on the next day'],
-    ['2026-06-18 09:00,2026-06-20 09:00', '1 row has over 24 hours'],
+    ['2026-06-18 09:00,2026-06-20 09:00', '1 row has 12 hours or more'],
     ['2026-06-18,,Sunny', '1 column left out'],
   ])('for the cells %j shows %j', async (cells, expectedText) => {
     await openPreview(`Plot,Weed,Start,End,Weather\nPath,Dock,${cells}`);

@@ -1,7 +1,7 @@
 import { secondsInMinute } from 'date-fns/constants';
 import type { ReactNode } from 'react';
 import { getSampleValues } from '@/lib/csv/cells';
-import type { ColumnMapping } from '@/lib/csv/columnMapping';
+import { getDurationFormat, type ColumnMapping } from '@/lib/csv/columnMapping';
 import { parseDurationSeconds } from '@/lib/csv/durationText';
 import { formatExcerpt } from '@/lib/csv/errors';
 import { getColumnName, type CsvTable } from '@/lib/csv/table';
@@ -32,7 +32,7 @@ function describeUnmappedField(mapping: ColumnMapping, field: EditableField): Fi
 
 function describeDuration(table: CsvTable, mapping: ColumnMapping): string | undefined {
   const [sample = ''] = getSampleValues(table, mapping.columnIndexes.duration);
-  const seconds = parseDurationSeconds(sample, mapping.durationUnit);
+  const seconds = parseDurationSeconds(sample, getDurationFormat(table, mapping));
   if (Number.isNaN(seconds)) return undefined;
   return `${sample} means ${formatDuration(Math.floor(seconds / secondsInMinute))}`;
 }

@@ -78,7 +78,7 @@ export function MatchingStep({
       </RowGroup>
       <UnknownMethods {...mappingProps} />
       <RowGroup title="More fields">
-        {(['endDate', 'peopleCount'] as const).map(renderField)}
+        {(['endDate', 'extraMinutes', 'peopleCount'] as const).map(renderField)}
       </RowGroup>
       <RowGroup title="Herbicide">{HERBICIDE_FIELDS.map(renderField)}</RowGroup>
       <NoteColumns {...mappingProps} />

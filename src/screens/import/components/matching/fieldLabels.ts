@@ -12,6 +12,7 @@ export const FIELD_LABELS: Record<EditableField, string> = {
   endDate: 'End date',
   endTime: 'End time',
   duration: 'Duration',
+  extraMinutes: 'Extra minutes',
   method: 'Method',
   peopleCount: 'People',
   notes: 'Notes',

@@ -12,7 +12,7 @@ import type { ComponentProps } from 'react';
 import { METHOD_STYLES } from '@/components/method/methodStyles';
 import type { Row } from '@/components/Row';
 import { formatCount, formatNumber } from '@/lib/count';
-import { ASSUMPTIONS, type Assumption } from '@/lib/csv/assumptions';
+import { ASSUMPTIONS, LONG_DURATION_HOURS, type Assumption } from '@/lib/csv/assumptions';
 import { listUnmappedColumns, type ColumnMapping } from '@/lib/csv/columnMapping';
 import { getColumnName } from '@/lib/csv/table';
 import { METHOD_LABELS } from '@/lib/sessions/method';
@@ -41,11 +41,11 @@ function describeAssumption(
   const subject = `${formatCount(rowNumbers.length, 'row')} ${rowNumbers.length === 1 ? 'has' : 'have'}`;
   const rowsText = formatRowNumbers(rowNumbers);
   const notes: Record<Assumption, PreviewNote> = {
-    longer_than_day: {
+    long_duration: {
       glyph: TriangleAlert,
       tone: 'warning',
-      title: `${subject} over 24 hours`,
-      description: `${rowsText}. Check the end or the duration.`,
+      title: `${subject} ${LONG_DURATION_HOURS} hours or more`,
+      description: `${rowsText}. Check the times or the duration.`,
     },
     duration_mismatch: {
       glyph: TriangleAlert,
@@ -64,6 +64,11 @@ function describeAssumption(
       tone: 'warning',
       title: `${subject} no end`,
       description: 'Will show as In progress',
+    },
+    summed_duration: {
+      glyph: Timer,
+      title: `${subject} hours and minutes`,
+      description: 'Will be added together',
     },
     overnight: {
       glyph: Moon,
