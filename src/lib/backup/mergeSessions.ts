@@ -1,6 +1,7 @@
 import type { PhotoProblem } from './photoProblem';
 import { MAX_PHOTOS_PER_SESSION, type Photo } from '../photos/photo';
 import type { Session } from '../sessions/session';
+import { isUneditedImport } from '../transfer/importedSession';
 
 export interface SessionMerge {
   newSessions: Session[];
@@ -10,9 +11,17 @@ export interface SessionMerge {
 }
 
 /**
- * The later updatedAt decides a session's fields, and the stored session wins a tie. Photos merge
- * by id, and a stored photo is never dropped. The ids in backupSessions must be distinct.
+ * The later updatedAt wins, and storedSession wins a tie. Of two unedited imports the earlier wins,
+ * because the later can come from an export of it that omits fields.
  */
+function isBackupPreferred(backupSession: Session, storedSession: Session): boolean {
+  if (isUneditedImport(backupSession) && isUneditedImport(storedSession)) {
+    return backupSession.createdAt < storedSession.createdAt;
+  }
+  return backupSession.updatedAt > storedSession.updatedAt;
+}
+
+/** Photos merge by id, and a stored one is never dropped. The ids in backupSessions must differ. */
 export function mergeSessions(
   storedSessions: readonly Session[],
   backupSessions: readonly Session[],
@@ -51,11 +60,11 @@ export function mergeSessions(
       merge.newSessions.push(addPhotos({ ...backupSession, photos: [] }, backupSession.photos));
       continue;
     }
-    const isBackupLater = backupSession.updatedAt > storedSession.updatedAt;
-    const fields = isBackupLater ? backupSession : storedSession;
+    const isReplaced = isBackupPreferred(backupSession, storedSession);
+    const fields = isReplaced ? backupSession : storedSession;
     const session = addPhotos({ ...fields, photos: storedSession.photos }, backupSession.photos);
     const hasNewPhotos = session.photos.length > storedSession.photos.length;
-    if (isBackupLater || hasNewPhotos) merge.updatedSessions.push(session);
+    if (isReplaced || hasNewPhotos) merge.updatedSessions.push(session);
     else merge.unchangedSessions.push(storedSession);
   }
   return merge;

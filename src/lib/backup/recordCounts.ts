@@ -4,6 +4,7 @@ import { formatCount } from '../count';
 export interface RecordCounts {
   sessionCount: number;
   photoCount: number;
+  /** Only the schedules that findActiveSchedules returns. */
   scheduleCount: number;
   reminderCount: number;
 }

@@ -314,3 +314,27 @@ describe('a restore that fills the disk after one session', () => {
     expect(readStoredData(services).sessions).toHaveLength(2);
   });
 });
+
+describe('a backup whose only change archives a plot', () => {
+  const sessions = [buildSession()];
+  const plotSchedules = [buildPlotSchedule({ intervalDays: null, isArchived: true })];
+
+  async function openPreview() {
+    return openArchive(await buildBackup({ sessions, plotSchedules }), { sessions });
+  }
+
+  it('is previewed as plot settings', async () => {
+    await openPreview();
+
+    expect(screen.getByText('Restore plot settings')).toBeOnTheScreen();
+  });
+
+  it('is restored', async () => {
+    const services = await openPreview();
+
+    await startTask('Restore');
+
+    expect(screen.getByText('Backup restored')).toBeOnTheScreen();
+    expect(readStoredData(services).plotSchedules).toEqual(plotSchedules);
+  });
+});

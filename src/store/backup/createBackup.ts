@@ -1,5 +1,6 @@
 import { getBackupFileName, MANIFEST_FILE_NAME } from '@/lib/backup/archiveLayout';
 import { assertManifestSize, formatManifest } from '@/lib/backup/manifest';
+import { findActiveSchedules } from '@/lib/backup/mergeSchedules';
 import type { RecordCounts } from '@/lib/backup/recordCounts';
 import { formatDetailedSessionsCsv, getDetailedCsvFileName } from '@/lib/csv/formatSessionsCsv';
 import { runWrite, WriteError } from '@/lib/errors/userFacingError';
@@ -76,7 +77,7 @@ export function createBackup(options: ArchiveOptions): AppThunk<Promise<BackupFi
     const counts = {
       sessionCount: state.sessions.length,
       photoCount: photoFiles.uris.length,
-      scheduleCount: state.plotSchedules.length,
+      scheduleCount: findActiveSchedules(state.plotSchedules, state.sessions).length,
       reminderCount: getUpcomingReminders(state.reminders, now).length,
     };
 

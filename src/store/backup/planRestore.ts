@@ -1,7 +1,11 @@
 import type { ArchiveEntry } from '@/lib/backup/archiveLayout';
 import { findNewReminders } from '@/lib/backup/findNewReminders';
 import type { BackupSettings } from '@/lib/backup/manifest';
-import { findNewerSchedules, findRestorableSettings } from '@/lib/backup/mergeSchedules';
+import {
+  findActiveSchedules,
+  findNewerSchedules,
+  findRestorableSettings,
+} from '@/lib/backup/mergeSchedules';
 import { mergeSessions, type SessionMerge } from '@/lib/backup/mergeSessions';
 import type { PhotoProblem } from '@/lib/backup/photoProblem';
 import type { RecordCounts } from '@/lib/backup/recordCounts';
@@ -23,6 +27,8 @@ export interface RestorePlan extends Omit<SessionMerge, 'skippedPhotos'> {
   photoEntries: PhotoEntry[];
   photoProblems: PhotoProblem[];
   settings: Partial<BackupSettings>;
+  /** True when a setting or any schedule record changes, including those that counts omits. */
+  hasSettingChanges: boolean;
 }
 
 /** Rejects with a UserFacingError when the photos of backup would not fit. */
@@ -48,17 +54,22 @@ export function planRestore(backup: Backup): AppThunk<Promise<RestorePlan>> {
     const requiredBytes = photoEntries.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
     assertFreeSpace(requiredBytes, freeSpaceBytes);
 
+    const changedIds = new Set(changedSessions.map(({ id }) => id));
+    const sessions = state.sessions.filter(({ id }) => !changedIds.has(id)).concat(changedSessions);
+    const schedules = findNewerSchedules({ sessions, plotSchedules: state.plotSchedules }, backup);
+    const settings = findRestorableSettings(state, backup, now);
     return {
       ...merge,
       counts: {
         sessionCount: changedSessions.length,
         photoCount: photoEntries.length,
-        scheduleCount: findNewerSchedules(state.plotSchedules, backup.plotSchedules).length,
+        scheduleCount: findActiveSchedules(schedules, sessions).length,
         reminderCount: findNewReminders(state.reminders, backup.reminders, now).length,
       },
       photoEntries,
       photoProblems,
-      settings: findRestorableSettings(state, backup, now),
+      settings,
+      hasSettingChanges: schedules.length > 0 || Object.keys(settings).length > 0,
     };
   };
 }

@@ -11,6 +11,7 @@ import {
   listCachedFiles,
   openBackup,
   readPhotoFiles,
+  runBackup,
   runRestore,
 } from '@test/transfer';
 import { planRestore } from './planRestore';
@@ -115,6 +116,66 @@ describe('restoreBackup', () => {
     await importFile(device, await buildBackup({ sessions: [SESSION] }));
 
     expect(readStoredData(device.services).settings.lastBackupAt).toBe(expectedTime);
+  });
+});
+
+describe('a backup that archives a plot with a later session', () => {
+  async function restoreArchivedPlot() {
+    const sessions = [buildSession({ createdAt: LATER, updatedAt: LATER })];
+    const device = await createTestStore({ sessions });
+    const archive = await buildBackup({
+      sessions: [SESSION],
+      plotSchedules: [buildPlotSchedule({ isArchived: true })],
+    });
+    await importFile(device, archive);
+    return { device, archive };
+  }
+
+  it('leaves the plot unarchived', async () => {
+    const { device } = await restoreArchivedPlot();
+
+    expect(readStoredData(device.services).plotSchedules).toMatchObject([{ isArchived: false }]);
+  });
+
+  it('changes nothing in a second restore', async () => {
+    const { device, archive } = await restoreArchivedPlot();
+
+    expect(await importFile(device, archive)).toMatchObject({
+      counts: { sessionCount: 0, scheduleCount: 0 },
+      hasSettingChanges: false,
+    });
+  });
+});
+
+describe('schedule records without a due date', () => {
+  const DATA = {
+    sessions: [buildSession(), buildSession({ plot: 'Path' })],
+    plotSchedules: [
+      buildPlotSchedule(),
+      buildPlotSchedule({ plotKey: 'path', intervalDays: null, isArchived: true }),
+      buildPlotSchedule({ plotKey: 'roses' }),
+    ],
+  };
+
+  it('are not counted in a backup', async () => {
+    const file = await runBackup(await createTestStore(DATA));
+
+    expect(file?.counts.scheduleCount).toBe(1);
+  });
+
+  it('are not counted in a plan', async () => {
+    const device = await createTestStore();
+    const backup = await openBackup(device, await buildBackup(DATA));
+
+    const plan = await device.store.dispatch(planRestore(backup));
+
+    expect(plan.counts.scheduleCount).toBe(1);
+  });
+
+  it('are not counted in a result', async () => {
+    const result = await importFile(await createTestStore(), await buildBackup(DATA));
+
+    expect(result).toMatchObject({ counts: { scheduleCount: 1 } });
   });
 });
 

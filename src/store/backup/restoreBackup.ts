@@ -1,3 +1,4 @@
+import { findActiveSchedules } from '@/lib/backup/mergeSchedules';
 import { mergeSessions } from '@/lib/backup/mergeSessions';
 import type { PhotoProblem } from '@/lib/backup/photoProblem';
 import type { RecordCounts } from '@/lib/backup/recordCounts';
@@ -21,7 +22,7 @@ interface RestoreOptions {
   onCommitProgress: (fraction: number) => void;
 }
 
-export interface CompletedRestore {
+export interface CompletedRestore extends Pick<RestorePlan, 'hasSettingChanges'> {
   status: 'completed';
   counts: RecordCounts;
   photoProblems: PhotoProblem[];
@@ -89,7 +90,8 @@ function commitBackup(
           onProgress((entries.length + fraction * backup.sessions.length) / itemCount),
         ),
       );
-      const schedules = await dispatch(restoreSchedules(backup));
+      const storedSchedules = await dispatch(restoreSchedules(backup));
+      const schedules = findActiveSchedules(storedSchedules, getState().sessions);
       const { reminderCount, notificationProblem } = await dispatch(
         restoreReminders(backup.reminders, schedules),
       );
@@ -100,6 +102,7 @@ function commitBackup(
       return {
         status: 'completed',
         counts: { sessionCount, photoCount, scheduleCount: schedules.length, reminderCount },
+        hasSettingChanges: plan.hasSettingChanges,
         photoProblems: fileProblems.concat(mergeSessions(sessions, backup.sessions).skippedPhotos),
         notificationProblem,
       };

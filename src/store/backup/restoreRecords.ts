@@ -43,7 +43,7 @@ export function restoreSchedules(backup: Manifest): AppThunk<Promise<PlotSchedul
     let schedules: PlotSchedule[] = [];
     await dispatch(
       commitChange((state) => {
-        schedules = findNewerSchedules(state.plotSchedules, backup.plotSchedules);
+        schedules = findNewerSchedules(state, backup);
         return schedules.length > 0 ? plotSchedulesSaved(schedules) : [];
       }),
     );

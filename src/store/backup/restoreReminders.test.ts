@@ -103,7 +103,7 @@ describe('notification permission for restored schedules', () => {
       .spyOn(device.services.reminderScheduler, 'requestPermission')
       .mockResolvedValue('denied');
     const backup = await buildBackup({
-      sessions: [buildSession()],
+      sessions: [buildSession(), buildSession({ plot: 'Path' })],
       plotSchedules: [buildPlotSchedule(), buildPlotSchedule({ plotKey: 'path' })],
       ...data,
     });

@@ -4,6 +4,7 @@ import { findNewRows } from '@/lib/csv/findNewRows';
 import type { CsvRow } from '@/lib/csv/row';
 import type { Session } from '@/lib/sessions/session';
 import { formatFileSize } from '@/lib/transfer/fileSize';
+import { IMPORTED_UPDATED_AT } from '@/lib/transfer/importedSession';
 import { MAX_SESSIONS_PER_FILE, MAX_TEXT_FILE_BYTES } from '@/lib/transfer/transferLimits';
 import type { AppThunk, RootState } from '../types';
 
@@ -47,12 +48,13 @@ function checkBackupLimits(state: RootState, newSessions: readonly Session[]): s
 export function planImport(rows: readonly CsvRow[]): AppThunk<ImportPlan> {
   return (_dispatch, getState) => {
     const state = getState();
-    const now = new Date().toISOString();
-    const newSessions = findNewRows(state.sessions, rows).map((row) => {
-      // A row has no edit time. An early one lets a backup's more exact copy replace the session.
-      const createdAt = row.startAt < now ? row.startAt : now;
-      return { ...row, photos: [], createdAt, updatedAt: createdAt };
-    });
+    const createdAt = new Date().toISOString();
+    const newSessions = findNewRows(state.sessions, rows).map((row) => ({
+      ...row,
+      photos: [],
+      createdAt,
+      updatedAt: IMPORTED_UPDATED_AT,
+    }));
     return {
       newSessions,
       duplicateCount: rows.length - newSessions.length,

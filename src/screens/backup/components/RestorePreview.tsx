@@ -32,18 +32,18 @@ export function RestorePreview({
 }: RestorePreviewProps): ReactNode {
   const { formatFullDate, formatTime } = useCalendar();
   const countText = formatLeadingCount(plan.counts);
+  const isUnchanged = countText === null && !plan.hasSettingChanges;
   const subtitle = `Backup made ${formatFullDate(backup.createdAt)} at ${formatTime(backup.createdAt)}`;
-  const action =
-    countText === null ? (
-      <ActionBarButton label="Choose another file" onPress={onPickFile} />
-    ) : (
-      <ActionBarButton label="Restore" onPress={onConfirm} />
-    );
+  const action = isUnchanged ? (
+    <ActionBarButton label="Choose another file" onPress={onPickFile} />
+  ) : (
+    <ActionBarButton label="Restore" onPress={onConfirm} />
+  );
 
   return (
     <StepLayout title="Check before restoring" actions={action}>
       <Text className="px-1.5 text-md text-muted">{fileLabel}</Text>
-      {countText === null ? (
+      {isUnchanged ? (
         <SummaryCard
           title="Nothing to restore"
           subtitle={subtitle}
@@ -51,7 +51,7 @@ export function RestorePreview({
         />
       ) : (
         <SummaryCard
-          title={`Restore ${countText}`}
+          title={`Restore ${countText ?? 'plot settings'}`}
           subtitle={subtitle}
           description="The newer copy of each record is kept, and nothing is deleted."
         />

@@ -20,6 +20,7 @@ interface RestoreResultProps {
 export function RestoreResult({ result, onViewRecords }: RestoreResultProps): ReactNode {
   const sessions = useAppSelector(selectSessions);
   const { counts, photoProblems, notificationProblem } = result;
+  const isUnchanged = formatLeadingCount(counts) === null && !result.hasSettingChanges;
 
   return (
     <StepLayout
@@ -27,7 +28,7 @@ export function RestoreResult({ result, onViewRecords }: RestoreResultProps): Re
       actions={<ActionBarButton label="View records" onPress={onViewRecords} />}
     >
       <SummaryCard
-        title={formatLeadingCount(counts) === null ? 'Nothing restored' : 'Backup restored'}
+        title={isUnchanged ? 'Nothing restored' : 'Backup restored'}
         subtitle={`Your records now hold ${formatCount(sessions.length, 'session')}`}
       />
       {notificationProblem && <NotificationProblemRow problem={notificationProblem} />}
