@@ -1,5 +1,3 @@
-import { isExists } from 'date-fns/isExists';
-
 const WEEKDAY_PATTERN = /(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,]*\s+)?/;
 
 function createDatePattern({ source }: RegExp): RegExp {
@@ -104,8 +102,10 @@ export function getTimeText(text: string, { dateText }: DateMatch): string {
   return text.slice(dateText.length).replace(TIME_SEPARATOR_PATTERN, '');
 }
 
+/** date-fns isExists calls three local-time getters, and each is slow on Hermes. */
 export function isExistingDate({ year, monthIndex, day }: CalendarDate): boolean {
-  return isExists(year, monthIndex, day);
+  const date = new Date(Date.UTC(year, monthIndex, day));
+  return date.getUTCMonth() === monthIndex && date.getUTCDate() === day;
 }
 
 export function isSameDate(a: CalendarDate, b: CalendarDate): boolean {

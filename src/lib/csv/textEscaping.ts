@@ -16,6 +16,7 @@ const PLAIN_INTEGER_PATTERN = /^(?:0|[1-9]\d{0,10})$/;
 const VERSION_1_ESCAPE_PATTERN = /^'+[=+\-@\t\r\n]/;
 
 function needsEscaping(text: string): boolean {
+  if (text === '') return false;
   if (SPECIAL_PREFIX_PATTERN.test(text) || CONSTANT_PATTERN.test(text)) return true;
   return (
     NUMERIC_PATTERN.test(text) && DIGIT_PATTERN.test(text) && !PLAIN_INTEGER_PATTERN.test(text)
