@@ -12,6 +12,7 @@ const TYPED_FIELDS: ImportField[] = [
   'endDate',
   'endTime',
   'duration',
+  'extraMinutes',
   'method',
 ];
 
