@@ -31,7 +31,7 @@ test.describe('banner on a small phone', () => {
     expect(await measureVerticalGap(banner, page.getByRole('tablist'))).toBe(0);
   });
 
-  test('lets the last row scroll above the + button', async ({ app, page }) => {
+  test('scrolls the last row above the + button', async ({ app, page }) => {
     const rows = page.getByRole('button', { name: /, \d\d:\d\d, / });
     await rows.first().hover();
 

@@ -83,7 +83,7 @@ describe('photos', () => {
     });
   });
 
-  it('gives a photo that two backup sessions list to the first', () => {
+  it('assigns a photo that two backup sessions list to the first', () => {
     const merge = mergeSessions(
       [],
       [buildWithPhotos(['p1']), buildWithPhotos(['p1'], { id: 'b' })],

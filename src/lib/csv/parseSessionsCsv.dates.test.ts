@@ -110,7 +110,7 @@ describe('end', () => {
     expect(parseTimes({ end }).rows).toMatchObject([{ endAt: '2027-06-18T09:25:00.000Z' }]);
   });
 
-  it("gives a time without a date the start's date and offset", () => {
+  it("applies the start's date and offset to a time without a date", () => {
     const { rows } = parseTimes({ start: '2027-06-18T20:00-07:00', end: '21:00' });
     expect(rows).toMatchObject([{ endAt: '2027-06-19T04:00:00.000Z' }]);
   });
@@ -216,7 +216,7 @@ describe('date order', () => {
     expect(errors).toMatchObject([{ code: 'ambiguous_date_order' }]);
   });
 
-  it('lets two dates determine the order', () => {
+  it('infers the order from two dates', () => {
     const { rows } = parseStarts(['01/05/2026', '02/06/2026', '04/18/2026', '04/19/2026']);
     expect(rows[0]?.startAt).toBe('2026-01-05T12:00:00.000Z');
   });

@@ -23,7 +23,7 @@ describe('groupSessionsByName', () => {
     expect(groupPlots(['Bed 3', 'Bed 30']).map(({ name }) => name)).toEqual(['Bed 3', 'Bed 30']);
   });
 
-  it('puts a session in the group of each distinct weed once', () => {
+  it('adds a session to the group of each distinct weed once', () => {
     const sessions = [buildSession({ id: 'a', weedType: 'Bindweed, couch grass, bindweed' })];
 
     expect(groupSessionsByName(sessions, 'weedType')).toMatchObject([

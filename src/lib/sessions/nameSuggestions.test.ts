@@ -43,7 +43,7 @@ describe('rankPlots', () => {
     expect(getNames(rankPlots(plots, []))).toEqual(['Path', 'Bed 3', 'Patio']);
   });
 
-  it('puts due plots first, in their own order', () => {
+  it('orders due plots first, in their own order', () => {
     const plots = buildGroups('plot', ['Path', 'Bed 3', 'Patio']);
     const duePlots = plots.slice(1).reverse();
 
@@ -58,7 +58,7 @@ describe('getPlotSuggestions', () => {
     expect(getNames(getPlotSuggestions(plots, 'LA'))).toEqual(['Łąka']);
   });
 
-  it('puts an exact match first', () => {
+  it('orders an exact match first', () => {
     const plots = buildGroups('plot', buildNumberedNames('Bed'));
 
     expect(getNames(getPlotSuggestions(plots, 'bed 1')).slice(0, 2)).toEqual(['Bed 1', 'Bed 199']);
@@ -70,7 +70,7 @@ describe('getPlotSuggestions', () => {
 });
 
 describe('rankWeeds', () => {
-  it("puts the plot's weeds first", () => {
+  it("orders the plot's weeds first", () => {
     const sessions = [
       buildSession({ plot: 'Path', weedType: 'Moss' }),
       buildSession({ plot: 'Bed 3', weedType: 'Dock, Bindweed' }),

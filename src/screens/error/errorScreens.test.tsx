@@ -13,7 +13,7 @@ describe('load error', () => {
     return services;
   }
 
-  it('says that the data comes from a newer version', async () => {
+  it('reports a newer schemaVersion', async () => {
     await launchWithNewerData();
 
     expect(screen.getByText(/saved by a newer version of Tilth/)).toBeOnTheScreen();

@@ -67,7 +67,7 @@ describe('History', () => {
     expect(getLabels('summary')).toEqual(['Sessions: 2', 'Time spent: 2 h 50 min']);
   });
 
-  it('says when the period has no sessions', async () => {
+  it('shows the empty state for a period without sessions', async () => {
     await openPlotHistory();
 
     await selectOption('Quarter');

@@ -86,7 +86,7 @@ describe('Rename', () => {
     );
   });
 
-  it('gives the session count before a merge', async () => {
+  it('shows the session count before a merge', async () => {
     await openHistory();
 
     await submitRename('bed 30');
@@ -115,7 +115,7 @@ describe('Rename', () => {
     expect(getStoredPlots(services)).toEqual(['Bed 30', 'Bed 30', 'Bed 30', 'Bed 30']);
   });
 
-  it('says how many sessions were renamed before a failed write', async () => {
+  it('shows renamedCount after a failed write', async () => {
     const services = await openHistory();
     services.disk.failWrites(1);
 

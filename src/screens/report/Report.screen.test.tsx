@@ -62,7 +62,7 @@ describe('Report', () => {
     expect(getRankingLabels()).toEqual(expectedLabels);
   });
 
-  it('says when the weeds add up to more than the total', async () => {
+  it('shows a notice when the weeds add up to more than the total', async () => {
     await openReport();
 
     await selectOption('Weeds');
@@ -87,7 +87,7 @@ describe('Report', () => {
     expect(screen.getByLabelText('Sessions: 3')).toBeOnTheScreen();
   });
 
-  it('says when the totals include a session dated after today', async () => {
+  it('shows a notice when the totals include a session dated after today', async () => {
     await openReport([FUTURE_SESSION, buildSession()]);
 
     await selectOption('Year');
