@@ -60,7 +60,7 @@ body * {
 /* A phone draws no focus ring around a text input. */
 body input,
 body textarea {
-  outline-width: 0 !important;
+  outline: none !important;
 }
 
 /* Gesture Handler blocks scrolling on its views in a browser. On a phone, a vertical drag scrolls. */

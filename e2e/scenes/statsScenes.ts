@@ -15,10 +15,15 @@ export async function openReport(app: AppDriver, ...options: string[]) {
 
 export const STATS_SCENES: Scene[] = [
   { name: 'stats', runSteps: openStats, expectedText: 'Total sessions' },
-  { name: 'stats-scrolled', runSteps: openStats, expectedText: /^See all/ },
+  { name: 'stats-scrolled', runSteps: openStats, expectedText: 'Longest ago first' },
   { name: 'stats-empty', query: 'data=empty', runSteps: openStats, expectedText: 'Total sessions' },
   { name: 'stats-large', query: 'data=large', runSteps: openStats, expectedText: 'Total sessions' },
-  { name: 'stats-long-text', query: 'data=long', runSteps: openStats, expectedText: /^See all/ },
+  {
+    name: 'stats-long-text',
+    query: 'data=long',
+    runSteps: openStats,
+    expectedText: 'Longest ago first',
+  },
   { name: 'report-month', runSteps: openReport, expectedText: 'Previous month' },
   {
     name: 'report-quarter',

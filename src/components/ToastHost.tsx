@@ -12,7 +12,7 @@ import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 /** Places a toast under a screen's header, so that it covers no button there. */
-export const TOAST_HEADER_OFFSET = 80;
+export const TOAST_HEADER_OFFSET = 66;
 
 const TONES = {
   error: {

@@ -30,7 +30,7 @@ export function PhotoImage({
   return (
     <View
       className={cn(
-        'items-center justify-center gap-0.5 overflow-hidden bg-surface-secondary',
+        'items-center justify-center gap-0.5 overflow-hidden bg-surface-tertiary',
         className,
       )}
     >
@@ -41,7 +41,7 @@ export function PhotoImage({
             variant="caption"
             adjustsFontSizeToFit
             numberOfLines={2}
-            className="text-center text-xs tracking-tight"
+            className="text-center text-xs tracking-tight text-foreground"
           >
             Photo unavailable
           </Text>

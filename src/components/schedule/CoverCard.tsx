@@ -33,6 +33,7 @@ export function CoverCard({
   children,
 }: CoverCardProps): ReactNode {
   const navigation = useNavigation<RootNavigation>();
+  const photo = findLatestPhoto(sessions);
   const isRunning = useClockValue((now) => hasRunningTimer(sessions, now));
   const badgeText = isRunning ? 'In progress' : null;
 
@@ -45,9 +46,10 @@ export function CoverCard({
         onPress={() => navigation.navigate('History', { field, name })}
       >
         <CoverImage
-          photo={findLatestPhoto(sessions)}
+          photo={photo}
           session={{ plot: name, method: sessions[0].method }}
-          className={isCompact ? 'h-20' : 'h-27'}
+          // The padding keeps the "Photo unavailable" placeholder clear of the Start button.
+          className={cn(isCompact ? 'h-20' : 'h-27', photo && 'pr-14 pl-2')}
         />
         {badgeText !== null && (
           <View className="absolute top-2.5 left-2.5 rounded-full bg-highlight px-2.5 py-1">
