@@ -3,7 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 import type { StoredData } from '@/store/persistence/storageFormat';
 
 const DOUBLE_TAP_DISTANCE_PX = 40;
-const DOUBLE_TAP_INTERVAL_MS = 500;
+export const DOUBLE_TAP_INTERVAL_MS = 500;
 
 type Name = string | RegExp;
 
