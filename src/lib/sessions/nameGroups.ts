@@ -29,8 +29,11 @@ export function groupSessionsByName(sessions: readonly Session[], field: NameFie
   const groupsByKey = new Map<string, NameGroup>();
   for (const session of sessions) {
     const text = session[field];
-    const names = namesByText.get(text) ?? parseNames(text, field);
-    namesByText.set(text, names);
+    let names = namesByText.get(text);
+    if (!names) {
+      names = parseNames(text, field);
+      namesByText.set(text, names);
+    }
 
     for (const { key, name } of names) {
       const group = groupsByKey.get(key);
