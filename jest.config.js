@@ -68,4 +68,8 @@ const phoneProjects = ['ios', 'android'].map((platform) => ({
   ],
 }));
 
-module.exports = { testTimeout: 60000, projects: [nodeProject, ...phoneProjects] };
+module.exports = {
+  maxWorkers: '100%',
+  testTimeout: 60000,
+  projects: [nodeProject, ...phoneProjects],
+};
