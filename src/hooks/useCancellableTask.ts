@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { waitForTimeout } from '@/lib/time/wait';
 
 /** Lets the screen show its busy state before parsing or formatting blocks the thread. */
-const TASK_START_DELAY_MS = 100;
+export const TASK_START_DELAY_MS = 100;
 
 interface TaskDefinition {
   onStart: () => void;

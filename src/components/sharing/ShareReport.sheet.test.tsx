@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type * as Localization from 'expo-localization';
+import { TASK_START_DELAY_MS } from '@/hooks/useCancellableTask';
 import type { FakeServices } from '@dev/fakes/createFakeServices';
 import { buildSession } from '@test/builders';
 import { advanceTime, renderApp, restartApp } from '@test/renderApp';
@@ -24,7 +25,7 @@ async function openPdfSheet(sessions?: (typeof SESSION)[]) {
 
 async function startExport(buttonName = 'Create PDF') {
   await pressButton(buttonName);
-  await advanceTime(300);
+  await advanceTime(TASK_START_DELAY_MS);
 }
 
 function readSharedText({ fileSharing }: FakeServices) {
@@ -86,7 +87,8 @@ describe('Share PDF', () => {
   });
 
   it('is not cancelled by the second tap of a double tap', async () => {
-    const { fileSharing } = await openPdfSheet();
+    const { fileSharing, pdfRenderer } = await openPdfSheet();
+    pdfRenderer.renderDelayMs = 500;
 
     await doubleTapButton('Create PDF', 'Cancel');
 

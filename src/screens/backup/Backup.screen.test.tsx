@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { TASK_START_DELAY_MS } from '@/hooks/useCancellableTask';
 import { buildSession } from '@test/builders';
 import { createSeededServices, readStoredData } from '@test/createTestStore';
 import { getLabels } from '@test/queries';
@@ -14,7 +15,7 @@ async function openSettings(sessions = [buildSession({ photoKinds: ['before', 'a
 
 async function startTask(buttonName = 'Back up with photos') {
   await pressButton(buttonName);
-  await advanceTime(300);
+  await advanceTime(TASK_START_DELAY_MS);
 }
 
 describe('Back up with photos', () => {

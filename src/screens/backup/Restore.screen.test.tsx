@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { TASK_START_DELAY_MS } from '@/hooks/useCancellableTask';
 import { DEFAULT_SETTINGS } from '@/lib/settings';
 import type { StoredData } from '@/store/persistence/storageFormat';
 import { waitForDelay } from '@dev/fakes/waitForDelay';
@@ -12,7 +13,7 @@ import { openTab, pressButton } from '@test/userActions';
 
 async function startTask(buttonName: string) {
   await pressButton(buttonName);
-  await advanceTime(300);
+  await advanceTime(TASK_START_DELAY_MS);
 }
 
 async function openSettings(archive: Bytes, data?: Partial<StoredData>) {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { TASK_START_DELAY_MS } from '@/hooks/useCancellableTask';
 import { buildSession } from '@test/builders';
 import { setNow } from '@test/clock';
 import { advanceTime, renderApp, restartApp, returnToForeground } from '@test/renderApp';
@@ -33,7 +34,7 @@ describe('BackupPrompt', () => {
   it('is hidden after a backup is shared', async () => {
     await openRecords();
     await pressButton('Back up');
-    await advanceTime(300);
+    await advanceTime(TASK_START_DELAY_MS);
 
     await pressButton('Save or share');
     await pressButton('Done');
@@ -44,7 +45,7 @@ describe('BackupPrompt', () => {
   it('remains after a backup is discarded', async () => {
     await openRecords();
     await pressButton('Back up');
-    await advanceTime(300);
+    await advanceTime(TASK_START_DELAY_MS);
 
     await pressButton('Back');
 
