@@ -3,6 +3,7 @@ import { getFreeDiskStorageAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 import { BEST_SPEED, cancel, listContents, subscribe, unzip, zip } from 'react-native-zip-archive';
 import type { ArchiveEntry } from '@/lib/backup/archiveLayout';
+import { deleteIfExists } from './deleteIfExists';
 
 const TEMPORARY_DIRECTORY_NAME = 'backup';
 
@@ -88,10 +89,7 @@ async function createArchive(
 export function createBackupArchive(): BackupArchive {
   return {
     createArchive,
-    deleteArchive: (archiveUri) => {
-      const file = new File(archiveUri);
-      if (file.exists) file.delete();
-    },
+    deleteArchive: (archiveUri) => deleteIfExists(new File(archiveUri)),
     listEntries: async (archiveUri) => {
       const entries = await listContents(toPath(archiveUri));
       return entries.map(({ path, size }) => ({ name: path, sizeBytes: size }));
@@ -108,10 +106,7 @@ export function createBackupArchive(): BackupArchive {
       return file.uri;
     },
     readTemporaryFile: (fileName) => getTemporaryFile(fileName).text(),
-    deleteTemporaryFiles: () => {
-      const directory = getTemporaryDirectory();
-      if (directory.exists) directory.delete();
-    },
+    deleteTemporaryFiles: () => deleteIfExists(getTemporaryDirectory()),
     // Paths.availableDiskSpace excludes purgeable space.
     getFreeSpaceBytes: getFreeDiskStorageAsync,
   };

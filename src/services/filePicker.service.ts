@@ -1,5 +1,6 @@
 import { File, FileMode, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
+import { deleteIfExists } from './deleteIfExists';
 
 const CACHED_FILE_NAME = 'picked-file';
 
@@ -58,9 +59,6 @@ export function createFilePicker(): FilePicker {
         handle.close();
       }
     },
-    deleteCachedFile: () => {
-      const cachedFile = getCachedFile();
-      if (cachedFile.exists) cachedFile.delete();
-    },
+    deleteCachedFile: () => deleteIfExists(getCachedFile()),
   };
 }

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { deleteIfExists } from './deleteIfExists';
 
 const EXPORT_DIRECTORY_NAME = 'exports';
 /** expo-print writes here. A render that fails or is interrupted leaves its file. */
@@ -48,8 +49,7 @@ export function createFileSharing(): FileSharing {
     shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }),
     deleteExportFiles: () => {
       for (const directoryName of [EXPORT_DIRECTORY_NAME, PRINT_DIRECTORY_NAME]) {
-        const directory = new Directory(Paths.cache, directoryName);
-        if (directory.exists) directory.delete();
+        deleteIfExists(new Directory(Paths.cache, directoryName));
       }
     },
   };

@@ -7,6 +7,7 @@ import {
   type ImagePickerOptions,
   type ImagePickerResult,
 } from 'expo-image-picker';
+import { deleteIfExists } from './deleteIfExists';
 
 // At quality 1 the picker copies a library image instead of decoding and compressing it.
 const PICKER_OPTIONS: ImagePickerOptions = { mediaTypes: ['images'], quality: 1 };
@@ -94,9 +95,6 @@ export function createPhotoPicker(): PhotoPicker {
         .filter((entry) => entry instanceof File)
         .map(({ uri, size }) => ({ uri, sizeBytes: size }));
     },
-    deleteCachedImages: () => {
-      const directory = getCacheDirectory();
-      if (directory.exists) directory.delete();
-    },
+    deleteCachedImages: () => deleteIfExists(getCacheDirectory()),
   };
 }

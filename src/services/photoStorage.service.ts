@@ -3,6 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import { getDownscaledSize } from '@/lib/photos/imageSize';
 import { PHOTO_DIRECTORY_NAME } from '@/lib/photos/photo';
+import { deleteIfExists } from './deleteIfExists';
 
 const JPEG_QUALITY = 0.8;
 
@@ -49,11 +50,6 @@ function getPhotoDirectory(): Directory {
 
 function getPhotoFile(fileUri: string): File {
   return new File(Paths.document, fileUri);
-}
-
-/** delete() throws on a missing file. */
-function deleteIfExists(entry: File | Directory): void {
-  if (entry.exists) entry.delete();
 }
 
 /** The system can protect its own entries, so a failure does not stop the other deletions. */

@@ -1,4 +1,5 @@
 import { File, Paths } from 'expo-file-system';
+import { deleteIfExists } from './deleteIfExists';
 
 /** A small file in the documents directory, which KeyValueStorage.clearAll does not affect. */
 export interface TextFile {
@@ -15,8 +16,6 @@ export function createTextFile(fileName: string): TextFile {
   return {
     readText: () => (file.exists ? file.textSync() : null),
     writeText: (text) => file.write(text),
-    deleteFile: () => {
-      if (file.exists) file.delete();
-    },
+    deleteFile: () => deleteIfExists(file),
   };
 }
