@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { useColor } from '@/hooks/useColor';
+import { ProgressContainer } from './ProgressContainer';
 import { Text } from '../Text';
 
 const SIZE = 168;
@@ -24,14 +25,7 @@ export function ProgressRing({ accessibilityLabel, fraction }: ProgressRingProps
   const percentage = fraction === undefined ? undefined : Math.floor(fraction * 100);
 
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={accessibilityLabel}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percentage}
-    >
+    <ProgressContainer label={accessibilityLabel} percentage={percentage}>
       <Svg width={SIZE} height={SIZE}>
         <Circle {...CIRCLE_PROPS} stroke={accentColor} opacity={0.12} />
         {fraction !== undefined && (
@@ -51,6 +45,6 @@ export function ProgressRing({ accessibilityLabel, fraction }: ProgressRingProps
           <Text variant="title" maxFontSizeMultiplier={MAX_FONT_SCALE}>{`${percentage}%`}</Text>
         )}
       </View>
-    </View>
+    </ProgressContainer>
   );
 }

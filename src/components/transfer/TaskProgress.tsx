@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useColor } from '@/hooks/useColor';
+import { ProgressContainer } from './ProgressContainer';
 import { Button } from '../Button';
 import { Text } from '../Text';
 
@@ -26,13 +27,9 @@ export function TaskProgress({
 
   return (
     <>
-      <View
-        accessible
-        role="progressbar"
-        aria-label={label}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percentage}
+      <ProgressContainer
+        label={label}
+        percentage={percentage}
         className="gap-3 rounded-2xl bg-background p-4"
       >
         <View className="flex-row items-center gap-3">
@@ -48,7 +45,7 @@ export function TaskProgress({
             <View className="h-2 rounded-full bg-accent" style={{ width: `${percentage}%` }} />
           </View>
         )}
-      </View>
+      </ProgressContainer>
       {onCancel && (
         <Button
           variant="secondary"
