@@ -1,9 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
-import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
+import { NoSearchResults } from '@/components/NoSearchResults';
 import { useContentStyle } from '@/hooks/useContentStyle';
 import { ScrollContent } from '@/layouts/ScrollContent';
 import { searchNameGroups, type NameGroup } from '@/lib/sessions/nameGroups';
@@ -44,16 +42,11 @@ export function CardGrid<Group extends NameGroup>({
   if (query !== '' && matchingGroups.length === 0) {
     return (
       <ScrollContent>
-        {/* Aligned to the top, so that the keyboard does not cover Clear. */}
-        <View className="pt-6">
-          <EmptyState
-            glyph={SearchX}
-            title={`No names match '${query}'`}
-            description="Check the spelling, or try part of the name."
-          >
-            <Button label="Clear" className="px-8" onPress={onClearSearch} />
-          </EmptyState>
-        </View>
+        <NoSearchResults
+          title={`No names match '${query}'`}
+          description="Check the spelling, or try part of the name."
+          onClearSearch={onClearSearch}
+        />
       </ScrollContent>
     );
   }

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { NoSearchResults } from '@/components/NoSearchResults';
 import { UnreadableDataNotice } from '@/components/unreadableData/UnreadableDataNotice';
 import { ScrollContent } from '@/layouts/ScrollContent';
 import type { TabScreenProps } from '@/types/routes';
@@ -30,16 +29,11 @@ export function RecordsEmptyState({ query, onClearSearch }: RecordsEmptyStatePro
           />
         </EmptyState>
       ) : (
-        // Aligned to the top, so that the keyboard does not cover Clear.
-        <View className="pt-6">
-          <EmptyState
-            glyph={SearchX}
-            title={`No sessions match '${query}'`}
-            description="Try a plot, a weed or a word from your notes."
-          >
-            <Button label="Clear" className="px-8" onPress={onClearSearch} />
-          </EmptyState>
-        </View>
+        <NoSearchResults
+          title={`No sessions match '${query}'`}
+          description="Try a plot, a weed or a word from your notes."
+          onClearSearch={onClearSearch}
+        />
       )}
       <NewSessionButtonSpacer />
     </ScrollContent>
