@@ -15,6 +15,9 @@ const ALLOTMENT_CSV = `Date,From,Bed,Species,How,Hours,Comment,Weather
 const UNKNOWN_HEADINGS_CSV = `Datum;Beet oder Fläche im Gemeinschaftsgarten;Unkraut;Duration
 14.05.2026;Rosenbeet an der Südmauer hinter dem alten Gewächshaus;Ampfer;90
 15.05.2026;Weg;Brennnessel;30`;
+const HOURS_AND_MINUTES_CSV = `Date,Plot,Weed,Hours,Minutes
+14/05/2026,Rose bed,Dock,2,30
+15/05/2026,Path,Nettle,13,15`;
 const STORED_SESSIONS = [buildSession(), buildSession({ plot: 'Path' })];
 
 async function openFile(app: AppDriver, contents: string | Buffer = ALLOTMENT_CSV) {
@@ -69,6 +72,16 @@ export const IMPORT_SCENES: Scene[] = [
     name: 'import-no-headings',
     runSteps: (app) => openFile(app, '2026-05-14,Rose bed,Dock,90\n2026-05-15,Path,Nettle,30'),
     expectedText: /no headings$/,
+  },
+  {
+    name: 'import-extra-minutes',
+    runSteps: (app) => openFile(app, HOURS_AND_MINUTES_CSV),
+    expectedText: 'Area treated',
+  },
+  {
+    name: 'import-long-duration',
+    runSteps: (app) => openFileAndPress(app, HOURS_AND_MINUTES_CSV, 'Preview'),
+    expectedText: /12 hours or more/,
   },
   {
     name: 'import-date-order',
@@ -128,6 +141,16 @@ export const IMPORT_SCENES: Scene[] = [
     name: 'import-result',
     runSteps: (app) => openPreview(app, 'Import 6 sessions'),
     expectedText: '6 sessions added',
+  },
+  {
+    name: 'import-undo-stopped',
+    runSteps: async (app) => {
+      await openPreview(app, 'Import 6 sessions');
+      await app.getText('6 sessions added').waitFor();
+      await app.page.evaluate(() => window.previewServices.disk.failWrites(0));
+      await app.pressButton('Undo import');
+    },
+    expectedText: 'Undo stopped',
   },
   {
     name: 'export-detailed-csv',
