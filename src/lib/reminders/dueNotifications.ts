@@ -57,6 +57,8 @@ export function deriveDueNotifications(
   timeOfDay: string,
   now: Date,
 ): LocalNotification[] {
+  // Creating the clock is slow, and most journals have no schedule.
+  if (plots.length === 0) return [];
   const clock = createSystemClock();
   const { localDate: todayDate, timeOfDay: currentTime } = clock.getLocalTime(now);
   const firstDate = currentTime < timeOfDay ? todayDate : addLocalDays(todayDate, 1);
