@@ -25,9 +25,29 @@ const PATH_ALIASES = {
   '^@(dev|test)/(.*)$': '<rootDir>/$1/$2',
 };
 
+// With these options, the tests run the syntax and the compiled components that the app runs.
+const BABEL_CALLER = {
+  name: 'metro',
+  bundler: 'jest',
+  engine: 'hermes',
+  supportsReactCompiler: true,
+};
+
 const COMMON_CONFIG = {
   testMatch: ['**/*.test.ts?(x)'],
   setupFilesAfterEnv: ['<rootDir>/test/setup/lifecycle.js'],
+  // Reading a global is slow inside Jest's sandbox. Date is absent, because fake timers replace it.
+  sandboxInjectedGlobals: [
+    'Array',
+    'JSON',
+    'Map',
+    'Math',
+    'Number',
+    'Object',
+    'Set',
+    'String',
+    'Symbol',
+  ],
 };
 
 const nodeProject = {
@@ -35,6 +55,7 @@ const nodeProject = {
   displayName: 'Node',
   roots: NODE_ROOTS,
   testEnvironment: '<rootDir>/test/setup/nodeEnvironment.js',
+  transform: { '\\.[jt]sx?$': ['babel-jest', { caller: BABEL_CALLER }] },
   moduleNameMapper: PATH_ALIASES,
 };
 
@@ -47,10 +68,9 @@ const phoneProjects = ['ios', 'android'].map((platform) => ({
   setupFiles: ['<rootDir>/test/setup/nativeMocks.js'],
   resolver: 'react-native-worklets/jest/resolver',
   transform: {
-    // supportsReactCompiler makes the tests run the same compiled components as the app.
     '\\.[jt]sx?$': [
       'babel-jest',
-      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      { caller: { ...BABEL_CALLER, platform }, configFile: './test/setup/babel.config.js' },
     ],
     '\\.mjs$': 'babel-jest',
   },
@@ -70,6 +90,7 @@ const phoneProjects = ['ios', 'android'].map((platform) => ({
 
 module.exports = {
   maxWorkers: '100%',
+  testSequencer: '<rootDir>/test/setup/ColdCacheSequencer.js',
   testTimeout: 60000,
   projects: [nodeProject, ...phoneProjects],
 };

@@ -1,5 +1,40 @@
 require('react-native-gesture-handler/jestSetup');
 
+// React reads this clock for every component that it renders, and captures up to 10,000 stacks for
+// each second that passes on it. The preset's mock also records every call.
+performance.now = () => 0;
+
+// The library's mock finishes each animation at once. It lacks useReducedMotion, and its clamp is empty.
+jest.mock('react-native-reanimated', () => ({
+  ...require('react-native-reanimated/mock'),
+  clamp: jest.requireActual('react-native-reanimated').clamp,
+  useReducedMotion: () => false,
+}));
+
+// Each export renders as a host element of that name, without the library's native view mocks.
+jest.mock('react-native-svg', () => {
+  const names = [
+    'Circle',
+    'Defs',
+    'Ellipse',
+    'G',
+    'Line',
+    'LinearGradient',
+    'Path',
+    'Polygon',
+    'Polyline',
+    'Rect',
+    'Stop',
+    'Svg',
+    'SvgXml',
+  ];
+  return {
+    __esModule: true,
+    default: 'Svg',
+    ...Object.fromEntries(names.map((name) => [name, name])),
+  };
+});
+
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
