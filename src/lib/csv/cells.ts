@@ -1,5 +1,6 @@
 import { EMPTY_VALUE_SYNONYMS } from './synonyms';
 import type { CsvTable } from './table';
+import { unescapeText } from './textEscaping';
 
 const EMPTY_VALUES = new Set(EMPTY_VALUE_SYNONYMS);
 const MAX_SAMPLE_COUNT = 20;
@@ -14,6 +15,11 @@ export function getValue(cells: readonly string[], columnIndex: number | undefin
   if (columnIndex === undefined) return '';
   const value = getCell(cells, columnIndex).trim();
   return EMPTY_VALUES.has(value.toLowerCase()) ? '' : value;
+}
+
+/** Version 1.1.0 of the export escaped a UUID that has no letter but e, as if it were a number. */
+export function getIdValue(cells: readonly string[], columnIndex: number | undefined): string {
+  return unescapeText(getValue(cells, columnIndex));
 }
 
 /** Returns the distinct values among the first non-empty ones of a column. */

@@ -2,6 +2,7 @@ import { millisecondsInMinute, minutesInHour } from 'date-fns/constants';
 import Papa from 'papaparse';
 import { splitIntoBatches } from '../batches';
 import { CSV_COLUMNS, DETAILED_CSV_COLUMNS, type CsvColumn } from './columns';
+import { parseUuid } from './rowId';
 import { escapeText } from './textEscaping';
 import { getDurationMinutes } from '../sessions/duration';
 import { HERBICIDE_FIELDS, type Session } from '../sessions/session';
@@ -31,7 +32,7 @@ function formatTimestamp(timestamp: string): string {
 function formatCells(session: Session, columns: readonly CsvColumn[]): (string | number)[] {
   // A missing value is '', because papaparse leaves null unquoted.
   const cellsByColumn: Record<CsvColumn, string | number> = {
-    id: escapeText(session.id),
+    id: parseUuid(session.id) === null ? escapeText(session.id) : session.id,
     plot: escapeText(session.plot),
     weed_type: escapeText(session.weedType),
     method: session.method,

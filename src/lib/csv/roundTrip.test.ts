@@ -80,6 +80,25 @@ describe('export then import', () => {
   });
 });
 
+describe.each(['92615028-7341-4173-8299-934514110e30', '92615028-7341-4173-8299-934514110130'])(
+  'the numeric UUID %s',
+  (id) => {
+    it('is exported unescaped', () => {
+      expect(formatSessionsCsv([buildSession({ id })])).toContain(`\r\n"${id}",`);
+    });
+
+    it('is imported unchanged', () => {
+      const csv = formatSessionsCsv([buildSession({ id })]);
+      expect(parseSessionsCsv(csv).rows).toMatchObject([{ id }]);
+    });
+
+    it('is imported without the apostrophe that version 1.1.0 exported', () => {
+      const csv = formatSessionsCsv([buildSession({ id })]).replace(id, `'${id}`);
+      expect(parseSessionsCsv(csv).rows).toMatchObject([{ id }]);
+    });
+  },
+);
+
 describe('a version 1 export', () => {
   function parsePlotCells(plotCells: string[]) {
     const rows = plotCells.map((plot) => [

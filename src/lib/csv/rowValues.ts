@@ -1,4 +1,4 @@
-import { getCell, getValue } from './cells';
+import { getCell, getIdValue, getValue } from './cells';
 import type { ColumnMapping, ImportField } from './columnMapping';
 import { CSV_COLUMNS } from './columns';
 import type { CsvRecord } from './records';
@@ -59,7 +59,7 @@ export function createValueReader(
   }
 
   return ({ rowNumber, cells }) => {
-    const id = getValue(cells, indexes.id);
+    const id = getIdValue(cells, indexes.id);
     const isExported = table.isExport && id !== '';
     const getHerbicideText = isExported ? getText : getTextUnlessEmptyValue;
     return {

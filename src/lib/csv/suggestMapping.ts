@@ -1,4 +1,4 @@
-import { getSampleValues, getValue } from './cells';
+import { getIdValue, getSampleValues } from './cells';
 import { listUnmappedColumns, type ColumnMapping, type ImportField } from './columnMapping';
 import { getTimeText, matchDate, startsWithDate } from './dateText';
 import { hasDate } from './dateTimeText';
@@ -56,7 +56,7 @@ function chooseColumn(
   }
   if (field === 'id') {
     return candidateIndexes.find((index) =>
-      table.dataRecords.some(({ cells }) => parseUuid(getValue(cells, index))),
+      table.dataRecords.some(({ cells }) => parseUuid(getIdValue(cells, index))),
     );
   }
   return candidateIndexes[0];
