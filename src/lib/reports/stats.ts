@@ -1,5 +1,7 @@
 import { addMonths } from 'date-fns/addMonths';
 import { startOfMonth } from 'date-fns/startOfMonth';
+import { filterSessionsByRange } from './dateRange';
+import { getCalendarPeriod } from './period';
 import { sumDurationMinutes } from '../sessions/duration';
 import { WEEDING_METHODS, type WeedingMethod } from '../sessions/method';
 import type { Session } from '../sessions/session';
@@ -29,18 +31,10 @@ interface Stats {
 }
 
 function countByMonth(sessions: readonly Session[], now: Date): MonthlyCount[] {
-  const chartStartAt = startOfMonth(addMonths(now, Math.min(...CHART_MONTH_OFFSETS))).toISOString();
-  const startTimes = sessions
-    .filter(({ startAt }) => startAt >= chartStartAt)
-    .map(({ startAt }) => Date.parse(startAt));
   return CHART_MONTH_OFFSETS.map((monthOffset) => {
     const monthStart = startOfMonth(addMonths(now, monthOffset));
-    const fromMs = monthStart.getTime();
-    const untilMs = startOfMonth(addMonths(now, monthOffset + 1)).getTime();
-    const sessionCount = startTimes.filter(
-      (startMs) => startMs >= fromMs && startMs < untilMs,
-    ).length;
-    return { monthStart, sessionCount };
+    const range = getCalendarPeriod('month', monthStart);
+    return { monthStart, sessionCount: filterSessionsByRange(sessions, range).length };
   });
 }
 
@@ -56,6 +50,7 @@ export function countByMethod(sessions: readonly Session[]): MethodCount[] {
   }).sort((a, b) => b.sessionCount - a.sessionCount);
 }
 
+/** sessions must be newest first. */
 export function computeStats(sessions: readonly Session[], now: Date): Stats {
   const monthlyCounts = countByMonth(sessions, now);
   return {
