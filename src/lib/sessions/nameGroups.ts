@@ -25,20 +25,28 @@ function parseNames(text: string, field: NameField): Name[] {
  * several weeds is in the group of each.
  */
 export function groupSessionsByName(sessions: readonly Session[], field: NameField): NameGroup[] {
-  const namesByText = new Map<string, Name[]>();
   const groupsByKey = new Map<string, NameGroup>();
+  const groupsByText = new Map<string, NameGroup[]>();
+
+  function addToGroup({ key, name }: Name, session: Session): NameGroup {
+    let group = groupsByKey.get(key);
+    if (group) {
+      group.sessions.push(session);
+    } else {
+      group = { key, name, sessions: [session] };
+      groupsByKey.set(key, group);
+    }
+    return group;
+  }
+
   for (const session of sessions) {
     const text = session[field];
-    let names = namesByText.get(text);
-    if (!names) {
-      names = parseNames(text, field);
-      namesByText.set(text, names);
-    }
-
-    for (const { key, name } of names) {
-      const group = groupsByKey.get(key);
-      if (group) group.sessions.push(session);
-      else groupsByKey.set(key, { key, name, sessions: [session] });
+    const groups = groupsByText.get(text);
+    if (groups) {
+      for (const group of groups) group.sessions.push(session);
+    } else {
+      const textGroups = parseNames(text, field).map((name) => addToGroup(name, session));
+      groupsByText.set(text, textGroups);
     }
   }
   return [...groupsByKey.values()];
