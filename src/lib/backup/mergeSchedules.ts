@@ -3,6 +3,7 @@ import { isPauseActive } from '../schedules/dueDate';
 import type { PlotSchedule } from '../schedules/plotSchedule';
 import { groupSessionsByName } from '../sessions/nameGroups';
 import type { Session } from '../sessions/session';
+import { findSessionById } from '../sessions/sessionList';
 import { DEFAULT_SETTINGS } from '../settings';
 import { getNextUpdatedAt } from '../time/dateTime';
 import { isUneditedImport } from '../transfer/importedSession';
@@ -74,8 +75,10 @@ export function findRestorableSettings(
   now: Date,
 ): Partial<BackupSettings> {
   // A CSV import copies a session's id, but only a restore also copies its createdAt.
-  const createdAtById = new Map(stored.sessions.map(({ id, createdAt }) => [id, createdAt]));
-  if (backup.sessions.some(({ id, createdAt }) => createdAtById.get(id) === createdAt)) return {};
+  const hasBackupSession = backup.sessions.some(
+    ({ id, createdAt }) => findSessionById(stored.sessions, id)?.createdAt === createdAt,
+  );
+  if (hasBackupSession) return {};
 
   function isRestorable(name: keyof BackupSettings): boolean {
     const defaultValue = DEFAULT_SETTINGS[name];

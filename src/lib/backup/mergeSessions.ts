@@ -1,6 +1,7 @@
 import type { PhotoProblem } from './photoProblem';
 import { MAX_PHOTOS_PER_SESSION, type Photo } from '../photos/photo';
 import type { Session } from '../sessions/session';
+import { findSessionById } from '../sessions/sessionList';
 import { isUneditedImport } from '../transfer/importedSession';
 
 export interface SessionMerge {
@@ -26,7 +27,6 @@ export function mergeSessions(
   storedSessions: readonly Session[],
   backupSessions: readonly Session[],
 ): SessionMerge {
-  const storedSessionsById = new Map(storedSessions.map((session) => [session.id, session]));
   const storedPhotos = storedSessions.flatMap(({ photos }) => photos);
   const usedPhotoIds = new Set(storedPhotos.map(({ id }) => id));
   const usedFileUris = new Set(storedPhotos.map(({ fileUri }) => fileUri));
@@ -55,7 +55,7 @@ export function mergeSessions(
   }
 
   for (const backupSession of backupSessions) {
-    const storedSession = storedSessionsById.get(backupSession.id);
+    const storedSession = findSessionById(storedSessions, backupSession.id);
     if (!storedSession) {
       merge.newSessions.push(addPhotos({ ...backupSession, photos: [] }, backupSession.photos));
       continue;

@@ -2,6 +2,7 @@ import type { CsvRow } from './row';
 import { isDerivedId } from './rowId';
 import { getNameKey, splitWeedTypes } from '../sessions/names';
 import type { Session, SessionFields } from '../sessions/session';
+import { findSessionById } from '../sessions/sessionList';
 
 const MINUTE_PRECISION_LENGTH = 'YYYY-MM-DDTHH:mm'.length;
 
@@ -48,10 +49,11 @@ function indexUnmatchedSessions(
  * shows two sessions on one day as identical rows.
  */
 export function findNewRows(storedSessions: readonly Session[], rows: readonly CsvRow[]): CsvRow[] {
-  const storedIds = new Set(storedSessions.map(({ id }) => id));
   const rowsById = new Map(rows.map((row) => [row.id, row]));
-  const candidateRows = [...rowsById.values()].filter(({ id }) => !storedIds.has(id));
-  if (storedIds.size === 0 || !candidateRows.some(({ id }) => isDerivedId(id)))
+  const candidateRows = [...rowsById.values()].filter(
+    ({ id }) => !findSessionById(storedSessions, id),
+  );
+  if (storedSessions.length === 0 || !candidateRows.some(({ id }) => isDerivedId(id)))
     return candidateRows;
 
   const getFieldsKey = createKeyGenerator();

@@ -25,27 +25,3 @@ export function findBoundaryIndex(
   }
   return lowIndex;
 }
-
-/**
- * Inserts savedSessions into sessions, which are newest first, replacing those with the same id.
- * It does not sort the result, because Hermes is no faster on sorted input.
- */
-export function upsertSessions(
-  sessions: readonly Session[],
-  savedSessions: readonly Session[],
-): Session[] {
-  const savedIds = new Set(savedSessions.map(({ id }) => id));
-  const otherSessions = sessions.filter(({ id }) => !savedIds.has(id));
-  const segments: Session[][] = [];
-  let startIndex = 0;
-  for (const savedSession of [...savedSessions].sort(compareNewestFirst)) {
-    const index = findBoundaryIndex(
-      otherSessions,
-      (session) => compareNewestFirst(session, savedSession) > 0,
-    );
-    segments.push(otherSessions.slice(startIndex, index), [savedSession]);
-    startIndex = index;
-  }
-  segments.push(otherSessions.slice(startIndex));
-  return segments.flat();
-}

@@ -1,6 +1,7 @@
 import { getErrorMessage } from '@/lib/errors/userFacingError';
 import type { Session } from '@/lib/sessions/session';
 import { commitInBatches } from '../sessions/commitInBatches';
+import { selectSessionById } from '../sessions/sessions.selectors';
 import { sessionsDeleted, sessionsSaved } from '../sessions/sessions.slice';
 import type { AppThunk, RootState } from '../types';
 import type { ImportPlan } from './planImport';
@@ -15,17 +16,16 @@ export interface ImportResult {
 }
 
 function selectAbsentSessions(state: RootState, sessions: readonly Session[]): Session[] {
-  const storedIds = new Set(state.sessions.map(({ id }) => id));
-  return sessions.filter(({ id }) => !storedIds.has(id));
+  return sessions.filter(({ id }) => !selectSessionById(state, id));
 }
 
 /** A restore can add photos to a session without changing its updatedAt. */
 function selectUnchangedIds(state: RootState, importedSessions: readonly Session[]): string[] {
-  const updatedAtById = new Map(importedSessions.map(({ id, updatedAt }) => [id, updatedAt]));
-  return state.sessions
-    .filter(
-      ({ id, updatedAt, photos }) => updatedAtById.get(id) === updatedAt && photos.length === 0,
-    )
+  return importedSessions
+    .filter(({ id, updatedAt }) => {
+      const session = selectSessionById(state, id);
+      return session?.updatedAt === updatedAt && session.photos.length === 0;
+    })
     .map(({ id }) => id);
 }
 

@@ -21,15 +21,16 @@ function selectAllLastWeededPlots(state: RootState, today: Date): LastWeededEntr
   return selectLastWeededEntries(state, 'plot', today);
 }
 
-// These selectors are memoized by the identity of today.
+// These selectors are memoized by the value of today, so screens and notifications share their results.
 const selectAllPlotEntries = createSelector(
   [
     selectAllLastWeededPlots,
     selectPlotSchedules,
     selectSchedulesPausedUntil,
-    (_state: RootState, today: Date) => today,
+    (_state: RootState, today: Date) => today.getTime(),
   ],
-  buildPlotEntries,
+  (plots, schedules, pausedUntil, todayMs) =>
+    buildPlotEntries(plots, schedules, pausedUntil, new Date(todayMs)),
 );
 
 /** The unarchived plots: those with a due date by that date, then the others longest ago first. */

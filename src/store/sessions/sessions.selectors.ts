@@ -4,6 +4,7 @@ import { rankByLastWeeded } from '@/lib/schedules/lastWeeded';
 import { findNameGroup, groupSessionsByName, type NameGroup } from '@/lib/sessions/nameGroups';
 import { createSessionSearch } from '@/lib/sessions/search';
 import { isInProgress, type NameField, type Session } from '@/lib/sessions/session';
+import { findSessionById } from '@/lib/sessions/sessionList';
 import type { RootState } from '../types';
 
 /** Newest first. */
@@ -15,10 +16,12 @@ export function selectSessionCount(state: RootState): number {
   return state.sessions.length;
 }
 
-export const selectSessionById = createSelector(
-  [selectSessions, (_state: RootState, sessionId: string | undefined) => sessionId],
-  (sessions, sessionId) => sessions.find(({ id }) => id === sessionId),
-);
+export function selectSessionById(
+  state: RootState,
+  sessionId: string | undefined,
+): Session | undefined {
+  return sessionId === undefined ? undefined : findSessionById(state.sessions, sessionId);
+}
 
 const selectSessionSearch = createSelector([selectSessions], createSessionSearch);
 
@@ -41,8 +44,8 @@ export function selectNameGroup(
 }
 
 export const selectLastWeededEntries = createSelector(
-  [selectNameGroups, (_state: RootState, _field: NameField, today: Date) => today],
-  rankByLastWeeded,
+  [selectNameGroups, (_state: RootState, _field: NameField, today: Date) => today.getTime()],
+  (groups, todayMs) => rankByLastWeeded(groups, new Date(todayMs)),
 );
 
 export const selectSessionsInProgress = createSelector([selectSessions], (sessions) =>

@@ -1,6 +1,6 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import type { Session } from '@/lib/sessions/session';
-import { upsertSessions } from '@/lib/sessions/sessionOrder';
+import { removeSessions, upsertSessions } from '@/lib/sessions/sessionList';
 
 /** The user logged or started a session. An import or a restore uses sessionsSaved. */
 export const sessionCreated = createAction<Session>('sessions/sessionCreated');
@@ -20,9 +20,6 @@ export function sessionsReducer(
 ): readonly Session[] {
   if (sessionCreated.match(action)) return upsertSessions(sessions, [action.payload]);
   if (sessionsSaved.match(action)) return upsertSessions(sessions, action.payload);
-  if (sessionsDeleted.match(action)) {
-    const deletedIds = new Set(action.payload);
-    return sessions.filter(({ id }) => !deletedIds.has(id));
-  }
+  if (sessionsDeleted.match(action)) return removeSessions(sessions, action.payload);
   return sessions;
 }
