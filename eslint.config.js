@@ -42,13 +42,18 @@ const ROOT_IMPORTS = ['lucide-react-native', 'heroui-native', 'date-fns'].map((n
 }));
 
 const GUARD_MESSAGE = "Use the app's own component, which has the double-tap guard.";
-const UNGUARDED_CONTROLS = [
+const UNGUARDED_COMPONENTS = [
   {
     name: 'react-native',
     importNames: ['Pressable', 'TouchableOpacity', 'Button'],
     message: GUARD_MESSAGE,
   },
   { name: 'heroui-native/button', importNames: ['Button'], message: GUARD_MESSAGE },
+  {
+    name: '@shopify/flash-list',
+    importNames: ['FlashList'],
+    message: 'Use RecyclerList, which ignores a late layout event.',
+  },
 ];
 
 const HERMES_MESSAGE = 'Hermes does not implement this API.';
@@ -101,7 +106,7 @@ module.exports = defineConfig([
         'error',
         { zones: [...layerZones, ...screenAreaZones, productionZone] },
       ],
-      'no-restricted-imports': ['error', ...ROOT_IMPORTS, ...UNGUARDED_CONTROLS],
+      'no-restricted-imports': ['error', ...ROOT_IMPORTS, ...UNGUARDED_COMPONENTS],
       'no-restricted-globals': [
         'error',
         { name: 'crypto', message: HERMES_MESSAGE },
@@ -135,7 +140,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/components/{Pressable,BaseButton}.tsx'],
+    files: ['src/components/{Pressable,BaseButton,RecyclerList}.tsx'],
     rules: { 'no-restricted-imports': ['error', ...ROOT_IMPORTS] },
   },
   {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useState, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import { useContentStyle } from '@/hooks/useContentStyle';
@@ -10,6 +10,7 @@ import {
   type SessionListItem,
 } from '@/lib/sessions/sessionListItems';
 import type { RootNavigation } from '@/types/routes';
+import { RecyclerList } from '../RecyclerList';
 import { DeleteSessionDialog } from './DeleteSessionDialog';
 import { MonthHeader } from './MonthHeader';
 import { SessionRow } from './SessionRow';
@@ -55,7 +56,7 @@ export function SessionList({
 
   return (
     <>
-      <FlashList
+      <RecyclerList
         data={buildSessionListItems(sessionsBeforeDeletion ?? sessions)}
         keyExtractor={(item) => (isMonthSection(item) ? item.monthStartAt : item.id)}
         getItemType={(item) => (isMonthSection(item) ? 'month' : 'session')}
@@ -74,8 +75,6 @@ export function SessionList({
             )}
           </View>
         )}
-        // When enabled, a session inserted at the top lands above the viewport.
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={contentStyle}

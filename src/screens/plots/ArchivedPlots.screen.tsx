@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import Archive from 'lucide-react-native/icons/archive';
 import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/EmptyState';
+import { RecyclerList } from '@/components/RecyclerList';
 import { Text } from '@/components/Text';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useCalendar } from '@/hooks/useCalendar';
@@ -28,7 +28,7 @@ export function ArchivedPlotsScreen(): ReactNode {
           />
         </ScrollContent>
       ) : (
-        <FlashList
+        <RecyclerList
           data={entries}
           keyExtractor={({ key }) => key}
           renderItem={({ item }) => <ArchivedPlotRow entry={item} />}
@@ -38,7 +38,6 @@ export function ArchivedPlotsScreen(): ReactNode {
               still count, and a new one brings the plot back.
             </Text>
           }
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={contentStyle}
         />
       )}

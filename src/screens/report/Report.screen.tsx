@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { EmptyPeriodCard } from '@/components/period/EmptyPeriodCard';
 import { PeriodControl } from '@/components/period/PeriodControl';
+import { RecyclerList } from '@/components/RecyclerList';
 import { ReportShareActions } from '@/components/sharing/ReportShareActions';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useCalendar } from '@/hooks/useCalendar';
@@ -40,7 +40,7 @@ export function ReportScreen({ navigation }: RootScreenProps<'Report'>): ReactNo
         </ActionBar>
       }
     >
-      <FlashList
+      <RecyclerList
         data={ranking}
         keyExtractor={({ subject }) => `${subject.field}:${subject.name}`}
         renderItem={({ item, index }) => (
@@ -66,8 +66,6 @@ export function ReportScreen({ navigation }: RootScreenProps<'Report'>): ReactNo
             )}
           </View>
         }
-        // When enabled, the list scrolls to follow a row whose rank changes with the period.
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={contentStyle}
       />
     </ScreenLayout>

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { PhotoImage } from '@/components/photo/PhotoImage';
 import { Pressable } from '@/components/Pressable';
+import { RecyclerList } from '@/components/RecyclerList';
 import { SectionLabel } from '@/components/SectionLabel';
 import { Text } from '@/components/Text';
 import { useCalendar } from '@/hooks/useCalendar';
@@ -64,13 +64,11 @@ export function PhotoTimeline({ sessions, isSinglePlot }: PhotoTimelineProps): R
         {comparison && <CompareLink comparison={comparison} />}
       </SectionLabel>
       <View className="-mx-4">
-        <FlashList
+        <RecyclerList
           horizontal
           data={timeline}
           keyExtractor={({ photo }) => photo.id}
           renderItem={({ item }) => <PhotoTile {...item} hasPlotCaption={!isSinglePlot} />}
-          // When enabled, a new photo is inserted outside the viewport.
-          maintainVisibleContentPosition={{ disabled: true }}
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={LIST_CONTENT_STYLE}
         />

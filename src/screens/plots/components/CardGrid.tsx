@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { NoSearchResults } from '@/components/NoSearchResults';
+import { RecyclerList } from '@/components/RecyclerList';
 import { useContentStyle } from '@/hooks/useContentStyle';
 import { ScrollContent } from '@/layouts/ScrollContent';
 import { searchNameGroups, type NameGroup } from '@/lib/sessions/nameGroups';
@@ -51,8 +51,8 @@ export function CardGrid<Group extends NameGroup>({
     );
   }
   return (
-    <FlashList
-      // FlashList 2.0 throws on a late layout event for an index that a shorter data array lacks.
+    <RecyclerList
+      // Each query starts at the top of the list.
       key={query}
       data={matchingGroups}
       numColumns={width / fontScale < MIN_TWO_COLUMN_WIDTH ? 1 : 2}
@@ -60,7 +60,6 @@ export function CardGrid<Group extends NameGroup>({
       renderItem={({ item }) => renderCell(renderCard(item))}
       ListHeaderComponent={renderCell(header)}
       ListFooterComponent={renderCell(footer)}
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ ...contentStyle, paddingHorizontal: GRID_PADDING }}
