@@ -23,6 +23,8 @@ export async function captureElement(viewRef: RefObject<View | null>): Promise<s
   if (!(viewRef.current instanceof HTMLElement)) throw new Error('viewRef holds no element');
   const clone = viewRef.current.cloneNode(true) as HTMLElement;
   clone.classList.add('preview-capture');
+  // html2canvas otherwise copies and lays out the whole app first.
+  for (const element of document.body.children) element.setAttribute('data-html2canvas-ignore', '');
   document.body.append(clone);
   try {
     for (const image of clone.querySelectorAll('img')) {
