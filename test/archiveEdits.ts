@@ -1,4 +1,4 @@
-import { unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 export function removeEntry(archive: Uint8Array, entryName: string) {
   return zipSync(unzipSync(archive, { filter: ({ name }) => name !== entryName }));
@@ -7,6 +7,12 @@ export function removeEntry(archive: Uint8Array, entryName: string) {
 export function prefixEntries(archive: Uint8Array, prefix: string) {
   const entries = Object.entries(unzipSync(archive));
   return zipSync(Object.fromEntries(entries.map(([name, bytes]) => [prefix + name, bytes])));
+}
+
+export function updateManifest(archive: Uint8Array, changes: object) {
+  const entries = unzipSync(archive);
+  const manifest = { ...JSON.parse(strFromU8(entries['manifest.json']!)), ...changes };
+  return zipSync({ ...entries, 'manifest.json': strToU8(JSON.stringify(manifest)) });
 }
 
 /** Inverts the first byte of each entry in entryNames, which only its CRC-32 reveals. */

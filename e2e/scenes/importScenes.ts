@@ -107,6 +107,12 @@ export const IMPORT_SCENES: Scene[] = [
     expectedText: 'Choose another file',
   },
   {
+    name: 'import-over-limit',
+    runSteps: (app) =>
+      openFileAndPress(app, `Date,Plot,Weed${'\n2026-05-14,Path,Dock'.repeat(100_000)}`, 'Preview'),
+    expectedText: /^Your journal would have 100,048 sessions/,
+  },
+  {
     name: 'import-nothing-new',
     data: { sessions: STORED_SESSIONS },
     runSteps: (app) => openFile(app, formatSessionsCsv(STORED_SESSIONS)),

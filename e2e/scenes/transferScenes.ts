@@ -1,10 +1,11 @@
 import { readFileSync } from 'node:fs';
-import { corruptEntries } from '@test/archiveEdits';
+import { corruptEntries, updateManifest } from '@test/archiveEdits';
 import { buildPhoto, buildSession } from '@test/builders';
 import type { AppDriver } from '../AppDriver';
 import type { Scene } from './scene';
 
 const BACKUP = readFileSync('test/fixtures/backup-v2.zip');
+const SETTINGS_BACKUP = updateManifest(BACKUP, { sessions: [], reminders: [], plotSchedules: [] });
 const PHOTO_ENTRY_NAME = '661e1e6c-8e28-46f4-8d0c-4d578b96f072.jpg';
 const PLOTS = ['Bed 3', 'Orchard path', 'Brassica bed', 'Patio'];
 const PROMPT_SESSIONS = Array.from({ length: 24 }, (_, index) =>
@@ -77,6 +78,16 @@ export const TRANSFER_SCENES: Scene[] = [
     expectedText: 'Opening file…',
   },
   { name: 'restore-preview', query: 'data=empty', runSteps: openArchive, expectedText: 'Restore' },
+  {
+    name: 'restore-settings-only',
+    runSteps: (app) => openArchive(app, SETTINGS_BACKUP),
+    expectedText: 'Restore plot settings',
+  },
+  {
+    name: 'restore-settings-finished',
+    runSteps: (app) => restoreArchive(app, SETTINGS_BACKUP),
+    expectedText: 'View records',
+  },
   {
     name: 'restore-committing',
     runSteps: (app) =>
