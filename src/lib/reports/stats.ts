@@ -2,7 +2,7 @@ import { addMonths } from 'date-fns/addMonths';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { filterSessionsByRange } from './dateRange';
 import { getCalendarPeriod } from './period';
-import { sumDurationMinutes } from '../sessions/duration';
+import { getDurationMinutes } from '../sessions/duration';
 import { WEEDING_METHODS, type WeedingMethod } from '../sessions/method';
 import type { Session } from '../sessions/session';
 
@@ -38,26 +38,33 @@ function countByMonth(sessions: readonly Session[], now: Date): MonthlyCount[] {
   });
 }
 
-/** Returns every method, most used first. */
-export function countByMethod(sessions: readonly Session[]): MethodCount[] {
-  const countsByMethod: Partial<Record<WeedingMethod, number>> = {};
-  for (const { method } of sessions) countsByMethod[method] = (countsByMethod[method] ?? 0) + 1;
+type CountsByMethod = Partial<Record<WeedingMethod, number>>;
 
+/** Returns every method, most used first. totalCount is the sum of countsByMethod. */
+export function rankMethods(countsByMethod: CountsByMethod, totalCount: number): MethodCount[] {
   return WEEDING_METHODS.map((method) => {
     const sessionCount = countsByMethod[method] ?? 0;
-    const percentage = sessionCount === 0 ? 0 : Math.round((100 * sessionCount) / sessions.length);
+    const percentage = sessionCount === 0 ? 0 : Math.round((100 * sessionCount) / totalCount);
     return { method, sessionCount, percentage };
   }).sort((a, b) => b.sessionCount - a.sessionCount);
 }
 
 /** sessions must be newest first. */
 export function computeStats(sessions: readonly Session[], now: Date): Stats {
+  // One pass, because reading a session costs more than adding it to both totals.
+  const countsByMethod: CountsByMethod = {};
+  let totalDurationMinutes = 0;
+  for (const session of sessions) {
+    countsByMethod[session.method] = (countsByMethod[session.method] ?? 0) + 1;
+    totalDurationMinutes += getDurationMinutes(session) ?? 0;
+  }
+
   const monthlyCounts = countByMonth(sessions, now);
   return {
     totalSessionCount: sessions.length,
     currentMonthSessionCount: monthlyCounts.at(-1)?.sessionCount ?? 0,
-    totalDurationMinutes: sumDurationMinutes(sessions),
+    totalDurationMinutes,
     monthlyCounts,
-    methodCounts: countByMethod(sessions),
+    methodCounts: rankMethods(countsByMethod, sessions.length),
   };
 }

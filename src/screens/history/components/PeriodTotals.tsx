@@ -5,7 +5,7 @@ import { StatCard, StatCardRow } from '@/components/stats/StatCard';
 import { formatNumber } from '@/lib/count';
 import { computeReport } from '@/lib/reports/report';
 import type { ReportSelection } from '@/lib/reports/reportSelection';
-import { countByMethod } from '@/lib/reports/stats';
+import { rankMethods } from '@/lib/reports/stats';
 import { formatDuration } from '@/lib/sessions/duration';
 
 interface PeriodTotalsProps {
@@ -17,7 +17,10 @@ export function PeriodTotals({ selection, hasMethodBreakdown }: PeriodTotalsProp
   const { sessions, range } = selection;
   if (sessions.length === 0) return <EmptyPeriodCard />;
 
-  const { sessionCount, durationMinutes, personMinutes } = computeReport(sessions, range);
+  const { sessionCount, durationMinutes, personMinutes, methods } = computeReport(sessions, range);
+  const countsByMethod = Object.fromEntries(
+    methods.map((group) => [group.name, group.sessionCount]),
+  );
   return (
     <>
       <StatCardRow>
@@ -29,7 +32,7 @@ export function PeriodTotals({ selection, hasMethodBreakdown }: PeriodTotalsProp
       </StatCardRow>
       {hasMethodBreakdown && (
         <MethodsCard
-          methodCounts={countByMethod(sessions).filter(
+          methodCounts={rankMethods(countsByMethod, sessionCount).filter(
             (methodCount) => methodCount.sessionCount > 0,
           )}
         />
