@@ -31,6 +31,13 @@ function findSortedIndex(sessions: readonly Session[], session: Session): number
   return findBoundaryIndex(sessions, (other) => compareNewestFirst(other, session) >= 0);
 }
 
+/** Sorts sessions in place. The caller must not change the array afterwards. */
+export function createSessionList(sessions: Session[]): readonly Session[] {
+  // Indexing is faster before the sort, while the sessions are in the order of their allocation.
+  getIdIndex(sessions);
+  return sessions.sort(compareNewestFirst);
+}
+
 /** sessions must be immutable. */
 export function findSessionById(sessions: readonly Session[], id: string): Session | undefined {
   return getIdIndex(sessions).get(id);

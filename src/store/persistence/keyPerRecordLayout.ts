@@ -3,7 +3,8 @@ import type { CollectionWriter, Layout, StorageReader, StorageWriter } from './l
 
 interface KeyPerRecordOptions<Item> {
   keyPrefix: string;
-  compareRecords: (a: Item, b: Item) => number;
+  /** Receives the records in any order, and returns them as the state holds them. */
+  createList: (records: Item[]) => readonly Item[];
 }
 
 /** Returns a and b without the leading and trailing items that they share. */
@@ -26,9 +27,9 @@ function trimSharedEnds<Item>(a: readonly Item[], b: readonly Item[]): [Item[], 
 /** A sorted array with one key per record, so that saving a record is one write of constant size. */
 export function createKeyPerRecordLayout<Item extends { id: string }>(
   schema: z.ZodType<Item>,
-  { keyPrefix, compareRecords }: KeyPerRecordOptions<Item>,
+  { keyPrefix, createList }: KeyPerRecordOptions<Item>,
 ): Layout<readonly Item[]> {
-  function readCollection(reader: StorageReader): Item[] {
+  function readCollection(reader: StorageReader): readonly Item[] {
     const records: Item[] = [];
     for (const key of reader.keys) {
       const record = key.startsWith(keyPrefix) ? reader.readValue(key, schema) : undefined;
@@ -36,7 +37,7 @@ export function createKeyPerRecordLayout<Item extends { id: string }>(
       if (keyPrefix + record.id === key) records.push(record);
       else reader.markUnreadable(key, new Error(`Record id ${record.id} differs from key ${key}`));
     }
-    return records.sort(compareRecords);
+    return createList(records);
   }
 
   function createWriter(
@@ -68,7 +69,7 @@ export function createKeyPerRecordLayout<Item extends { id: string }>(
         const changedIds = new Set([...removedIds, ...writtenRecords.map(({ id }) => id)]);
         if (changedIds.size > 0) {
           const unchangedRecords = storedRecords.filter(({ id }) => !changedIds.has(id));
-          storedRecords = unchangedRecords.concat(writtenRecords).sort(compareRecords);
+          storedRecords = createList(unchangedRecords.concat(writtenRecords));
         }
         throw error;
       }

@@ -4,7 +4,7 @@ import { reminderSchema } from '@/lib/reminders/reminder';
 import { plotScheduleSchema } from '@/lib/schedules/plotSchedule';
 import { draftSchema, isEmptyDraft } from '@/lib/sessions/draft';
 import { sessionSchema } from '@/lib/sessions/session';
-import { compareNewestFirst } from '@/lib/sessions/sessionOrder';
+import { createSessionList } from '@/lib/sessions/sessionList';
 import { settingsSchema } from '@/lib/settings';
 import { createKeyPerRecordLayout } from './keyPerRecordLayout';
 import { createListLayout, createValueLayout, type Layout } from './layouts';
@@ -71,7 +71,7 @@ const COLLECTION_TABLE = {
     reducer: sessionsReducer,
     layout: createKeyPerRecordLayout(sessionSchema, {
       keyPrefix: 'session:',
-      compareRecords: compareNewestFirst,
+      createList: createSessionList,
     }),
     onWriteFailure: 'rollback',
   }),
