@@ -9,37 +9,49 @@ function buildPlotSessions(sessionCount: number) {
   );
 }
 
-test('logs, reloads, finds, edits and deletes a session', async ({ app, page }) => {
+test('keeps a logged session after a reload', async ({ app, page }) => {
   await app.openApp('data=empty');
+  await app.fillNewSession('Bed 3', 'Bindweed');
+  await app.selectOption('Hoeing');
+  await app.pickDateTime('Start time', '09:00');
+  await app.pickDateTime('End time', '10:25');
+  await app.pressButton('Save');
+  await expect(app.getButton(/^Bed 3,/)).toContainText('1 h 25 min');
 
-  await test.step('log', async () => {
-    await app.fillNewSession('Bed 3', 'Bindweed');
-    await app.selectOption('Hoeing');
-    await app.pickDateTime('Start time', '09:00');
-    await app.pickDateTime('End time', '10:25');
-    await app.pressButton('Save');
-    await expect(app.getButton(/^Bed 3,/)).toContainText('1 h 25 min');
-  });
+  await page.reload();
 
-  await test.step('reload and search', async () => {
-    await page.reload();
+  await expect(app.getButton('Bed 3, Bindweed, Hoeing, Today, 09:00, 1 h 25 min')).toBeVisible();
+});
+
+test.describe('a stored session', () => {
+  test.beforeEach(({ app }) => app.openApp('', { sessions: buildPlotSessions(1) }));
+
+  test('is listed again when a matching query replaces one without results', async ({ app }) => {
     await app.enterText('Search plot, weed or notes', 'dock');
     await expect(app.getText("No sessions match 'dock'")).toBeVisible();
+
     await app.enterText('Search plot, weed or notes', 'BIND');
-    await app.pressButton('Bed 3, Bindweed, Hoeing, Today, 09:00, 1 h 25 min');
+
+    await expect(app.getButton(/^Bed 1, Bindweed, Hoeing,/)).toBeVisible();
   });
 
-  await test.step('edit', async () => {
+  test('shows its new duration after an edit', async ({ app }) => {
+    await app.pressButton(/^Bed 1,/);
     await app.pressButton('Edit');
+
     await app.pickDateTime('End time', '11:00');
     await app.pressButton('Save');
+
     await expect(app.getButton('Edit')).toBeVisible();
     await expect(app.getText('2 h')).toBeVisible();
   });
 
-  await test.step('delete', async () => {
+  test('is deleted from Session Detail', async ({ app }) => {
+    await app.pressButton(/^Bed 1,/);
+
     await app.pressButton('Delete session');
     await app.pressButton('Delete');
+
     await expect(app.getText('No sessions yet.')).toBeVisible();
   });
 });

@@ -165,7 +165,7 @@ describe('date order', () => {
     expect(parseStarts(['05/06/2027', laterStart]).rows[0]?.startAt).toBe(expectedStartAt);
   });
 
-  it('takes the order from an end', () => {
+  it('infers the date order from an end', () => {
     const { rows } = parseTimes({ start: '06/12/2027 23:30', end: '06/13/2027 00:15' });
     expect(rows).toMatchObject([{ startAt: '2027-06-12T22:30:00.000Z' }]);
   });
@@ -185,7 +185,7 @@ describe('date order', () => {
     });
   });
 
-  it.each(['31/02/2027', '2027-06-18', '18 Jun 2027'])('takes no order from %s', (start) => {
+  it.each(['31/02/2027', '2027-06-18', '18 Jun 2027'])('infers no date order from %s', (start) => {
     const { errors } = parseStarts([start, '05/06/2027']);
     expect(errors).toMatchObject([{ code: 'ambiguous_date_order' }]);
   });

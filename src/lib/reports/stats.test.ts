@@ -40,7 +40,7 @@ describe('computeStats', () => {
     expect(getMonthlyCounts(['2027-06-01T00:00+01:00'])).toEqual([0, 0, 0, 0, 0, 1]);
   });
 
-  it('leaves sessions outside the six months out of monthlyCounts', () => {
+  it('excludes sessions outside the six months from monthlyCounts', () => {
     expect(getMonthlyCounts(['2027-07-10T09:00Z', '2026-06-10T09:00Z'])).toEqual([
       0, 0, 0, 0, 0, 0,
     ]);

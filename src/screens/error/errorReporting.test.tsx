@@ -35,11 +35,11 @@ describe('the error log that Settings shares after a failed write', () => {
     return readSharedText(services);
   }
 
-  it('holds the cause', async () => {
+  it('contains the cause', async () => {
     expect(await shareLog()).toContain('Caused by Error [ENOSPC]');
   });
 
-  it('holds no user text', async () => {
+  it('contains no user text', async () => {
     expect(await shareLog()).not.toContain('Secret');
   });
 });
