@@ -16,7 +16,7 @@ function PlotList({ plots }: { plots: string[] }) {
 }
 
 /** fireEvent ignores an unmounted element, but a phone still delivers its queued event. */
-function getCellLayoutHandler(plot: string) {
+function getCellLayoutHandler(plot: string): (event: unknown) => void {
   let element = screen.getByText(plot);
   while (!element.props.onLayout) element = element.parent!;
   return element.props.onLayout;
