@@ -49,7 +49,8 @@ function indexUnmatchedSessions(
  * shows two sessions on one day as identical rows.
  */
 export function findNewRows(storedSessions: readonly Session[], rows: readonly CsvRow[]): CsvRow[] {
-  const rowsById = new Map(rows.map((row) => [row.id, row]));
+  const rowsById = new Map<string, CsvRow>();
+  for (const row of rows) rowsById.set(row.id, row);
   const candidateRows = [...rowsById.values()].filter(
     ({ id }) => !findSessionById(storedSessions, id),
   );

@@ -3,31 +3,42 @@ import type { CollectionWriter, Layout, StorageReader, StorageWriter } from './l
 
 interface KeyPerRecordOptions<Item> {
   keyPrefix: string;
-  /** Receives the records in any order, and returns them as the state holds them. */
+  compareRecords: (a: Item, b: Item) => number;
+  /** Returns the records as the state holds them, sorted by compareRecords. */
   createList: (records: Item[]) => readonly Item[];
 }
 
-/** Returns a and b without the leading and trailing items that they share. */
-function trimSharedEnds<Item>(a: readonly Item[], b: readonly Item[]): [Item[], Item[]] {
-  let startIndex = 0;
-  let aEndIndex = a.length;
-  let bEndIndex = b.length;
-  while (startIndex < aEndIndex && a[startIndex] === b[startIndex]) startIndex += 1;
-  while (
-    aEndIndex > startIndex &&
-    bEndIndex > startIndex &&
-    a[aEndIndex - 1] === b[bEndIndex - 1]
-  ) {
-    aEndIndex -= 1;
-    bEndIndex -= 1;
+/** Returns a and b without the items that they share. Both must be sorted by compareItems. */
+function removeSharedItems<Item>(
+  a: readonly Item[],
+  b: readonly Item[],
+  compareItems: (a: Item, b: Item) => number,
+): [Item[], Item[]] {
+  const aItems: Item[] = [];
+  const bItems: Item[] = [];
+  let aIndex = 0;
+  let bIndex = 0;
+  while (aIndex < a.length && bIndex < b.length) {
+    const aItem = a[aIndex] as Item;
+    const bItem = b[bIndex] as Item;
+    if (aItem === bItem) {
+      aIndex += 1;
+      bIndex += 1;
+    } else if (compareItems(aItem, bItem) <= 0) {
+      aItems.push(aItem);
+      aIndex += 1;
+    } else {
+      bItems.push(bItem);
+      bIndex += 1;
+    }
   }
-  return [a.slice(startIndex, aEndIndex), b.slice(startIndex, bEndIndex)];
+  return [aItems.concat(a.slice(aIndex)), bItems.concat(b.slice(bIndex))];
 }
 
 /** A sorted array with one key per record, so that saving a record is one write of constant size. */
 export function createKeyPerRecordLayout<Item extends { id: string }>(
   schema: z.ZodType<Item>,
-  { keyPrefix, createList }: KeyPerRecordOptions<Item>,
+  { keyPrefix, compareRecords, createList }: KeyPerRecordOptions<Item>,
 ): Layout<readonly Item[]> {
   function readCollection(reader: StorageReader): readonly Item[] {
     const records: Item[] = [];
@@ -48,7 +59,11 @@ export function createKeyPerRecordLayout<Item extends { id: string }>(
 
     function writeChanges(records: readonly Item[]): void {
       if (records === storedRecords) return;
-      const [previousRecords, nextRecords] = trimSharedEnds(storedRecords, records);
+      const [previousRecords, nextRecords] = removeSharedItems(
+        storedRecords,
+        records,
+        compareRecords,
+      );
       const unmatchedRecordsById = new Map(previousRecords.map((record) => [record.id, record]));
       const writtenRecords: Item[] = [];
       const removedIds: string[] = [];

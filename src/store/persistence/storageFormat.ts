@@ -5,6 +5,7 @@ import { plotScheduleSchema } from '@/lib/schedules/plotSchedule';
 import { draftSchema, isEmptyDraft } from '@/lib/sessions/draft';
 import { sessionSchema } from '@/lib/sessions/session';
 import { createSessionList } from '@/lib/sessions/sessionList';
+import { compareNewestFirst } from '@/lib/sessions/sessionOrder';
 import { settingsSchema } from '@/lib/settings';
 import { createKeyPerRecordLayout } from './keyPerRecordLayout';
 import { createListLayout, createValueLayout, type Layout } from './layouts';
@@ -71,6 +72,7 @@ const COLLECTION_TABLE = {
     reducer: sessionsReducer,
     layout: createKeyPerRecordLayout(sessionSchema, {
       keyPrefix: 'session:',
+      compareRecords: compareNewestFirst,
       createList: createSessionList,
     }),
     onWriteFailure: 'rollback',
