@@ -9,7 +9,7 @@ import type { CsvRecord } from './records';
 import { parseRow, type CsvRow } from './row';
 import { createIdGenerator } from './rowId';
 import { createStructureCheck } from './rowStructure';
-import { createValueReader, type RowValues } from './rowValues';
+import { createValueReader } from './rowValues';
 import type { CsvTable } from './table';
 
 export interface CsvConversion extends ResolvedDateOrder {
@@ -21,13 +21,12 @@ export interface CsvConversion extends ResolvedDateOrder {
 }
 
 /** Rejects the misaligned rows, so that their cells cannot decide the date order. */
-function readAlignedRows(
+function collectAlignedRecords(
   table: CsvTable,
   mapping: ColumnMapping,
-): { alignedRows: RowValues[]; errors: CsvRowError[]; dittoRowNumbers: Set<number> } {
+): { records: CsvRecord[]; errors: CsvRowError[]; dittoRowNumbers: Set<number> } {
   const checkStructure = createStructureCheck(table, mapping);
-  const readValues = createValueReader(table, mapping);
-  const alignedRows: RowValues[] = [];
+  const records: CsvRecord[] = [];
   const errors: CsvRowError[] = [];
   const dittoRowNumbers = new Set<number>();
   let previousRecord: CsvRecord | null = null;
@@ -39,10 +38,10 @@ function readAlignedRows(
 
     const rejection = checkStructure(record);
     if (rejection) errors.push({ ...rejection, rowNumber: record.rowNumber });
-    else alignedRows.push(readValues(record));
+    else records.push(record);
     previousRecord = rejection ? null : record;
   }
-  return { alignedRows, errors, dittoRowNumbers };
+  return { records, errors, dittoRowNumbers };
 }
 
 /** mapping must have no MappingError. selectedOrder is the user's choice of date order. */
@@ -51,8 +50,8 @@ export function convertRows(
   mapping: ColumnMapping,
   selectedOrder?: DateOrder,
 ): CsvConversion | DateOrderError {
-  const { alignedRows, errors, dittoRowNumbers } = readAlignedRows(table, mapping);
-  const resolvedOrder = resolveDateOrder(alignedRows, selectedOrder);
+  const { records, errors, dittoRowNumbers } = collectAlignedRecords(table, mapping);
+  const resolvedOrder = resolveDateOrder(records, mapping, selectedOrder);
   if ('code' in resolvedOrder) return resolvedOrder;
 
   const options = {
@@ -61,10 +60,13 @@ export function convertRows(
     durationFormat: getDurationFormat(table, mapping),
     maxTimestamp: addYears(new Date(), 1).toISOString(),
   };
-  const generateId = createIdGenerator(alignedRows, mapping);
+  const readValues = createValueReader(table, mapping);
+  const generateId = createIdGenerator(records, mapping, readValues);
   const rows: CsvRow[] = [];
   const rowNumbersByAssumption: CsvConversion['rowNumbersByAssumption'] = {};
-  for (const values of alignedRows) {
+  for (const record of records) {
+    // Retaining every row's values would fragment Hermes's heap; see docs/performance.md.
+    const values = readValues(record);
     const { rowNumber } = values;
     // A rejected row also takes an id, so that correcting it leaves the other ids unchanged.
     const id = generateId(values);

@@ -1,6 +1,8 @@
+import { getValue } from './cells';
+import type { ColumnMapping } from './columnMapping';
 import { DATE_ORDERS, isExistingDate, matchUnorderedDate, type DateOrder } from './dateText';
 import { quoteValue, type CsvFileError } from './errors';
-import type { RowValues } from './rowValues';
+import type { CsvRecord } from './records';
 import { createTimestamp, LOCAL_NOON } from './timeText';
 
 const DATE_FIELDS = ['date', 'startTime', 'endDate', 'endTime'] as const;
@@ -45,7 +47,10 @@ function getSampleKind(sample: DateSample): SampleKind {
 }
 
 /** Returns the distinct dates of each kind, in file order. */
-function collectSamples(rows: readonly RowValues[]): Record<SampleKind, DateSample[]> {
+function collectSamples(
+  records: readonly CsvRecord[],
+  { columnIndexes }: ColumnMapping,
+): Record<SampleKind, DateSample[]> {
   const samples: Record<SampleKind, DateSample[]> = {
     dmy: [],
     mdy: [],
@@ -53,12 +58,13 @@ function collectSamples(rows: readonly RowValues[]): Record<SampleKind, DateSamp
     neutral: [],
   };
   const seenDateTexts = new Set<string>();
-  for (const values of rows) {
+  for (const { cells, rowNumber } of records) {
     for (const field of DATE_FIELDS) {
-      const dateText = values[field] && matchUnorderedDate(values[field], 'dmy')?.dateText;
+      const value = getValue(cells, columnIndexes[field]);
+      const dateText = value && matchUnorderedDate(value, 'dmy')?.dateText;
       if (!dateText || seenDateTexts.has(dateText)) continue;
       seenDateTexts.add(dateText);
-      const sample = { dateText, rowNumber: values.rowNumber };
+      const sample = { dateText, rowNumber };
       samples[getSampleKind(sample)].push(sample);
     }
   }
@@ -71,10 +77,11 @@ function describeSample({ rowNumber, dateText }: DateSample): string {
 
 /** selectedOrder always wins over the order that the dates suggest. */
 export function resolveDateOrder(
-  rows: readonly RowValues[],
+  records: readonly CsvRecord[],
+  mapping: ColumnMapping,
   selectedOrder: DateOrder | undefined,
 ): ResolvedDateOrder | DateOrderError {
-  const { dmy, mdy, ambiguous, neutral } = collectSamples(rows);
+  const { dmy, mdy, ambiguous, neutral } = collectSamples(records, mapping);
   const dateSample = ambiguous[0] ?? dmy[0] ?? mdy[0] ?? neutral[0];
   if (selectedOrder || !dateSample) return { dateOrder: selectedOrder ?? 'dmy', dateSample };
 

@@ -1,6 +1,8 @@
 import { z } from 'zod';
+import { getIdValue } from './cells';
 import type { ColumnMapping } from './columnMapping';
-import type { RowValues } from './rowValues';
+import type { CsvRecord } from './records';
+import type { RowValues, ValueReader } from './rowValues';
 import { getNameKey } from '../sessions/names';
 
 // Stored sessions hold derived ids. Any change to the derivation makes a re-import add duplicates.
@@ -42,29 +44,34 @@ function hasEqualValues(a: RowValues, b: RowValues): boolean {
 }
 
 /** A row that was copied and edited in a spreadsheet keeps the UUID of its original. */
-function findAmbiguousIds(rows: readonly RowValues[]): Set<string> {
-  const firstRowsById = new Map<string, RowValues>();
+function findAmbiguousIds(
+  records: readonly CsvRecord[],
+  idColumnIndex: number | undefined,
+  readValues: ValueReader,
+): Set<string> {
+  const firstRecordsById = new Map<string, CsvRecord>();
   const ambiguousIds = new Set<string>();
-  for (const row of rows) {
-    if (row.id === '') continue;
-    const id = row.id.toLowerCase();
-    const firstRow = firstRowsById.get(id);
-    if (!firstRow) firstRowsById.set(id, row);
-    else if (!hasEqualValues(firstRow, row)) ambiguousIds.add(id);
+  for (const record of records) {
+    const id = getIdValue(record.cells, idColumnIndex).toLowerCase();
+    if (id === '') continue;
+    const firstRecord = firstRecordsById.get(id);
+    if (!firstRecord) firstRecordsById.set(id, record);
+    else if (!hasEqualValues(readValues(firstRecord), readValues(record))) ambiguousIds.add(id);
   }
   return ambiguousIds;
 }
 
 /**
- * Call the returned function once for each of rows, in order. A row without a UUID of its own gets
+ * Call the returned function once for each record, in order. A row without a UUID of its own gets
  * one from its unparsed text, so that neither the time zone nor the date order affects it. Of the
  * defaults only the plot does, because a user can keep one file for each plot.
  */
 export function createIdGenerator(
-  rows: readonly RowValues[],
-  { defaultNames }: ColumnMapping,
+  records: readonly CsvRecord[],
+  { columnIndexes, defaultNames }: ColumnMapping,
+  readValues: ValueReader,
 ): (row: RowValues) => string {
-  const ambiguousIds = findAmbiguousIds(rows);
+  const ambiguousIds = findAmbiguousIds(records, columnIndexes.id, readValues);
   const defaultPlotKey = getNameKey(defaultNames.plot);
   const occurrenceCounts = new Map<string, number>();
 

@@ -17,6 +17,8 @@ export interface RowValues extends Record<ImportField, string> {
   isExported: boolean;
 }
 
+export type ValueReader = (record: CsvRecord) => RowValues;
+
 /** An export has no version number, so only a cell that is now escaped identifies version 1. */
 function isVersion1Export({ dialect, headingRecord, dataRecords }: CsvTable): boolean {
   return (
@@ -35,10 +37,7 @@ export function appendNote(notes: string, label: string, text: string): string {
   return notes === '' ? line : `${notes}\n${line}`;
 }
 
-export function createValueReader(
-  table: CsvTable,
-  mapping: ColumnMapping,
-): (record: CsvRecord) => RowValues {
+export function createValueReader(table: CsvTable, mapping: ColumnMapping): ValueReader {
   const { columnIndexes: indexes, noteColumnIndexes } = mapping;
   const unescapeCell = isVersion1Export(table) ? unescapeVersion1Text : unescapeText;
 
