@@ -28,6 +28,7 @@ describe('file layout', () => {
     ['rows of only delimiters', `,,,\n${HEADER}\n,,,\n${ROW}\n"","",,,,`],
     ['trailing delimiters', `${HEADER},,\n${ROW},,`],
     ['trailing delimiters on data rows only', `${HEADER}\n${ROW},,`],
+    ['16,000 empty columns', [HEADER, ROW, ''].join(`${','.repeat(16_000)}\r\n`)],
     ['a dated title row', `Exported,2027-06-19\n${HEADER}\n${ROW}`],
     ['CR CR LF line endings', `${HEADER}\r\r\n${ROW}\r\r\n`],
     ['a million empty rows above the headings', `${',,,\n'.repeat(1e6)}${HEADER}\n${ROW}`],

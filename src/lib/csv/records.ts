@@ -7,6 +7,7 @@ import { repairQuotes, type CsvDialect } from './quoteRepair';
 const CHUNK_LENGTH = 500_000;
 const MAX_COLUMN_COUNT = 300;
 const MAX_CELL_COUNT = 4_000_000;
+const MAX_UNUSED_CELL_COUNT = 30;
 
 const LINE_ENDING_PATTERN = /\r[^\r\n]|\n/;
 const TRAILING_CR_PATTERN = /\r{1,2}$/;
@@ -28,11 +29,17 @@ function detectNewline(text: string): '\r' | '\n' {
   return LINE_ENDING_PATTERN.exec(text)?.[0].startsWith('\r') ? '\r' : '\n';
 }
 
-function trimRow(row: readonly string[]): string[] {
-  const cells = row.slice(0, row.findLastIndex(hasText) + 1);
-  const lastCell = cells[row.length - 1];
-  if (lastCell?.endsWith('\r')) cells[row.length - 1] = lastCell.replace(TRAILING_CR_PATTERN, '');
-  return cells;
+/**
+ * Truncates row in place, because an array discarded for each row fragments Hermes's heap. An array
+ * keeps its capacity, so a row with many empty cells is copied instead.
+ */
+function trimRow(row: string[]): string[] {
+  const lastCell = row.at(-1);
+  if (lastCell?.endsWith('\r')) row[row.length - 1] = lastCell.replace(TRAILING_CR_PATTERN, '');
+  const trimmedLength = row.findLastIndex(hasText) + 1;
+  if (row.length - trimmedLength > MAX_UNUSED_CELL_COUNT) return row.slice(0, trimmedLength);
+  row.length = trimmedLength;
+  return row;
 }
 
 function createRowLengthError(rowNumber: number): CsvFileError {
@@ -70,11 +77,12 @@ export function readRecords(
     for (const row of rows) {
       if (records.length === maxRecordCount) break;
       rowNumber += 1;
+      const cellCount = row.length;
       const cells = trimRow(row);
       totalCellCount += cells.length;
       if (cells.length > MAX_COLUMN_COUNT) return createRowLengthError(rowNumber);
       if (totalCellCount > MAX_CELL_COUNT) return createCellCountError(rowNumber);
-      if (cells.length > 0) records.push({ rowNumber, cells, cellCount: row.length });
+      if (cells.length > 0) records.push({ rowNumber, cells, cellCount });
     }
     return null;
   }
