@@ -40,8 +40,9 @@ function countByMonth(sessions: readonly Session[], now: Date): MonthlyCount[] {
 
 type CountsByMethod = Partial<Record<WeedingMethod, number>>;
 
-/** Returns every method, most used first. totalCount is the sum of countsByMethod. */
-export function rankMethods(countsByMethod: CountsByMethod, totalCount: number): MethodCount[] {
+/** Returns every method, most used first. */
+export function rankMethods(countsByMethod: CountsByMethod): MethodCount[] {
+  const totalCount = Object.values(countsByMethod).reduce((sum, count) => sum + count, 0);
   return WEEDING_METHODS.map((method) => {
     const sessionCount = countsByMethod[method] ?? 0;
     const percentage = sessionCount === 0 ? 0 : Math.round((100 * sessionCount) / totalCount);
@@ -65,6 +66,6 @@ export function computeStats(sessions: readonly Session[], now: Date): Stats {
     currentMonthSessionCount: monthlyCounts.at(-1)?.sessionCount ?? 0,
     totalDurationMinutes,
     monthlyCounts,
-    methodCounts: rankMethods(countsByMethod, sessions.length),
+    methodCounts: rankMethods(countsByMethod),
   };
 }

@@ -32,7 +32,7 @@ export function PeriodTotals({ selection, hasMethodBreakdown }: PeriodTotalsProp
       </StatCardRow>
       {hasMethodBreakdown && (
         <MethodsCard
-          methodCounts={rankMethods(countsByMethod, sessionCount).filter(
+          methodCounts={rankMethods(countsByMethod).filter(
             (methodCount) => methodCount.sessionCount > 0,
           )}
         />
