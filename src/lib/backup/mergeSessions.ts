@@ -27,9 +27,9 @@ export function mergeSessions(
   storedSessions: readonly Session[],
   backupSessions: readonly Session[],
 ): SessionMerge {
-  const storedPhotos = storedSessions.flatMap(({ photos }) => photos);
-  const usedPhotoIds = new Set(storedPhotos.map(({ id }) => id));
-  const usedFileUris = new Set(storedPhotos.map(({ fileUri }) => fileUri));
+  const usedPhotos = storedSessions.flatMap(({ photos }) => photos);
+  const usedPhotoIds = new Set(usedPhotos.map(({ id }) => id));
+  const usedFileUris = new Set(usedPhotos.map(({ fileUri }) => fileUri));
   const merge: SessionMerge = {
     newSessions: [],
     updatedSessions: [],
@@ -37,8 +37,14 @@ export function mergeSessions(
     skippedPhotos: [],
   };
 
-  function addPhotos(session: Session, backupPhotos: readonly Photo[]): Session {
-    const photos = [...session.photos];
+  function mergePhotos(
+    session: Session,
+    storedPhotos: readonly Photo[],
+    backupPhotos: readonly Photo[],
+  ): Session {
+    // A shallow copy of every session would fragment the heap; see copyRecord.
+    if (storedPhotos.length === 0 && backupPhotos.length === 0) return session;
+    const photos = [...storedPhotos];
     for (const photo of backupPhotos) {
       if (photos.some(({ id }) => id === photo.id)) continue;
       if (usedPhotoIds.has(photo.id) || usedFileUris.has(photo.fileUri)) {
@@ -57,12 +63,12 @@ export function mergeSessions(
   for (const backupSession of backupSessions) {
     const storedSession = findSessionById(storedSessions, backupSession.id);
     if (!storedSession) {
-      merge.newSessions.push(addPhotos({ ...backupSession, photos: [] }, backupSession.photos));
+      merge.newSessions.push(mergePhotos(backupSession, [], backupSession.photos));
       continue;
     }
     const isReplaced = isBackupPreferred(backupSession, storedSession);
     const fields = isReplaced ? backupSession : storedSession;
-    const session = addPhotos({ ...fields, photos: storedSession.photos }, backupSession.photos);
+    const session = mergePhotos(fields, storedSession.photos, backupSession.photos);
     const hasNewPhotos = session.photos.length > storedSession.photos.length;
     if (isReplaced || hasNewPhotos) merge.updatedSessions.push(session);
     else merge.unchangedSessions.push(storedSession);

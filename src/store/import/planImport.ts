@@ -3,6 +3,7 @@ import { formatNumber } from '@/lib/count';
 import { findNewRows } from '@/lib/csv/findNewRows';
 import type { CsvRow } from '@/lib/csv/row';
 import type { Session } from '@/lib/sessions/session';
+import { copyRecord } from '@/lib/transfer/copyRecord';
 import { formatFileSize } from '@/lib/transfer/fileSize';
 import { IMPORTED_UPDATED_AT } from '@/lib/transfer/importedSession';
 import { MAX_SESSIONS_PER_FILE, MAX_TEXT_FILE_BYTES } from '@/lib/transfer/transferLimits';
@@ -49,12 +50,14 @@ export function planImport(rows: readonly CsvRow[]): AppThunk<ImportPlan> {
   return (_dispatch, getState) => {
     const state = getState();
     const createdAt = new Date().toISOString();
-    const newSessions = findNewRows(state.sessions, rows).map((row) => ({
-      ...row,
-      photos: [],
-      createdAt,
-      updatedAt: IMPORTED_UPDATED_AT,
-    }));
+    const newSessions = findNewRows(state.sessions, rows).map((row) =>
+      copyRecord({
+        ...row,
+        photos: [],
+        createdAt,
+        updatedAt: IMPORTED_UPDATED_AT,
+      }),
+    );
     return {
       newSessions,
       duplicateCount: rows.length - newSessions.length,
