@@ -10,7 +10,7 @@ import { reminderSchema, type Reminder } from '../reminders/reminder';
 import { plotScheduleSchema, type PlotSchedule } from '../schedules/plotSchedule';
 import { sessionSchema, type Session } from '../sessions/session';
 import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '../settings';
-import { copyRecord } from '../transfer/copyRecord';
+import { cloneJsonValue } from '../transfer/cloneJsonValue';
 import { formatFileSize } from '../transfer/fileSize';
 import type { ImportProblem } from '../transfer/importProblem';
 import { MAX_SESSIONS_PER_FILE, MAX_TEXT_FILE_BYTES } from '../transfer/transferLimits';
@@ -125,7 +125,7 @@ function parseRecords<Value>(
       cause: record ? 'It repeats an earlier record.' : INVALID_RECORD_MESSAGE,
     });
   }
-  return { records: Array.from(recordsByKey.values(), copyRecord), rejections };
+  return { records: Array.from(recordsByKey.values(), cloneJsonValue), rejections };
 }
 
 /** An absent or invalid setting takes its default. */

@@ -27,9 +27,9 @@ export function mergeSessions(
   storedSessions: readonly Session[],
   backupSessions: readonly Session[],
 ): SessionMerge {
-  const usedPhotos = storedSessions.flatMap(({ photos }) => photos);
-  const usedPhotoIds = new Set(usedPhotos.map(({ id }) => id));
-  const usedFileUris = new Set(usedPhotos.map(({ fileUri }) => fileUri));
+  const allStoredPhotos = storedSessions.flatMap(({ photos }) => photos);
+  const usedPhotoIds = new Set(allStoredPhotos.map(({ id }) => id));
+  const usedFileUris = new Set(allStoredPhotos.map(({ fileUri }) => fileUri));
   const merge: SessionMerge = {
     newSessions: [],
     updatedSessions: [],
@@ -37,12 +37,13 @@ export function mergeSessions(
     skippedPhotos: [],
   };
 
+  /** session.photos must be storedPhotos or backupPhotos. */
   function mergePhotos(
     session: Session,
     storedPhotos: readonly Photo[],
     backupPhotos: readonly Photo[],
   ): Session {
-    // A shallow copy of every session would fragment the heap; see copyRecord.
+    // A shallow copy would keep the strings of a discarded session, which fragments Hermes's heap.
     if (storedPhotos.length === 0 && backupPhotos.length === 0) return session;
     const photos = [...storedPhotos];
     for (const photo of backupPhotos) {

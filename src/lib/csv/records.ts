@@ -7,7 +7,9 @@ import { repairQuotes, type CsvDialect } from './quoteRepair';
 const CHUNK_LENGTH = 500_000;
 const MAX_COLUMN_COUNT = 300;
 const MAX_CELL_COUNT = 4_000_000;
-const MAX_UNUSED_CELL_COUNT = 30;
+
+/** A truncated array keeps its capacity, so a row that ends in more empty cells is copied. */
+const MAX_TRUNCATED_CELL_COUNT = 30;
 
 const LINE_ENDING_PATTERN = /\r[^\r\n]|\n/;
 const TRAILING_CR_PATTERN = /\r{1,2}$/;
@@ -29,15 +31,12 @@ function detectNewline(text: string): '\r' | '\n' {
   return LINE_ENDING_PATTERN.exec(text)?.[0].startsWith('\r') ? '\r' : '\n';
 }
 
-/**
- * Truncates row in place, because an array discarded for each row fragments Hermes's heap. An array
- * keeps its capacity, so a row with many empty cells is copied instead.
- */
+/** Truncates row in place, because an array discarded for each row fragments Hermes's heap. */
 function trimRow(row: string[]): string[] {
   const lastCell = row.at(-1);
   if (lastCell?.endsWith('\r')) row[row.length - 1] = lastCell.replace(TRAILING_CR_PATTERN, '');
   const trimmedLength = row.findLastIndex(hasText) + 1;
-  if (row.length - trimmedLength > MAX_UNUSED_CELL_COUNT) return row.slice(0, trimmedLength);
+  if (row.length - trimmedLength > MAX_TRUNCATED_CELL_COUNT) return row.slice(0, trimmedLength);
   row.length = trimmedLength;
   return row;
 }

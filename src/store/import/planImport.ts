@@ -3,7 +3,7 @@ import { formatNumber } from '@/lib/count';
 import { findNewRows } from '@/lib/csv/findNewRows';
 import type { CsvRow } from '@/lib/csv/row';
 import type { Session } from '@/lib/sessions/session';
-import { copyRecord } from '@/lib/transfer/copyRecord';
+import { cloneJsonValue } from '@/lib/transfer/cloneJsonValue';
 import { formatFileSize } from '@/lib/transfer/fileSize';
 import { IMPORTED_UPDATED_AT } from '@/lib/transfer/importedSession';
 import { MAX_SESSIONS_PER_FILE, MAX_TEXT_FILE_BYTES } from '@/lib/transfer/transferLimits';
@@ -51,7 +51,7 @@ export function planImport(rows: readonly CsvRow[]): AppThunk<ImportPlan> {
     const state = getState();
     const createdAt = new Date().toISOString();
     const newSessions = findNewRows(state.sessions, rows).map((row) =>
-      copyRecord({
+      cloneJsonValue({
         ...row,
         photos: [],
         createdAt,
