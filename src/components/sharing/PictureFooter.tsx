@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import { APP_MARK } from '@/lib/pdf/appMark';
-import type { PictureCaption } from '@/lib/photos/pictureCaption';
+import type { PictureCaption } from '@/lib/reports/pictureCaption';
 import { convertToPoints } from './pictureLayout';
 import { PictureText } from './PictureText';
 

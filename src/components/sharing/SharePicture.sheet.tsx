@@ -9,7 +9,7 @@ import { useServices } from '@/hooks/useServices';
 import type { SheetControl } from '@/hooks/useSheetControl';
 import type { Comparison } from '@/lib/photos/comparison';
 import { PHOTO_KINDS } from '@/lib/photos/photo';
-import { createPictureCaption } from '@/lib/photos/pictureCaption';
+import { createPictureCaption } from '@/lib/reports/pictureCaption';
 import { writePictureFile } from '@/store/export/writePictureFile';
 import { selectNameGroup } from '@/store/sessions/sessions.selectors';
 import { Button } from '../Button';

@@ -1,6 +1,6 @@
 import { formatCount } from '../count';
-import type { Comparison } from './comparison';
-import { formatDateRange } from '../reports/dateRange';
+import { formatDateRange } from './dateRange';
+import type { Comparison } from '../photos/comparison';
 import { formatDuration, sumDurationMinutes } from '../sessions/duration';
 import { METHOD_LABELS } from '../sessions/method';
 import { groupSessionsByName } from '../sessions/nameGroups';
