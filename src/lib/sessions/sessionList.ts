@@ -1,3 +1,4 @@
+import { concatArrays } from '../concatArrays';
 import type { Session } from './session';
 import { compareNewestFirst, findBoundaryIndex } from './sessionOrder';
 
@@ -60,7 +61,7 @@ export function removeSessions(
     segments.push(sessions.slice(startIndex, index));
     startIndex = index + 1;
   }
-  const nextSessions = segments.flat().concat(sessions.slice(startIndex));
+  const nextSessions = concatArrays([...segments, sessions.slice(startIndex)]);
 
   const idIndex = moveIdIndex(sessions, nextSessions);
   for (const id of ids) idIndex.delete(id);
@@ -86,7 +87,7 @@ export function upsertSessions(
     segments.push(otherSessions.slice(startIndex, index), [savedSession]);
     startIndex = index;
   }
-  const nextSessions = segments.flat().concat(otherSessions.slice(startIndex));
+  const nextSessions = concatArrays([...segments, otherSessions.slice(startIndex)]);
 
   const idIndex = moveIdIndex(otherSessions, nextSessions);
   for (const session of savedSessions) idIndex.set(session.id, session);

@@ -1,4 +1,5 @@
 import { startOfMonth } from 'date-fns/startOfMonth';
+import { concatArrays } from '../concatArrays';
 import type { Session } from './session';
 import { findBoundaryIndex } from './sessionOrder';
 
@@ -25,5 +26,5 @@ export function buildSessionListItems(sessions: readonly Session[]): SessionList
     segments.push([{ monthStartAt, sessions: monthSessions }], monthSessions);
     startIndex += monthSessions.length;
   }
-  return segments.flat();
+  return concatArrays(segments);
 }
