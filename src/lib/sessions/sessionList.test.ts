@@ -15,16 +15,31 @@ const sessionsArbitrary = fc.uniqueArray(
 );
 
 describe('upsertSessions', () => {
-  it('equals a replacement by id followed by a full sort', () => {
-    const property = fc.property(sessionsArbitrary, sessionsArbitrary, (stored, saved) => {
-      const sessionsById = new Map([...stored, ...saved].map((session) => [session.id, session]));
+  it.each([
+    ['one session', sessionsArbitrary.map((sessions) => sessions.slice(0, 1))],
+    ['several sessions', sessionsArbitrary],
+  ])(
+    'equals a replacement by id followed by a full sort for %s',
+    (_description, savedArbitrary) => {
+      const property = fc.property(sessionsArbitrary, savedArbitrary, (stored, saved) => {
+        const sessionsById = new Map([...stored, ...saved].map((session) => [session.id, session]));
 
-      expect(upsertSessions(createSessionList([...stored]), saved)).toEqual(
-        [...sessionsById.values()].sort(compareNewestFirst),
-      );
-    });
+        expect(upsertSessions(createSessionList([...stored]), saved)).toEqual(
+          [...sessionsById.values()].sort(compareNewestFirst),
+        );
+      });
 
-    fc.assert(property, { seed: SEED });
+      fc.assert(property, { seed: SEED });
+    },
+  );
+
+  it('does not mutate the previous list', () => {
+    const session = buildSession();
+    const sessions = [session];
+
+    upsertSessions(sessions, [{ ...session, notes: 'Dry soil' }]);
+
+    expect(sessions).toEqual([session]);
   });
 });
 

@@ -68,6 +68,17 @@ export function removeSessions(
   return nextSessions;
 }
 
+function upsertSession(sessions: readonly Session[], savedSession: Session): readonly Session[] {
+  const storedSession = findSessionById(sessions, savedSession.id);
+  // On Hermes, concat copies several times faster than slice or a spread.
+  const nextSessions = sessions.concat();
+  if (storedSession) nextSessions.splice(findSortedIndex(nextSessions, storedSession), 1);
+  nextSessions.splice(findSortedIndex(nextSessions, savedSession), 0, savedSession);
+
+  moveIdIndex(sessions, nextSessions).set(savedSession.id, savedSession);
+  return nextSessions;
+}
+
 /**
  * Inserts savedSessions into sessions, which are newest first, replacing those with the same id.
  * It does not sort the result, because Hermes is no faster on sorted input.
@@ -76,6 +87,9 @@ export function upsertSessions(
   sessions: readonly Session[],
   savedSessions: readonly Session[],
 ): readonly Session[] {
+  // Splicing is faster for one session, but takes quadratic time for many.
+  if (savedSessions.length === 1) return upsertSession(sessions, savedSessions[0] as Session);
+
   const otherSessions = removeSessions(
     sessions,
     savedSessions.map(({ id }) => id),
